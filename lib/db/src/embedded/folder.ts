@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import type { Database } from '../database';
+import { syncPath } from '../files';
+import { durableOptions } from './durable';
+import { databaseOn, startEngine } from './engine';
+import { lockFolder } from './lock';
+
+export const CHECKPOINT_MS = 60_000;
+export const VACUUM_MS = 3_600_000;
+
+/** Made aside and then renamed, so that a crash during the first start leaves no half-made database. */
+async function create(cluster: string): Promise<void> {
+  const draft = `${cluster}.new`;
+  await rm(draft, { recursive: true, force: true });
+  await mkdir(draft, { mode: 0o700 });
+  await (await startEngine({ dataDir: draft })).close();
+  for (const name of ['.', ...(await readdir(draft, { recursive: true }))]) syncPath(join(draft, name));
+  await rename(draft, cluster);
+  syncPath(join(cluster, '..'));
+}
+
+/** The embedded engine has no background workers: left alone, its log and its dead rows grow without end. */
+function scheduleUpkeep(database: Database): () => void {
+  const every = (ms: number, statement: string) =>
+    setInterval(() => {
+      database.query(statement).catch((error) => process.emitWarning(`Database ${statement} failed: ${error}`));
+    }, ms).unref();
+  const timers = [every(CHECKPOINT_MS, 'checkpoint'), every(VACUUM_MS, 'vacuum analyze')];
+  return () => timers.forEach(clearInterval);
+}
+
+export async function openFolder(path: string): Promise<Database> {
+  const dir = resolve(path);
+  await mkdir(dir, { recursive: true, mode: 0o700 });
+  const unlock = await lockFolder(dir);
+  try {
+    const cluster = join(dir, 'database');
+    if (!existsSync(cluster)) await create(cluster);
+    const database = databaseOn(await startEngine(durableOptions(cluster)), 'embedded');
+    const stopUpkeep = scheduleUpkeep(database);
+    let closing: Promise<void> | undefined;
+    return {
+      ...database,
+      close() {
+        stopUpkeep();
+        return (closing ??= database.close().finally(unlock));
+      },
+    };
+  } catch (error) {
+    await unlock();
+    throw error;
+  }
+}

@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+// These run on both engines, except files named *.embedded.test.ts or *.postgres.test.ts.
+const serverTests = ['apps/server/src/**/*.test.ts', 'lib/db/src/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'rules', include: ['lib/{rules,contract}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'embedded',
+          include: serverTests,
+          exclude: [...defaultExclude, '**/*.postgres.test.ts'],
+          env: { TEST_DATABASE_URL: '' },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: serverTests,
+          exclude: [...defaultExclude, '**/*.embedded.test.ts'],
+          globalSetup: 'lib/db/src/testing/global-setup.ts',
+        },
+      },
+      {
+        extends: true,
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/teacher', import.meta.url)) } },
+        test: { name: 'sync', include: ['apps/teacher/services/**/*.node.test.ts'] },
+      },
+    ],
+  },
+});
