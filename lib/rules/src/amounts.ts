@@ -1,0 +1,30 @@
+/** Amounts are counted in whole units, of which a line and a verse are exact multiples: floats would drift. */
+export const UNITS_PER_PAGE = 300;
+export const UNITS_PER_LINE = 20;
+export const UNITS_PER_VERSE = 30;
+
+export const PLAN_TYPES = ['pages', 'lines', 'verses'] as const;
+export type PlanType = (typeof PLAN_TYPES)[number];
+
+const UNITS_PER: Record<PlanType, number> = { pages: UNITS_PER_PAGE, lines: UNITS_PER_LINE, verses: UNITS_PER_VERSE };
+
+export const DAILY_AMOUNT_RANGE: Record<PlanType, { min: number; max: number }> = {
+  pages: { min: 0.25, max: 20 },
+  lines: { min: 4, max: 300 },
+  verses: { min: 3, max: 200 },
+};
+
+export const toUnits = (pages: number): number => Math.round(pages * UNITS_PER_PAGE);
+export const toPages = (units: number): number => units / UNITS_PER_PAGE;
+export const roundPages = (pages: number): number => toPages(toUnits(pages));
+
+/** An amount in a plan's own unit, as pages. Verses take the estimate of ten to a page. */
+export const amountToPages = (planType: PlanType, amount: number): number =>
+  toPages(Math.round(amount * UNITS_PER[planType]));
+
+export const pagesToAmount = (planType: PlanType, pages: number): number => toUnits(pages) / UNITS_PER[planType];
+
+export function isDailyAmount(planType: PlanType, amount: number): boolean {
+  const { min, max } = DAILY_AMOUNT_RANGE[planType];
+  return amount >= min && amount <= max && (planType === 'pages' || Number.isInteger(amount));
+}

@@ -1,0 +1,19 @@
+export const LIMITS = {
+  nameLength: 60,
+  noteLength: 500,
+  messageLength: 2000,
+  passwordLength: { min: 8, max: 128 },
+  /** Mistakes or hesitations in one hearing. */
+  slips: 99,
+  penalty: 10,
+  pages: 604,
+  syncBatch: 500,
+  studentsInCircle: 500,
+  jsonBytes: 2 * 1024 * 1024,
+  rosterBytes: 2 * 1024 * 1024,
+  rosterUnpackedBytes: 20 * 1024 * 1024,
+  /** How far back a day may be recorded, and how far ahead it may be excused. */
+  recordDays: 60,
+  clockAheadMs: 5 * 60_000,
+  hijriOffset: 2,
+} as const;

@@ -1,0 +1,56 @@
+import { looseText } from '../typed-text';
+import { pageOf, type AyahRange } from './ayahs';
+import names from './surah-names.json';
+
+export const LOCALES = ['ar', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const surahName = (surah: number, locale: Locale): string => names[surah - 1]?.[locale] ?? '';
+
+/** "Al-Mulk 1–12", or "An-Nas 1 – Al-Ikhlas 4" across surahs. */
+export function rangeLabel({ from, to }: AyahRange, locale: Locale): string {
+  const start = `${surahName(from.surah, locale)} ${from.ayah}`;
+  if (from.surah !== to.surah) return `${start} – ${surahName(to.surah, locale)} ${to.ayah}`;
+  return from.ayah === to.ayah ? start : `${start}–${to.ayah}`;
+}
+
+/** The pages on which a range starts and ends. */
+export const rangePages = ({ from, to }: AyahRange): { first: number; last: number } => ({
+  first: pageOf(from),
+  last: pageOf(to),
+});
+
+/** Evens out the ways that people spell a name in Latin letters: Yaseen and Ya-Sin, Baqara and Baqarah. */
+const spellingKey = (text: string) =>
+  looseText(text.replace(/^\s*(surah?|surat|سورة|سوره)\s+/i, ''))
+    .replace(/ee|e|y/g, 'i')
+    .replace(/oo|ou|o|w/g, 'u')
+    .replace(/q/g, 'k')
+    .replace(/([dt])h/g, '$1')
+    .replace(/([a-z])\1+/g, '$1')
+    .replace(/ah$/, 'a');
+
+const ARTICLE = /^(a(?:[lnrtdzs]|sh|dh)-|ال)/i;
+
+function keysOf({ ar, en }: (typeof names)[number]): string[] {
+  return [ar, en, ar.replace(ARTICLE, ''), en.replace(ARTICLE, ''), en.replace(ARTICLE, 'al')].map(spellingKey);
+}
+
+let searchKeys: string[][] | undefined;
+
+/** Surah numbers for a name in either script or a number: whole matches, then beginnings, then parts. */
+export function searchSurahs(query: string): number[] {
+  const wanted = spellingKey(query);
+  searchKeys ??= names.map((name, index) => [...keysOf(name), String(index + 1)]);
+  const rank = (keys: string[]) =>
+    [
+      keys.includes(wanted),
+      keys.some((key) => key.startsWith(wanted)),
+      keys.some((key) => key.includes(wanted)),
+    ].indexOf(true);
+  return searchKeys
+    .map((keys, index) => ({ surah: index + 1, rank: rank(keys) }))
+    .filter((match) => match.rank >= 0)
+    .sort((a, b) => a.rank - b.rank)
+    .map((match) => match.surah);
+}
