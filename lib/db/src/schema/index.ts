@@ -1,1 +1,5 @@
-export {};
+export * from './accounts';
+export * from './chat';
+export * from './facility';
+export * from './operation';
+export * from './students';
