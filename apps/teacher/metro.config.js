@@ -1,8 +1,12 @@
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
 // expo-sqlite runs as WebAssembly in the browser, where fonts are WOFF2.
 config.resolver.assetExts.push('wasm', 'woff2');
+
+// The app's settings are compiled into a library's file, so a cached copy must not outlive them.
+config.cacheVersion = [readFileSync(require.resolve('./app.config.ts'), 'utf8'), process.env.TASMEE_API_URL].join();
 
 module.exports = config;

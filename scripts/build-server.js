@@ -1,0 +1,26 @@
+import { cp, readFile, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+// The root package lists just what cannot be bundled: native code, and WebAssembly found by path.
+const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+
+await Promise.all(['dist/server', 'dist/migrations'].map((dir) => rm(dir, { recursive: true, force: true })));
+await build({
+  entryPoints: { tasmee: 'apps/server/src/cli/main.ts' },
+  outdir: 'dist/server',
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  external: [...Object.keys(dependencies), 'pg-native'],
+  // Bundled CommonJS packages still require Node's own modules.
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module';const require=requireFrom(import.meta.url);",
+  },
+  logLevel: 'warning',
+});
+await cp('lib/db/migrations', 'dist/migrations', {
+  recursive: true,
+  filter: (path) => !path.endsWith('_snapshot.json'),
+});

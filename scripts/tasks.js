@@ -1,0 +1,72 @@
+// Every npm script. Each sets up what it needs, so nothing here may import a package before `install`.
+import { servePhone } from './lib/phone.js';
+import { build, buildServer, install } from './lib/prepare.js';
+import { app, run, runStages, TaskError } from './lib/run.js';
+import { requirePrograms } from './lib/system.js';
+
+const cache = (name) => `node_modules/.cache/${name}`;
+const vitest = (...projects) => ['vitest', 'run', '--maxWorkers=2', ...projects.map((name) => `--project=${name}`)];
+
+// The longest come first, so that the rest fill in beside them.
+const tests = {
+  browser: (exec) => build(exec).then(() => exec(['playwright', 'test', '--config=e2e'])),
+  screens: (exec) => exec(['npm', 'test', '--', '--maxWorkers=2'], { cwd: app }),
+  embedded: (exec) => exec(vitest('embedded')),
+  postgres: (exec) => exec(vitest('postgres')),
+  sync: (exec) => exec(vitest('sync')),
+  native: (exec) => exec(['npm', 'run', 'export:native'], { cwd: app }),
+  rules: (exec) => exec(vitest('rules')),
+};
+
+const linters = {
+  eslint: (exec) => exec(['eslint', '--max-warnings=0', '--cache', `--cache-location=${cache('eslint/')}`]),
+  prettier: (exec) => exec(['prettier', '--check', '--cache', '--log-level=warn', '.']),
+  imports: (exec) => exec(['depcruise', 'apps', 'lib']),
+  unused: (exec) => exec(['knip', '--no-progress']),
+};
+
+const typeChecks = {
+  app: (exec) => exec(['npm', 'run', 'typecheck'], { cwd: app }),
+  server: (exec) => exec(['tsc']),
+};
+
+/** Runs the built command in this process, so that signals reach it. */
+async function tasmee(...args) {
+  await build();
+  process.argv.splice(2, Infinity, ...args);
+  await import('../dist/server/tasmee.js');
+}
+
+const tasks = {
+  start: (args) => tasmee('serve', ...args),
+  demo: (args) => tasmee('demo', ...args),
+  phone: servePhone,
+  build: ([part]) => (part === 'server' ? buildServer() : build()),
+  prepare: () => build(),
+  lint: (names) => runStages(linters, names),
+  typecheck: (names) => runStages(typeChecks, names),
+  async test(names) {
+    const runs = (stage) => names.length === 0 || names.includes(stage);
+    await requirePrograms([runs('browser') && 'chromium', runs('postgres') && 'postgresql'].filter(Boolean));
+    await runStages(tests, names);
+  },
+  async e2e(args) {
+    await requirePrograms(['chromium']);
+    await build();
+    await run(['playwright', 'test', '--config=e2e', '--workers=1', ...args]);
+  },
+};
+
+const [name, ...args] = process.argv.slice(2);
+// `prepare` is for `npm pack` and installs from git. pnpm also calls it after each install, where nothing is to be built.
+const afterPnpmInstall = name === 'prepare' && (process.env.TASMEE_INSTALLING || /pnpm/.test(process.env.npm_execpath));
+
+try {
+  if (!afterPnpmInstall) {
+    await install();
+    await tasks[name](args);
+  }
+} catch (error) {
+  console.error(error instanceof TaskError ? error.message : error);
+  process.exitCode = 1;
+}
