@@ -1,0 +1,3 @@
+import type { Handlers } from '../http/handlers';
+
+export const accountHandlers = {} satisfies Handlers;

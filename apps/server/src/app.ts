@@ -1,0 +1,51 @@
+import { describeApi } from '@tasmee/contract/openapi';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { accountHandlers } from './accounts/handlers';
+import { changeHandlers } from './changes/handlers';
+import { chatHandlers } from './chat/handlers';
+import { circleHandlers } from './circles/handlers';
+import { facilityHandlers } from './facility/handlers';
+import { answerErrors } from './http/errors';
+import type { Handlers } from './http/handlers';
+import { Refusal } from './http/refusal';
+import { apiRouter } from './http/router';
+import { recordHandlers } from './records/handlers';
+import { rosterHandlers } from './roster/handlers';
+import type { Services } from './services';
+import { statisticsHandlers } from './statistics/handlers';
+import { studentHandlers } from './students/handlers';
+import { webApp } from './web';
+
+const handlers: Handlers = {
+  async health({ database, options }) {
+    await database.query('select 1');
+    return { status: 'ok', mail: Boolean(options.smtpUrl), demo: options.demo ?? null };
+  },
+  ...accountHandlers,
+  ...facilityHandlers,
+  ...circleHandlers,
+  ...studentHandlers,
+  ...recordHandlers,
+  ...changeHandlers,
+  ...statisticsHandlers,
+  ...chatHandlers,
+  ...rosterHandlers,
+};
+
+export function createApp(services: Services): Express {
+  const { trustProxy = false, webDir } = services.options;
+  const app = express().set('trust proxy', trustProxy).set('etag', false);
+  // A server on a centre's own network may have no HTTPS to upgrade to.
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(apiRouter(services, handlers));
+
+  let description: object | undefined;
+  app.get('/openapi.json', (_request, response) => response.json((description ??= describeApi())));
+  if (webDir) app.use(webApp(webDir));
+
+  app.use(() => {
+    throw new Refusal('not_found');
+  });
+  return app.use(answerErrors(services.logger));
+}

@@ -1,0 +1,59 @@
+import { day, id, routes, type Route, type RouteName } from '@tasmee/contract';
+import { successStatus } from '@tasmee/contract/openapi';
+import { LIMITS } from '@tasmee/rules';
+import express, { Router, type Request, type Response } from 'express';
+import { promisify } from 'node:util';
+import { bearerToken, identifyCaller, type Caller } from '../accounts/caller';
+import type { Services } from '../services';
+import type { Download, Handlers } from './handlers';
+import { readerOf } from './reader';
+import { found, parsed, Refusal } from './refusal';
+
+const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+const readFile = promisify(express.raw({ limit: LIMITS.rosterBytes, type: () => true }));
+
+function checkRole(route: Route, caller: Caller | null) {
+  if (route.openTo === 'anyone') return;
+  if (!caller) throw new Refusal('unauthorized');
+  if (route.openTo !== 'teacher' && !caller.facility) throw new Refusal('no_facility');
+  if (route.openTo === 'admin' && !caller.teacher.isAdmin) throw new Refusal('forbidden');
+}
+
+async function readBody(route: Route, request: Request, response: Response): Promise<unknown> {
+  if (!route.body) return undefined;
+  await (route.body === 'file' ? readFile : readJson)(request, response);
+  return route.body === 'file' ? (request.body ?? Buffer.alloc(0)) : parsed(route.body, request.body ?? {});
+}
+
+const readParams = ({ params }: Request) => ({
+  id: params.id && found(id.safeParse(params.id).data),
+  date: params.date && parsed(day, params.date),
+});
+
+function send(route: Route, response: Response, reply: unknown) {
+  response.status(successStatus(route)).set('Cache-Control', 'no-store');
+  if (!route.reply) return response.end();
+  if (route.reply !== 'file') return response.json(reply);
+  const { name, type, bytes } = reply as Download;
+  return response.attachment(name).type(type).send(bytes);
+}
+
+/** Serves the contract's routes: each is checked for caller, then input, before its handler sees it. */
+export function apiRouter(services: Services, handlers: Handlers): Router {
+  const router = Router();
+  for (const [name, route] of Object.entries<Route>(routes)) {
+    const handler = handlers[name as RouteName] as ((call: object) => Promise<unknown>) | undefined;
+    if (!handler) continue;
+    router[route.method](route.path, async (request, response) => {
+      const caller = route.openTo === 'anyone' ? null : await identifyCaller(services, bearerToken(request));
+      const reader = readerOf(request, caller);
+      Object.assign(response.locals, { reader, route: name, teacherId: caller?.teacher.id });
+      checkRole(route, caller);
+      const params = readParams(request);
+      const query = route.query && parsed(route.query, request.query);
+      const body = await readBody(route, request, response);
+      send(route, response, await handler({ ...services, caller, reader, params, query, body, request }));
+    });
+  }
+  return router;
+}

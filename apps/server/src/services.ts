@@ -1,0 +1,30 @@
+import type { webcrypto } from 'node:crypto';
+import type { Database } from '@tasmee/db';
+import type { Logger } from 'pino';
+
+export interface ServerOptions {
+  database: Database;
+  host: string;
+  port: number;
+  logger: Logger;
+  publicUrl?: string;
+  smtpUrl?: string;
+  /** Express's `trust proxy` setting. */
+  trustProxy?: boolean | number | string;
+  webDir?: string;
+  /** The seeded teacher's credentials, on a demo server. */
+  demo?: { email: string; password: string };
+  /** The time in milliseconds; tests move it. */
+  now?: () => number;
+}
+
+/** What handlers share for the life of a server. */
+export interface Services {
+  database: Database;
+  logger: Logger;
+  options: ServerOptions;
+  now: () => number;
+  signingKey: webcrypto.CryptoKey;
+  /** Where links in mail and to parents point: PUBLIC_URL, or else the listening address. */
+  publicUrl: string;
+}

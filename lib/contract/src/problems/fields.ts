@@ -1,0 +1,51 @@
+import { invalid } from './wording';
+
+export const fieldProblems = {
+  invalid: invalid('The request could not be read.', 'تعذّرت قراءة الطلب.'),
+  invalid_field: invalid('“{field}” is missing or not valid.', 'الحقل «{field}» ناقص أو غير صالح.'),
+  name_length: invalid('Enter a name of 1–60 characters.', '[اكتب|اكتبي] اسمًا من حرف إلى 60 حرفًا.'),
+  control_characters: invalid(
+    'This holds a hidden character that cannot be stored. Type it again.',
+    'في النص رمز خفي لا يمكن حفظه. [أعد|أعيدي] كتابته.',
+  ),
+  gender_needed: invalid('Choose male or female.', '[اختر|اختاري] ذكر أو أنثى.'),
+  email_format: invalid('Enter an email such as name@example.com.', '[اكتب|اكتبي] بريدًا مثل name@example.com.'),
+  password_needed: invalid('Enter your password.', '[اكتب|اكتبي] كلمة المرور.'),
+  password_length: invalid('Use 8–128 characters.', 'كلمة المرور من 8 أحرف إلى 128 حرفًا.'),
+  code_needed: invalid('Enter the 6-character code.', '[اكتب|اكتبي] الرمز المكوّن من 6 خانات.'),
+  date_format: invalid('A date is written as 2027-01-06.', 'يُكتب التاريخ هكذا: 2027-01-06.'),
+  date_range: invalid(
+    'The last day must be on or after the first, and within a year of it.',
+    'يجب ألا يسبق اليومُ الأخير اليومَ الأول، وألا يبعد عنه أكثر من سنة.',
+  ),
+  stamp_format: invalid(
+    'editedAt is a time with its UTC offset, such as 2027-01-06T17:30:00+03:00.',
+    'وقت التعديل يُكتب مع فرق التوقيت، مثل 2027-01-06T17:30:00+03:00.',
+  ),
+  no_such_ayah: invalid('There is no such ayah in that surah.', 'لا توجد آية بهذا الرقم في السورة.'),
+  range_order: invalid('The last ayah comes before the first.', 'آية النهاية تسبق آية البداية.'),
+  pages_range: invalid('Enter an amount from 0 to 604 pages.', '[اكتب|اكتبي] مقدارًا من 0 إلى 604 صفحات.'),
+  level_size: invalid('Enter a size above 0, up to 604 pages.', '[اكتب|اكتبي] حجمًا أكبر من 0 وحتى 604 صفحات.'),
+  level_needed: invalid('Choose a level.', '[اختر|اختاري] المستوى.'),
+  slips_range: invalid('Enter a whole number from 0 to 99.', '[اكتب|اكتبي] عددًا صحيحًا من 0 إلى 99.'),
+  penalty_range: invalid('Enter a penalty from 0 to 10.', '[اكتب|اكتبي] خصمًا من 0 إلى 10.'),
+  amount_needed: invalid('Enter the amount as a number.', '[اكتب|اكتبي] المقدار بالأرقام.'),
+  daily_pages: invalid('A plan is 0.25–20 pages a day.', 'المقدار اليومي من ربع صفحة إلى 20 صفحة.'),
+  daily_lines: invalid('A plan is 4–300 whole lines a day.', 'المقدار اليومي من 4 أسطر إلى 300 سطر، بلا كسور.'),
+  daily_verses: invalid('A plan is 3–200 whole verses a day.', 'المقدار اليومي من 3 آيات إلى 200 آية، بلا كسور.'),
+  weekday_needed: invalid('Choose at least one day.', '[اختر|اختاري] يومًا واحدًا على الأقل.'),
+  meeting_url: invalid('Enter a link that starts with https://', '[اكتب|اكتبي] رابطًا يبدأ بـ https://'),
+  contact_length: invalid('A contact has at most 120 characters.', 'وسيلة التواصل لا تزيد على 120 حرفًا.'),
+  note_length: invalid('A note has at most 500 characters.', 'الملاحظة لا تزيد على 500 حرف.'),
+  reason_needed: invalid('Give the reason.', '[اكتب|اكتبي] السبب.'),
+  correction_size: invalid(
+    'Enter an amount other than 0, up to 604 pages.',
+    '[اكتب|اكتبي] مقدارًا غير الصفر، حتى 604 صفحات.',
+  ),
+  review_twice: invalid(
+    'A day holds one recent and one older review.',
+    'لليوم الواحد مراجعة قريبة واحدة وبعيدة واحدة.',
+  ),
+  unprepared_pages: invalid('“Not prepared” goes with 0 pages.', 'لا يُسجَّل مقدار مع عدم الحفظ.'),
+  too_many_holidays: invalid('A facility keeps at most 200 holidays.', 'لا تزيد إجازات الجهة على 200 إجازة.'),
+};

@@ -1,0 +1,101 @@
+import * as z from 'zod';
+import { reviewWeekBody } from '../schemas/circles';
+import {
+  adjustment,
+  archiveQuery,
+  correctionBody,
+  createStudentBody,
+  promoteBody,
+  restoreBody,
+  student,
+  updateStudentBody,
+} from '../schemas/students';
+import type { Route } from './route';
+
+export const studentRoutes = {
+  listStudents: {
+    method: 'get',
+    path: '/circles/:id/students',
+    summary: "A circle's active students",
+    openTo: 'member',
+    reply: z.array(student),
+  },
+  setReviewWeek: {
+    method: 'put',
+    path: '/circles/:id/review-only',
+    summary: 'Put a whole circle on review only, or take it off',
+    openTo: 'member',
+    body: reviewWeekBody,
+  },
+  listArchivedStudents: {
+    method: 'get',
+    path: '/archived-students',
+    summary: 'Archived students within reach, by name',
+    openTo: 'member',
+    query: archiveQuery,
+    reply: z.array(student),
+  },
+  createStudent: {
+    method: 'post',
+    path: '/students',
+    summary: 'Enrol a student',
+    openTo: 'member',
+    body: createStudentBody,
+    reply: student,
+    status: 201,
+  },
+  getStudent: { method: 'get', path: '/students/:id', summary: 'A student', openTo: 'member', reply: student },
+  updateStudent: {
+    method: 'patch',
+    path: '/students/:id',
+    summary: 'Change or move a student',
+    openTo: 'member',
+    body: updateStudentBody,
+    reply: student,
+  },
+  eraseStudent: {
+    method: 'delete',
+    path: '/students/:id',
+    summary: 'Erase an archived student and their history for good',
+    openTo: 'admin',
+  },
+  archiveStudent: {
+    method: 'post',
+    path: '/students/:id/archive',
+    summary: 'Archive a student',
+    openTo: 'member',
+    reply: student,
+  },
+  restoreStudent: {
+    method: 'post',
+    path: '/students/:id/restore',
+    summary: 'Bring a student back from the archive',
+    openTo: 'member',
+    body: restoreBody,
+    reply: student,
+  },
+  promoteStudent: {
+    method: 'post',
+    path: '/students/:id/promote',
+    summary: 'Promote a student at 100%; a repeat changes nothing',
+    openTo: 'member',
+    body: promoteBody,
+    reply: student,
+  },
+  correctPosition: {
+    method: 'post',
+    path: '/students/:id/corrections',
+    summary: "Correct a student's position",
+    openTo: 'member',
+    body: correctionBody,
+    reply: adjustment,
+    status: 201,
+  },
+  listAdjustments: {
+    method: 'get',
+    path: '/students/:id/adjustments',
+    summary: 'Promotions, corrections and portion changes, newest first',
+    openTo: 'member',
+    reply: z.array(adjustment),
+  },
+} as const satisfies Record<string, Route>;
