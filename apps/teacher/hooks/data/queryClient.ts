@@ -1,0 +1,26 @@
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+import type { Store } from '@/services/store';
+
+/** The first part of the key of every query that reads the phone's database. */
+export const LOCAL = 'local';
+
+// The default waits for a timer, which would put a frame of old figures between a save and the next screen.
+notifyManager.setScheduler(queueMicrotask);
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const rereadLocal = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [LOCAL] });
+
+/** Keeps the queries in step with a teacher's store, and forgets all of them when stopped. */
+export function followStore({ replica, outbox, directory }: Store): () => void {
+  const stops = [replica.revision, outbox.entries, directory].map((part) => part.subscribe(() => void rereadLocal()));
+  return () => {
+    for (const stop of stops) stop();
+    queryClient.clear();
+  };
+}

@@ -1,0 +1,102 @@
+import type { SignedIn, Tokens } from '@tasmee/contract';
+import type { Locale } from '@tasmee/rules';
+import { api } from '../api';
+import type { SignInBody, SignUpBody } from '../api/client.generated';
+import { createSend, type Connection } from '../api/http';
+import type { Send } from '../api/request';
+import { clearStore, openStore } from '../store';
+import type { LocalDatabase } from '../store/database';
+import { KeyValues } from '../store/key-values';
+import { Clock, type DeviceClock } from '../sync/clock';
+import { watched } from '../watched';
+import { openAccount, type Account } from './account';
+
+interface KeptSession extends Tokens {
+  serverUrl: string;
+  teacherId: string;
+}
+
+/** Who is signed in on this phone, and what belongs to the phone itself. */
+export class Phone {
+  readonly account = watched<Account | null>(null);
+  /** For the calls that need no sign-in. */
+  readonly send: Send;
+
+  private constructor(
+    private readonly database: LocalDatabase,
+    private readonly connection: Connection,
+    readonly values: KeyValues,
+    readonly clock: Clock,
+  ) {
+    this.send = createSend(connection);
+  }
+
+  static async open(database: LocalDatabase, connection: Connection, deviceClock: DeviceClock): Promise<Phone> {
+    const values = await KeyValues.load(database, '');
+    const phone = new Phone(database, connection, values, new Clock(values, deviceClock));
+    const session = values.get<KeptSession>('session');
+    if (session?.serverUrl === connection.serverUrl) phone.account.set(await phone.accountOf(session));
+    return phone;
+  }
+
+  async signIn(body: SignInBody): Promise<void> {
+    await this.enter(await api.signIn(body, this.send));
+  }
+
+  async signUp(body: SignUpBody): Promise<void> {
+    await this.enter(await api.signUp({ ...body, locale: this.connection.locale() }, this.send));
+  }
+
+  /** Clears all but the unsynced records, which wait for this same teacher unless the account was deleted. */
+  async signOut({ accountDeleted = false } = {}): Promise<void> {
+    const account = this.account.get();
+    const session = this.values.get<KeptSession>('session');
+    if (!account || !session) return;
+    await this.leave(account);
+    // Offline the server is not told, but the tokens are gone from the only place that held them.
+    void Promise.allSettled([api.signOut({ refreshToken: session.refreshToken }, this.send)]);
+    // A pull still under way would fill the store again.
+    this.leaving = account.syncer.idle().then(() => clearStore(account.store, !accountDeleted));
+    await this.leaving;
+  }
+
+  /** The server words praise in the teacher's language, so it hears of a change at the next sync. */
+  async keepLanguage(locale: Locale): Promise<void> {
+    await this.values.set('language', locale);
+    const account = this.account.get();
+    await account?.store.values.set('localeToTell', locale);
+    void account?.syncer.sync();
+  }
+
+  private leaving: Promise<unknown> = Promise.resolve();
+
+  private async enter({ accessToken, refreshToken, teacher }: SignedIn) {
+    await Promise.allSettled([this.leaving]);
+    const session = { accessToken, refreshToken, teacherId: teacher.id, serverUrl: this.connection.serverUrl };
+    const account = await this.accountOf(session);
+    const locale = this.connection.locale();
+    if (locale !== teacher.locale) await account.store.values.set('localeToTell', locale);
+    await this.values.set('session', session);
+    this.account.set(account);
+  }
+
+  private async leave(account: Account) {
+    if (this.account.get() !== account) return;
+    await this.values.set('session', undefined);
+    this.account.set(null);
+  }
+
+  private async accountOf(session: KeptSession): Promise<Account> {
+    const store = await openStore(this.database, session.teacherId);
+    const account = openAccount(session, store, this.clock, this.connection, {
+      keep: (tokens) =>
+        this.database.write(async (tx) => {
+          const stillIn = this.account.get() === account && this.values.get('session') !== undefined;
+          if (stillIn) await this.values.setIn(tx, 'session', { ...session, ...tokens });
+        }),
+      // The store stays: a restore from backup also ends sign-ins, and then this phone may hold the only copy.
+      expire: () => this.leave(account),
+    });
+    return account;
+  }
+}

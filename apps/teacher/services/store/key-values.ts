@@ -1,0 +1,37 @@
+import type { LocalDatabase, Transaction } from './database';
+
+/** One owner's small values, all held in memory. The caller names a value's type; it is whatever was last set. */
+export class KeyValues {
+  private constructor(
+    private readonly database: LocalDatabase,
+    private readonly owner: string,
+    private readonly values: Map<string, unknown>,
+  ) {}
+
+  static async load(database: LocalDatabase, owner: string): Promise<KeyValues> {
+    const rows = await database.read(({ all }) =>
+      all<{ key: string; value: string }>('select key, value from key_values where owner = ?', owner),
+    );
+    return new KeyValues(database, owner, new Map(rows.map(({ key, value }) => [key, JSON.parse(value)])));
+  }
+
+  get<Value>(key: string): Value | undefined {
+    return this.values.get(key) as Value | undefined;
+  }
+
+  /** `undefined` removes the key. */
+  set(key: string, value: unknown): Promise<void> {
+    return this.database.write((tx) => this.setIn(tx, key, value));
+  }
+
+  async setIn(tx: Transaction, key: string, value: unknown): Promise<void> {
+    if (value === undefined) await tx.run('delete from key_values where owner = ? and key = ?', this.owner, key);
+    else await tx.run('replace into key_values values (?, ?, ?)', this.owner, key, JSON.stringify(value));
+    tx.onCommit(() => this.values.set(key, value));
+  }
+
+  async clear(tx: Transaction): Promise<void> {
+    await tx.run('delete from key_values where owner = ?', this.owner);
+    tx.onCommit(() => this.values.clear());
+  }
+}

@@ -1,0 +1,48 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import type { Account } from '../session/account';
+import { isPending } from '../store/unsent';
+
+/** Lets the screen answer a save before the sync takes the processor. */
+const AFTER_SAVE_MS = 400;
+const FIRST_RETRY_MS = 2000;
+const QUIET_MS = 60_000;
+
+/** Syncs now, after each save, on reconnect, on return to the app, and again after a failure, ever more slowly. */
+export function keepInSync({ syncer, store }: Account): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retryMs = FIRST_RETRY_MS;
+
+  function syncIn(delay: number) {
+    clearTimeout(timer);
+    timer = setTimeout(() => void syncer.sync(), delay);
+  }
+
+  function resume() {
+    retryMs = FIRST_RETRY_MS;
+    syncIn(0);
+  }
+
+  const stopWatchingRuns = syncer.status.subscribe(() => {
+    const { running, failure } = syncer.status.get();
+    if (running) return clearTimeout(timer);
+    if (failure) syncIn(retryMs);
+    else if (AppState.currentState !== 'background') syncIn(QUIET_MS);
+    retryMs = failure ? Math.min(2 * retryMs, QUIET_MS) : FIRST_RETRY_MS;
+  });
+  const stopWatchingSaves = store.outbox.entries.subscribe(() => {
+    // A run under way sends whatever is pending before it ends.
+    if (!syncer.status.get().running && store.outbox.entries.get().some(isPending)) syncIn(AFTER_SAVE_MS);
+  });
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && resume());
+  const focus = AppState.addEventListener('change', (state) => state === 'active' && resume());
+  resume();
+
+  return () => {
+    clearTimeout(timer);
+    stopWatchingRuns();
+    stopWatchingSaves();
+    network.remove();
+    focus.remove();
+  };
+}
