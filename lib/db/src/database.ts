@@ -22,4 +22,3 @@ export interface Database extends Session {
 }
 
 export const SNAPSHOT_MODE = 'isolation level repeatable read, read only';
-export const ORM_OPTIONS = { casing: 'snake_case' } as const;

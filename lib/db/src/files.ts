@@ -1,4 +1,8 @@
 import fs from 'node:fs';
+import { join } from 'node:path';
+
+/** Where the embedded engine's own files are, within the data folder. */
+export const clusterIn = (dir: string) => join(dir, 'database');
 
 /** Forces a file, or a directory's list of names, to the disk. */
 export function syncPath(path: string): void {

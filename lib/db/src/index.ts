@@ -1,4 +1,4 @@
 export * from './schema';
 export type { Database, Session } from './database';
 export { isDatabaseUnavailable, StorageError } from './errors';
-export { openDatabase, type DatabaseLocation } from './open';
+export { isDatabaseFolder, openDatabase, type DatabaseLocation } from './open';

@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import type { Database } from './database';
+import { clusterIn } from './files';
 import { migrate } from './migrate';
 
 export type DatabaseLocation = { url: string } | { dir: string } | { memory: true };
@@ -21,3 +23,6 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
     throw error;
   }
 }
+
+/** Whether `openDatabase({ dir })` would find a database there, rather than make one. */
+export const isDatabaseFolder = (dir: string) => existsSync(clusterIn(dir));

@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { ORM_OPTIONS, SNAPSHOT_MODE, type Database, type Session } from './database';
+import { SNAPSHOT_MODE, type Database, type Session } from './database';
 
 const RECONNECT_MS = 500;
 // Prepared statements live as long as their connection, so their number is bounded.
@@ -30,7 +30,7 @@ function statementName(text: string): string | undefined {
 
 function sessionOn(client: pg.Pool | pg.PoolClient): Session {
   return {
-    orm: drizzle(client, ORM_OPTIONS),
+    orm: drizzle(client),
     query: async (text, values) => (await client.query({ text, values, name: values && statementName(text) })).rows,
   };
 }

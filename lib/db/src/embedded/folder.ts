@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import type { Database } from '../database';
-import { syncPath } from '../files';
+import { clusterIn, syncPath } from '../files';
 import { durableOptions } from './durable';
 import { databaseOn, startEngine } from './engine';
 import { lockFolder } from './lock';
@@ -36,7 +36,7 @@ export async function openFolder(path: string): Promise<Database> {
   await mkdir(dir, { recursive: true, mode: 0o700 });
   const unlock = await lockFolder(dir);
   try {
-    const cluster = join(dir, 'database');
+    const cluster = clusterIn(dir);
     if (!existsSync(cluster)) await create(cluster);
     const database = databaseOn(await startEngine(durableOptions(cluster)), 'embedded');
     const stopUpkeep = scheduleUpkeep(database);
