@@ -9,6 +9,7 @@ export const LIMITS = {
   pages: 604,
   syncBatch: 500,
   studentsInCircle: 500,
+  levels: 1000,
   jsonBytes: 2 * 1024 * 1024,
   rosterBytes: 2 * 1024 * 1024,
   rosterUnpackedBytes: 20 * 1024 * 1024,

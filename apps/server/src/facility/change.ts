@@ -1,5 +1,6 @@
 import type { Session } from '@tasmee/db';
-import { isMember, readCaller, type Member } from '../accounts/caller';
+import { announceRights } from '../access/rights';
+import { isMember, readCaller, type Caller, type Member } from '../accounts/caller';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 
@@ -17,6 +18,28 @@ export function changeFacility<Result>(
     if (!current) throw new Refusal('unauthorized');
     if (!isMember(current) || current.facility.id !== caller.facility.id) throw new Refusal('no_facility');
     if (caller.teacher.isAdmin && !current.teacher.isAdmin) throw new Refusal('forbidden');
+    await announceRights(tx, current.facility.id);
+    return work(tx, current);
+  });
+}
+
+/** Holds the caller's own row until the commit, and gives them as they then are. Lock any facility first. */
+export async function lockCaller(tx: Session, { teacher, signInId }: Caller): Promise<Caller> {
+  await tx.query('select from teachers where id = $1 for no key update', [teacher.id]);
+  const current = await readCaller(tx, signInId);
+  if (!current) throw new Refusal('unauthorized');
+  return current;
+}
+
+/** A write to the caller's own account, which takes its turn in their facility if they have one. */
+export function changeAccount<Result>(
+  { database, caller }: Pick<Services, 'database'> & { caller: Caller },
+  work: (tx: Session, caller: Caller) => Promise<Result>,
+): Promise<Result> {
+  if (isMember(caller)) return changeFacility({ database, caller }, work);
+  return database.transaction(async (tx) => {
+    const current = await lockCaller(tx, caller);
+    if (isMember(current)) throw new Refusal('already_member');
     return work(tx, current);
   });
 }

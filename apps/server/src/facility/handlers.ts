@@ -1,3 +1,92 @@
+import type { Facility } from '@tasmee/contract';
+import { circles, facilities, teachers, type Session } from '@tasmee/db';
+import { mayBelongTo } from '@tasmee/rules';
+import { and, eq } from 'drizzle-orm';
+import { limitByAccount } from '../accounts/attempts';
+import { readCaller, type Caller } from '../accounts/caller';
+import { lockCircles } from '../circles/rows';
 import type { Handlers } from '../http/handlers';
+import { found, Refusal } from '../http/refusal';
+import { checkCircles, checkStaff } from './arrangement';
+import { branchHandlers } from './branches';
+import { changeFacility, lockCaller } from './change';
+import { readFacilityDay } from './day';
+import { unusedInviteCode } from './invite-codes';
+import { levelHandlers } from './levels';
+import { staffHandlers } from './staff';
 
-export const facilityHandlers = {} satisfies Handlers;
+const facilityOf = async (tx: Session, { signInId }: Caller): Promise<Facility> =>
+  found((await readCaller(tx, signInId))?.facility);
+
+async function admit(tx: Session, caller: Caller, to: Pick<Facility, 'id' | 'type'>, isAdmin: boolean) {
+  if (caller.facility) throw new Refusal('already_member');
+  if (!mayBelongTo(to.type, caller.teacher.gender)) throw new Refusal('women_only');
+  await tx.orm.update(teachers).set({ facilityId: to.id, isAdmin }).where(eq(teachers.id, caller.teacher.id));
+  return facilityOf(tx, caller);
+}
+
+const hundredths = (penalty: number) => Math.round(penalty * 100);
+
+export const facilityHandlers = {
+  createFacility: ({ database, caller, body }) =>
+    database.transaction(async (tx) => {
+      const current = await lockCaller(tx, caller);
+      if (current.facility && current.facility.id === body.id) return current.facility;
+      const fields = { ...body, inviteCode: await unusedInviteCode(tx) };
+      const [created] = await tx.orm.insert(facilities).values(fields).onConflictDoNothing().returning();
+      return admit(tx, current, found(created), true);
+    }),
+
+  async joinFacility(call) {
+    const { database, caller, body } = call;
+    const joined = await limitByAccount(call, 'invite', caller.teacher.id, () =>
+      database.transaction(async (tx) => {
+        const invited = eq(facilities.inviteCode, body.inviteCode);
+        const [facility] = await tx.orm.select().from(facilities).where(invited).for('no key update');
+        if (!facility) return null;
+        const current = await lockCaller(tx, caller);
+        return current.facility?.id === facility.id ? current.facility : admit(tx, current, facility, false);
+      }),
+    );
+    if (!joined) throw new Refusal('code_not_found', { field: 'inviteCode' });
+    return joined;
+  },
+
+  getFacility: async ({ caller }) => caller.facility,
+
+  updateFacility: (call) =>
+    changeFacility(call, async (tx, caller) => {
+      const { id, mistakePenalty, hesitationPenalty, ...settings } = { ...caller.facility, ...call.body };
+      const penalties = {
+        mistakeHundredths: hundredths(mistakePenalty),
+        hesitationHundredths: hundredths(hesitationPenalty),
+      };
+      await tx.orm
+        .update(facilities)
+        .set({ ...settings, ...penalties })
+        .where(eq(facilities.id, id));
+      const facility = await facilityOf(tx, caller);
+      await checkStaff(tx, facility);
+      await checkCircles(tx, facility, call.now());
+      if (facility.type === 'remote') {
+        const inPerson = and(eq(circles.facilityId, id), eq(circles.remote, false));
+        await lockCircles(tx, inPerson);
+        await tx.orm.update(circles).set({ remote: true }).where(inPerson);
+      }
+      return facility;
+    }),
+
+  renewInviteCode: (call) =>
+    changeFacility(call, async (tx, { facility }) => {
+      const inviteCode = await unusedInviteCode(tx);
+      await tx.orm.update(facilities).set({ inviteCode }).where(eq(facilities.id, facility.id));
+      return { ...facility, inviteCode };
+    }),
+
+  getFacilityDay: ({ database, caller, query, now }) =>
+    readFacilityDay(database, caller.facility.id, query.date ?? new Date(now()).toISOString().slice(0, 10)),
+
+  ...staffHandlers,
+  ...branchHandlers,
+  ...levelHandlers,
+} satisfies Handlers;

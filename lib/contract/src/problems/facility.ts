@@ -1,3 +1,91 @@
-import type { Wording } from './wording';
+import { invalid, refusal, type Wording } from './wording';
 
-export const facilityProblems = {} satisfies Record<string, Wording>;
+const coded = (code: string, en: string, ar: string): Wording => ({ ...refusal(en, ar), code });
+
+export const facilityProblems = {
+  code_not_found: { status: 404, en: 'Code not found', ar: 'الرمز غير موجود' },
+  already_member: refusal(
+    'You already belong to a facility. Leave it first.',
+    '[أنت منضم|أنتِ منضمة] إلى جهة. [غادرها|غادريها] أولًا.',
+  ),
+  last_admin: refusal(
+    '{name} is the only admin. Make another teacher an admin first.',
+    '{name} <هو المشرف الوحيد|هي المشرفة الوحيدة>. [أسند|أسندي] الإشراف إلى <غيره|غيرها> أولًا.',
+  ),
+  only_teacher: refusal(
+    'You are the only teacher, so nobody could open the students’ records again. First invite another teacher and make them an admin, or archive and erase the students.',
+    '[أنت المعلم الوحيد|أنتِ المعلمة الوحيدة]، ولن يصل أحد إلى سجلات الطلاب [بعدك|بعدكِ]. [ادعُ معلمًا آخر وأسند إليه|ادعي معلمة أخرى وأسندي إليها] الإشراف، أو [أرشف الطلاب واحذفهم|أرشفي الطلاب واحذفيهم] نهائيًا.',
+  ),
+
+  women_only: refusal('A women’s centre is for female teachers only.', 'الدار النسائية للمعلمات فقط.'),
+  man_on_staff: coded(
+    'women_only',
+    'A women’s centre is for female teachers only, and {name} is one of its teachers.',
+    'الدار النسائية للمعلمات فقط، و{name} من معلمي الجهة.',
+  ),
+  boys_circle: coded(
+    'women_only',
+    '“{circle}” cannot be a boys’ circle in a women’s centre. Boys join a mixed circle there.',
+    'لا تكون «{circle}» حلقة بنين في دار نسائية. يُسجَّل البنون فيها في حلقة مختلطة.',
+  ),
+  man_in_womens_branch: coded(
+    'women_only',
+    '{name} cannot teach or cover “{circle}”: a women-only branch has female teachers only.',
+    'لا يمكن أن يتولى {name} حلقة «{circle}»: الفرع النسائي للمعلمات فقط.',
+  ),
+  same_gender: refusal(
+    '{name} cannot teach or cover “{circle}”: here boys have a male teacher and girls a female one.',
+    'لا يمكن أن <يتولى|تتولى> {name} حلقة «{circle}»: في هذه الجهة للبنين معلم وللبنات معلمة.',
+  ),
+  student_outside_audience: coded(
+    'audience',
+    '{name} is in this circle, and would no longer fit it. Move them first.',
+    '{name} <مسجّل|مسجّلة> في الحلقة ولا <تناسبه|تناسبها> هذه الفئة. [انقل|انقلي]<ه|ها> أولًا.',
+  ),
+  students_outside_audience: coded(
+    'audience',
+    'Some of this circle’s students would no longer fit it. Ask its teacher to move them first.',
+    'في الحلقة من لا تناسبه هذه الفئة. [اطلب|اطلبي] من معلمتها نقلهم أولًا.',
+  ),
+  female_admin_needed: coded(
+    'women_only',
+    '“{branch}” is women-only and has students, so only a female admin can do this.',
+    '«{branch}» فرع نسائي فيه طالبات، فهذا الإجراء لمشرفة فقط.',
+  ),
+  womens_meeting_link: coded(
+    'women_only',
+    'In a women-only branch, the circle’s teacher or a female admin sets the meeting link.',
+    'رابط اللقاء في الفرع النسائي تضعه معلمة الحلقة أو إحدى المشرفات.',
+  ),
+  admin_gender_change: coded(
+    'women_only',
+    'This would open the students of “{branch}” to you. Ask another admin to take your admin role first.',
+    'هذا التغيير يفتح لك بيانات طالبات «{branch}». اطلب من مشرف آخر سحب الإشراف منك أولًا.',
+  ),
+  no_meeting_day: refusal(
+    '“{circle}” would meet on none of the facility’s study days.',
+    'لن يوافق أيٌّ من أيام «{circle}» أيام الدراسة في الجهة.',
+  ),
+  cover_is_teacher: invalid(
+    '{name} already teaches this circle. Choose someone else to cover it.',
+    '{name} <هو معلم|هي معلمة> الحلقة. [اختر|اختاري] <غيره|غيرها> للنيابة.',
+  ),
+
+  branch_in_use: refusal('Move or close “{circle}” first.', '[انقل|انقلي] حلقة «{circle}» أو [أغلقها|أغلقيها] أولًا.'),
+  branch_keeps_archive: coded(
+    'women_only',
+    '“{branch}” keeps its former students’ records from male admins. A female admin must lift its women-only mark first.',
+    'يحجب فرع «{branch}» سجلات طالباته السابقات عن المشرفين. يلزم أن ترفع مشرفةٌ صفة «نسائي» عنه أولًا.',
+  ),
+  circle_in_use: refusal('Move or archive its students first.', '[انقل|انقلي] طلاب الحلقة أو [أرشفهم|أرشفيهم] أولًا.'),
+  level_in_use: refusal('Move students first', '[انقل|انقلي] الطلاب أولًا'),
+  levels_changed: refusal(
+    'The list must name each level once. Reload the levels and try again.',
+    'يجب أن تضم القائمة كل مستوى مرة واحدة. [حدّث|حدّثي] المستويات ثم [أعد|أعيدي] المحاولة.',
+  ),
+  levels_exist: refusal(
+    'The 30 juz can only start an empty list of levels.',
+    'لا تُضاف الأجزاء الثلاثون إلا إلى قائمة مستويات فارغة.',
+  ),
+  too_many_levels: refusal('A facility has at most 1,000 levels.', 'لا تزيد مستويات الجهة على 1000 مستوى.'),
+} satisfies Record<string, Wording>;

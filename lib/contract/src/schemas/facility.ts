@@ -45,7 +45,7 @@ export type Level = z.infer<typeof level>;
 
 export const createLevelBody = z.object({ id: chosenId, name, sizePages: levelSize });
 export const updateLevelBody = createLevelBody.omit({ id: true }).partial();
-export const levelOrderBody = z.object({ ids: z.array(id).max(1000) });
+export const levelOrderBody = z.object({ ids: z.array(id).max(LIMITS.levels) });
 export const juzLevelsBody = z.object({ direction });
 
 export const circleDay = z

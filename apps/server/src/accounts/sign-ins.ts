@@ -1,0 +1,57 @@
+import type { Tokens } from '@tasmee/contract';
+import { refreshTokens, signIns, type Session } from '@tasmee/db';
+import { announceRights } from '../access/rights';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { issueAccessToken } from './access-tokens';
+import { digestOf, newToken } from './secrets';
+
+const IDLE_LIFETIME_MS = 365 * 86_400_000;
+/** Each retry of a refresh whose reply was lost leaves a successor. Only the last few can still be on their way. */
+const SUCCESSORS_KEPT = 20;
+
+const idleSince = ({ now }: Services) => new Date(now() - IDLE_LIFETIME_MS);
+
+async function issueTokens(tx: Session, services: Services, signInId: string, parentHash?: string): Promise<Tokens> {
+  const refreshToken = newToken();
+  const createdAt = new Date(services.now());
+  await tx.orm.insert(refreshTokens).values({ hash: digestOf(refreshToken), signInId, parentHash, createdAt });
+  return { accessToken: await issueAccessToken(services, signInId), refreshToken };
+}
+
+export async function startSignIn(tx: Session, services: Services, teacherId: string): Promise<Tokens> {
+  await tx.query(
+    `delete from sign_ins s where teacher_id = $1
+       and not exists (select from refresh_tokens r where r.sign_in_id = s.id and r.created_at > $2)`,
+    [teacherId, idleSince(services)],
+  );
+  const [signIn] = await tx.orm.insert(signIns).values({ teacherId }).returning();
+  return issueTokens(tx, services, signIn!.id);
+}
+
+/** Using a token ends the one before it, and not itself: the reply that carries its successor may be lost. */
+export const rotateTokens = (services: Services, refreshToken: string): Promise<Tokens> =>
+  services.database.transaction(async (tx) => {
+    const hash = digestOf(refreshToken);
+    const signInOfToken = 'select sign_in_id as id from refresh_tokens where hash = $1 and created_at > $2';
+    const token = [hash, idleSince(services)];
+    await tx.query(`select from sign_ins where id = (${signInOfToken}) for no key update`, token);
+    const [signIn] = await tx.query<{ id: string }>(signInOfToken, token);
+    if (!signIn) throw new Refusal('unauthorized');
+    await tx.query(
+      `delete from refresh_tokens where sign_in_id = $1 and hash <> $2 and hash not in (
+         select hash from refresh_tokens where sign_in_id = $1 and parent_hash = $2 order by created_at desc limit $3)`,
+      [signIn.id, hash, SUCCESSORS_KEPT - 1],
+    );
+    return issueTokens(tx, services, signIn.id, hash);
+  });
+
+export const endSignIn = ({ database }: Services, refreshToken: string): Promise<void> =>
+  database.transaction(async (tx) => {
+    const [ended] = await tx.query<{ facilityId: string | null }>(
+      `delete from sign_ins s using refresh_tokens r, teachers t
+       where r.hash = $1 and s.id = r.sign_in_id and t.id = s.teacher_id returning t.facility_id as "facilityId"`,
+      [digestOf(refreshToken)],
+    );
+    if (ended) await announceRights(tx, ended.facilityId);
+  });

@@ -1,0 +1,22 @@
+import type { CircleDay } from '@tasmee/contract';
+import type { Session } from '@tasmee/db';
+import type { Day } from '@tasmee/rules';
+
+// Counts what `attendanceOn` and `heardOn` would give for each active student. A student who is away is not heard.
+const DAY = `
+  select c.id as "circleId", c.name, c.branch_id as "branchId", c.teacher_id as "teacherId",
+    count(s.id) as students,
+    count(*) filter (where d.status is not null or d.heard) as marked,
+    count(*) filter (where coalesce(d.status in ('present', 'late'), d.heard)) as attending,
+    count(*) filter (where d.heard and coalesce(d.status in ('present', 'late'), true)) as heard
+  from circles c
+  left join students s on s.facility_id = $1 and s.circle_id = c.id and s.status = 'active'
+  left join lateral (
+    select mark->>'status' as status, recitation->>'deleted' = 'false' as heard
+    from student_days where facility_id = $1 and student_id = s.id and date = $2 limit 1
+  ) d on true
+  where c.facility_id = $1 and not c.closed
+  group by c.id order by c.number`;
+
+export const readFacilityDay = (session: Session, facilityId: string, date: Day): Promise<CircleDay[]> =>
+  session.query<CircleDay>(DAY, [facilityId, date]);
