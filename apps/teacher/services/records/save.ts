@@ -54,9 +54,11 @@ async function queue<Change extends { studentId: string; date: Day }>(
     const file = files.get(studentId);
     if (!file || !facility) throw refusal(account, 'not_found');
     const day = dayIn(file.history.days, date);
-    const timeOf = (version: StudentDay) => (version[kind] ? stampTime(version[kind].editedAt) : 0);
-    const replaces = timeOf(dayIn(stored.get(studentId)?.days ?? [], date));
-    const now = Math.max(clock.now(), replaces + 1, timeOf(day) + 1);
+    const timesIn = (version: StudentDay) => (version[kind] ? [stampTime(version[kind].editedAt)] : []);
+    const seen = [dayIn(stored.get(studentId)?.days ?? [], date), day].flatMap(timesIn);
+    const now = Math.max(clock.now(), ...seen.map((time) => time + 1));
+    // Any earlier unsynced version may have reached the server, with only its reply lost.
+    const replaces = [...new Set([...(store.outbox.find(kind, studentId, date)?.replaces ?? []), ...seen])];
 
     const { plannedPages } = lessonOn(file.history, file.course, date);
     const context = { ...facility, ...file.course, plannedPages, now, teacherId: store.teacherId };

@@ -2,7 +2,7 @@ import type { Tokens } from '@tasmee/contract';
 import type { Locale } from '@tasmee/rules';
 import { api } from '../api';
 import { createSend, type Connection, type Credentials } from '../api/http';
-import { Refused } from '../failures';
+import { Refused, Unreachable } from '../failures';
 import type { Store } from '../store';
 import type { Clock } from '../sync/clock';
 import type { SyncParts } from '../sync/parts';
@@ -22,18 +22,24 @@ interface Keeper {
   expire: () => Promise<void>;
 }
 
+/** A captive portal may answer in JSON too. */
+export function realTokens<Reply extends Tokens>(reply: Reply): Reply {
+  if (!reply.accessToken || !reply.refreshToken) throw new Unreachable();
+  return reply;
+}
+
 function credentialsOf(tokens: Tokens, connection: Connection, keeper: Keeper): Credentials {
   const send = createSend(connection);
   let renewal: Promise<void> | null = null;
 
   async function refresh() {
     try {
-      const renewed = await api.refresh({ refreshToken: tokens.refreshToken }, send);
+      const renewed = await api.refresh({ refreshToken: tokens.refreshToken }, send).then(realTokens);
       // Stored before it is used, as its first use ends the old one.
       await keeper.keep(renewed);
       tokens = renewed;
     } catch (error) {
-      if (error instanceof Refused && error.status === 401) await keeper.expire();
+      if (error instanceof Refused && error.problem.code === 'unauthorized') await keeper.expire();
       throw error;
     } finally {
       renewal = null;

@@ -9,7 +9,7 @@ import type { LocalDatabase } from '../store/database';
 import { KeyValues } from '../store/key-values';
 import { Clock, type DeviceClock } from '../sync/clock';
 import { watched } from '../watched';
-import { openAccount, type Account } from './account';
+import { openAccount, realTokens, type Account } from './account';
 
 interface KeptSession extends Tokens {
   serverUrl: string;
@@ -21,6 +21,8 @@ export class Phone {
   readonly account = watched<Account | null>(null);
   /** For the calls that need no sign-in. */
   readonly send: Send;
+  /** The last sign-in's work on the database, which must end before the same teacher's store is opened again. */
+  private leaving: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly database: LocalDatabase,
@@ -56,7 +58,7 @@ export class Phone {
     // Offline the server is not told, but the tokens are gone from the only place that held them.
     void Promise.allSettled([api.signOut({ refreshToken: session.refreshToken }, this.send)]);
     // A pull still under way would fill the store again.
-    this.leaving = account.syncer.idle().then(() => clearStore(account.store, !accountDeleted));
+    this.leaving = this.leaving.then(() => clearStore(account.store, !accountDeleted));
     await this.leaving;
   }
 
@@ -68,9 +70,9 @@ export class Phone {
     void account?.syncer.sync();
   }
 
-  private leaving: Promise<unknown> = Promise.resolve();
-
-  private async enter({ accessToken, refreshToken, teacher }: SignedIn) {
+  private async enter(reply: SignedIn) {
+    const { accessToken, refreshToken, teacher } = realTokens(reply);
+    await this.leave(this.account.get());
     await Promise.allSettled([this.leaving]);
     const session = { accessToken, refreshToken, teacherId: teacher.id, serverUrl: this.connection.serverUrl };
     const account = await this.accountOf(session);
@@ -80,9 +82,10 @@ export class Phone {
     this.account.set(account);
   }
 
-  private async leave(account: Account) {
-    if (this.account.get() !== account) return;
+  private async leave(account: Account | null) {
+    if (!account || this.account.get() !== account) return;
     await this.values.set('session', undefined);
+    this.leaving = account.syncer.stop();
     this.account.set(null);
   }
 

@@ -53,7 +53,7 @@ export class Outbox {
   }
 
   private remember(put: readonly Unsent[], drop: readonly Unsent[]) {
-    for (const entry of drop) this.byKey.delete(keyOf(entry));
+    for (const entry of [...drop, ...put]) this.byKey.delete(keyOf(entry));
     for (const entry of put) this.byKey.set(keyOf(entry), entry);
     const entries = [...this.byKey.values()];
     const touched = new Map([...put, ...drop].map(({ student }) => [student.id, [] as Unsent[]]));

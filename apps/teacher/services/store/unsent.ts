@@ -16,9 +16,9 @@ export type Unsent = KindedRecord & {
   /** A copy, so that the record stays readable once its student is out of reach. */
   student: { id: string; circleId: string; name: string; gender: Gender };
   delivery: Delivery;
-  /** The phone's uncorrected clock at the save, and the time of the server's version then: both serve a restamp. */
+  /** The phone's uncorrected clock at the save, and the times of the versions it was made over: both serve a restamp. */
   madeAt: number;
-  replaces: number;
+  replaces: number[];
   /** The server had it before it was restored from a backup. */
   resent?: boolean;
 };

@@ -62,8 +62,12 @@ function settle(parts: SyncParts, batch: Unsent[], results: Result[]): Promise<v
       const student = students.get(entry.student.id);
       if (student && result.outcome !== 'refused') {
         const changed = days.get(entry.student.id) ?? [];
-        const day = withRecord(dayIn([...changed, ...student.days], entry.date), storedIn(result.record));
-        days.set(entry.student.id, mergeDays(changed, [day]));
+        const day = dayIn([...changed, ...student.days], entry.date);
+        const held = day[entry.kind];
+        // A restored server can answer with less than this phone holds, and then this may be the only copy.
+        if (!held || stampTime(held.editedAt) < stampTime(result.record.editedAt)) {
+          days.set(entry.student.id, mergeDays(changed, [withRecord(day, storedIn(result.record))]));
+        }
       }
       // The reply is about the version that was sent, and not about one saved while it travelled.
       if (!outbox.holds(entry)) return;

@@ -1,5 +1,5 @@
 import type { StudentChange } from '@tasmee/contract';
-import { isAway, stampDay, stampTime } from '@tasmee/rules';
+import { isAway, LIMITS, stampDay, stampTime } from '@tasmee/rules';
 import type { Store } from '../store';
 import type { Transaction } from '../store/database';
 import { dayIn, isUnsynced, studentOf, withPending, type KindedRecord, type Unsent } from '../store/unsent';
@@ -7,9 +7,11 @@ import type { Clock } from './clock';
 
 export const pendingAgain = (entry: Unsent): Unsent => ({ ...entry, delivery: { state: 'pending' } });
 
-/** The entry as of when it was really made, now that the clock's error is known. */
+/** The entry as of when it was really made, but still later than each replaced version that the server may hold. */
 export function restamped(entry: Unsent, clock: Clock, time = clock.correct(entry.madeAt)): Unsent {
-  const editedAt = clock.stamp(Math.max(Math.min(time, clock.now()), entry.replaces + 1));
+  const now = clock.now();
+  const acceptable = entry.replaces.filter((replaced) => replaced <= now + LIMITS.clockAheadMs);
+  const editedAt = clock.stamp(Math.max(Math.min(time, now), ...acceptable.map((replaced) => replaced + 1)));
   return entry.kind === 'mark'
     ? { ...entry, record: { ...entry.record, editedAt } }
     : { ...entry, record: { ...entry.record, editedAt, enteredOn: stampDay(editedAt) } };
@@ -45,7 +47,7 @@ export async function queueAfterRestore(tx: Transaction, { replica, outbox }: St
       return records.flatMap((held): Unsent[] => {
         const own = held && outbox.find(held.kind, profile.id, date);
         if (!held || (own && isUnsynced(own))) return [];
-        const origin = { madeAt: clock.device.now(), replaces: 0, resent: true };
+        const origin = { madeAt: clock.device.now(), replaces: [], resent: true };
         return [{ ...held, ...origin, date, student: studentOf(profile), delivery: { state: 'pending' } }];
       });
     }),

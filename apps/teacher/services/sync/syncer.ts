@@ -1,5 +1,6 @@
 import type { Locale } from '@tasmee/rules';
 import { api } from '../api';
+import { Unreachable } from '../failures';
 import { isPending } from '../store/unsent';
 import { watched } from '../watched';
 import type { SyncParts } from './parts';
@@ -18,6 +19,7 @@ export class Syncer {
   readonly status = watched<SyncStatus>({ running: false, failure: null });
   private current: Promise<Error | null> = Promise.resolve(null);
   private next: Promise<Error | null> | null = null;
+  private stopped = false;
 
   constructor(private readonly parts: SyncParts) {}
 
@@ -29,9 +31,10 @@ export class Syncer {
     }));
   }
 
-  /** Resolves once no run is under way or waiting. */
-  async idle(): Promise<void> {
-    await (this.next ?? this.current);
+  /** Resolves once the run under way has ended. No other starts. */
+  async stop(): Promise<void> {
+    this.stopped = true;
+    await this.current;
   }
 
   private async run(): Promise<Error | null> {
@@ -46,6 +49,7 @@ export class Syncer {
 
   private async exchange() {
     const { store, send } = this.parts;
+    if (this.stopped) throw new Unreachable();
     const locale = store.values.get<Locale>('localeToTell');
     if (locale) {
       await api.updateProfile({ locale }, send);

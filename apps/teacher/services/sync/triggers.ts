@@ -27,6 +27,7 @@ export function keepInSync({ syncer, store }: Account): () => void {
     const { running, failure } = syncer.status.get();
     if (running) return clearTimeout(timer);
     if (failure) syncIn(retryMs);
+    else if (store.outbox.entries.get().some(isPending)) syncIn(AFTER_SAVE_MS);
     else if (AppState.currentState !== 'background') syncIn(QUIET_MS);
     retryMs = failure ? Math.min(2 * retryMs, QUIET_MS) : FIRST_RETRY_MS;
   });
