@@ -1,5 +1,6 @@
 import { describeProblem, PROBLEMS, type ProblemKey } from '@tasmee/contract/problems';
 import {
+  isAttending,
   judgeMark,
   judgeRecitation,
   lessonOn,
@@ -15,8 +16,8 @@ import {
 import { Refused } from '../failures';
 import type { Account } from '../session/account';
 import type { Transaction } from '../store/database';
-import { dayIn, studentOf, type RecordKind, type Unsent } from '../store/unsent';
-import { pendingAgain, resendNowAttended, restamped } from '../sync/resend';
+import { awaitsAttendance, dayIn, studentOf, type RecordKind, type Unsent } from '../store/unsent';
+import { pendingAgain, restamped } from '../sync/resend';
 import { readFiles } from './students';
 
 export interface MarkChange {
@@ -70,9 +71,15 @@ async function queue<Change extends { studentId: string; date: Day }>(
   await store.outbox.change(tx, entries);
 }
 
-export async function saveMarks(account: Account, changes: readonly MarkChange[]): Promise<void> {
-  await account.store.database.write((tx) => queue(tx, account, 'mark', changes, judgeMark));
-  await resendNowAttended(account.store);
+/** A recitation that was refused for an absence goes again with the mark that lifts it. */
+export function saveMarks(account: Account, changes: readonly MarkChange[]): Promise<void> {
+  const { database, outbox } = account.store;
+  return database.write(async (tx) => {
+    await queue(tx, account, 'mark', changes, judgeMark);
+    const attended = changes.filter(({ status }) => isAttending(status));
+    const recitations = attended.flatMap(({ studentId, date }) => outbox.find('recitation', studentId, date) ?? []);
+    await outbox.change(tx, recitations.filter(awaitsAttendance).map(pendingAgain));
+  });
 }
 
 export function saveRecitation(account: Account, change: RecitationChange): Promise<void> {
@@ -91,7 +98,7 @@ export function retryUnsent(
 ): Promise<void> {
   const again = (entry: Unsent) =>
     entry.delivery.state === 'refused' && entry.delivery.code === 'future_day'
-      ? restamped(entry, clock, clock.now())
+      ? restamped(entry, clock, clock.now(), clock.now())
       : entry;
   return database.write((tx) => {
     const held = entries.filter((entry) => outbox.holds(entry));

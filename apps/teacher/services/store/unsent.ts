@@ -28,6 +28,8 @@ export const keyOf = (entry: Unsent): string => recordKey(entry.kind, entry.stud
 
 export const isPending = (entry: Unsent): boolean => entry.delivery.state === 'pending';
 export const isUnsynced = (entry: Unsent): boolean => entry.delivery.state !== 'superseded';
+export const awaitsAttendance = ({ delivery }: Unsent): boolean =>
+  delivery.state === 'refused' && delivery.code === 'not_attending';
 
 /** What the teacher saved in one go: a circle's attendance sheet for a day, or one recitation. */
 export const saveOf = (entry: Unsent): string =>

@@ -39,9 +39,9 @@ function storedIn(reply: AttendanceRecord | RecitationRecord): KindedRecord {
 }
 
 /** What stays in the outbox after the server's answer. */
-function afterResult(entry: Unsent, result: Result, { clock }: SyncParts): Unsent | null {
+function afterResult(entry: Unsent, result: Result, { clock }: SyncParts, serverTime: number): Unsent | null {
   if (result.outcome === 'refused') {
-    const corrected = result.code === 'clock_ahead' && restamped(entry, clock);
+    const corrected = result.code === 'clock_ahead' && restamped(entry, clock, serverTime);
     if (corrected && stampTime(corrected.record.editedAt) < stampTime(entry.record.editedAt)) return corrected;
     return { ...entry, delivery: { state: 'refused', code: result.code, message: result.message } };
   }
@@ -50,7 +50,7 @@ function afterResult(entry: Unsent, result: Result, { clock }: SyncParts): Unsen
   return { ...entry, delivery: { state: 'superseded', winner: { teacherId, editedAt } } };
 }
 
-function settle(parts: SyncParts, batch: Unsent[], results: Result[]): Promise<void> {
+function settle(parts: SyncParts, batch: Unsent[], results: Result[], serverTime: number): Promise<void> {
   const { database, replica, outbox } = parts.store;
   return database.write(async (tx) => {
     const students = await replica.students(tx, [...new Set(batch.map(({ student }) => student.id))]);
@@ -71,7 +71,7 @@ function settle(parts: SyncParts, batch: Unsent[], results: Result[]): Promise<v
       }
       // The reply is about the version that was sent, and not about one saved while it travelled.
       if (!outbox.holds(entry)) return;
-      const next = afterResult(entry, result, parts);
+      const next = afterResult(entry, result, parts, serverTime);
       if (next) kept.push(next);
       else dropped.push(entry);
     });
@@ -89,9 +89,9 @@ export async function push(parts: SyncParts): Promise<void> {
         .filter((entry) => entry.kind === kind)
         .map(({ record, student, date }) => ({ ...record, studentId: student.id, date }));
     const body = { attendance: bodies('mark'), recitations: bodies('recitation') };
-    const reply: Partial<SyncReply> = await clock.setBy(() => api.pushRecords(body, send));
+    const reply: Partial<SyncReply> & { serverTime: string } = await clock.setBy(() => api.pushRecords(body, send));
     const results = [...(reply.attendance ?? []), ...(reply.recitations ?? [])];
     if (results.length !== batch.length) throw new Unreachable();
-    await settle(parts, batch, results);
+    await settle(parts, batch, results, Date.parse(reply.serverTime));
   }
 }

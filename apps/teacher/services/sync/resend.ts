@@ -2,14 +2,21 @@ import type { StudentChange } from '@tasmee/contract';
 import { isAway, LIMITS, stampDay, stampTime } from '@tasmee/rules';
 import type { Store } from '../store';
 import type { Transaction } from '../store/database';
-import { dayIn, isUnsynced, studentOf, withPending, type KindedRecord, type Unsent } from '../store/unsent';
+import {
+  awaitsAttendance,
+  dayIn,
+  isUnsynced,
+  studentOf,
+  withPending,
+  type KindedRecord,
+  type Unsent,
+} from '../store/unsent';
 import type { Clock } from './clock';
 
 export const pendingAgain = (entry: Unsent): Unsent => ({ ...entry, delivery: { state: 'pending' } });
 
 /** The entry as of when it was really made, but still later than each replaced version that the server may hold. */
-export function restamped(entry: Unsent, clock: Clock, time = clock.correct(entry.madeAt)): Unsent {
-  const now = clock.now();
+export function restamped(entry: Unsent, clock: Clock, now: number, time = clock.correct(entry.madeAt)): Unsent {
   const acceptable = entry.replaces.filter((replaced) => replaced <= now + LIMITS.clockAheadMs);
   const editedAt = clock.stamp(Math.max(Math.min(time, now), ...acceptable.map((replaced) => replaced + 1)));
   return entry.kind === 'mark'
@@ -19,8 +26,7 @@ export function restamped(entry: Unsent, clock: Clock, time = clock.correct(entr
 
 /** Recitations that were refused for an absence go again once their day is attended. */
 export function resendNowAttended({ database, replica, outbox }: Store): Promise<void> {
-  const blocked = () =>
-    outbox.entries.get().filter(({ delivery }) => delivery.state === 'refused' && delivery.code === 'not_attending');
+  const blocked = () => outbox.entries.get().filter(awaitsAttendance);
   if (blocked().length === 0) return Promise.resolve();
   return database.write(async (tx) => {
     const entries = blocked();
