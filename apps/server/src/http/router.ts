@@ -38,6 +38,16 @@ function send(route: Route, response: Response, reply: unknown) {
   return response.attachment(name).type(type).send(bytes);
 }
 
+/** The route's name stands for the address, whose path and query can hold tokens. */
+function logWhenAnswered({ logger }: Services, response: Response) {
+  const started = performance.now();
+  response.once('finish', () => {
+    const { route, teacherId } = response.locals;
+    const entry = { route, teacherId, status: response.statusCode, ms: Math.round(performance.now() - started) };
+    logger[response.statusCode < 400 ? 'debug' : 'info'](entry, 'request');
+  });
+}
+
 /** Serves the contract's routes: each is checked for caller, then input, before its handler sees it. */
 export function apiRouter(services: Services, handlers: Handlers): Router {
   const router = Router();
@@ -45,9 +55,11 @@ export function apiRouter(services: Services, handlers: Handlers): Router {
     const handler = handlers[name as RouteName] as ((call: object) => Promise<unknown>) | undefined;
     if (!handler) continue;
     router[route.method](route.path, async (request, response) => {
+      logWhenAnswered(services, response);
+      response.locals.route = name;
       const caller = route.openTo === 'anyone' ? null : await identifyCaller(services, bearerToken(request));
       const reader = readerOf(request, caller);
-      Object.assign(response.locals, { reader, route: name, teacherId: caller?.teacher.id });
+      Object.assign(response.locals, { reader, teacherId: caller?.teacher.id });
       checkRole(route, caller);
       const params = readParams(request);
       const query = route.query && parsed(route.query, request.query);
