@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import { loadSigningKey } from './accounts/access-tokens';
 import { createApp } from './app';
+import { drain } from './http/drain';
 import type { ServerOptions, Services } from './services';
 import { settleSetting } from './settings';
 
@@ -26,5 +26,5 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const services: Services = { database, logger, options, now, signingKey, publicUrl: options.publicUrl ?? url };
   http.on('request', createApp(services));
-  return { url, close: promisify(http.close.bind(http)) };
+  return { url, close: () => drain(http) };
 }

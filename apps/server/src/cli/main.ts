@@ -39,9 +39,9 @@ const commands: Record<string, Command> = {
   demo: { run: async (settings) => (await import('./serve')).serveDemo(settings) },
   backup: {
     argument: '<file>',
-    run({ location }, file) {
+    run(settings, file) {
       if (existsSync(file)) throw new CommandError(`${file} already exists. Name a new file.`);
-      return operate(location, { name: 'backup', path: resolve(file) });
+      return operate(settings, { name: 'backup', path: resolve(file) });
     },
   },
   restore: {
@@ -51,6 +51,10 @@ const commands: Record<string, Command> = {
       const { takenAt } = await withDatabase(location, (database) => restore(database, file));
       return `Restored the backup of ${takenAt}. Phones will resend the records that it lacks.`;
     },
+  },
+  'reset-password': {
+    argument: '<email>',
+    run: (settings, email) => operate(settings, { name: 'reset-password', email }),
   },
 };
 

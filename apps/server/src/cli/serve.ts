@@ -29,17 +29,18 @@ async function runUntilStopped(database: Database, { location, logLevel, server 
     logger,
     webDir: existsSync(join(webDir, 'index.html')) ? webDir : undefined,
   });
+  const address = server.publicUrl ?? url;
   const stops: (() => Promise<unknown>)[] = [close];
   try {
     if ('dir' in location) {
-      stops.push(await acceptOperations(database, location.dir));
+      stops.push(await acceptOperations(database, location.dir, address));
       stops.push(
         keepDailyBackups(database, join(location.dir, 'backups'), (error) =>
           logger.error({ error: loggable(error) }, 'daily backup failed'),
         ),
       );
     }
-    console.log(`Tasmee is running at ${server.publicUrl ?? url}\n${note}`);
+    console.log(`Tasmee is running at ${address}\n${note}`);
     await stopped;
   } finally {
     // Whatever was acknowledged is already on the disk, so a stop that hangs can be cut short.
