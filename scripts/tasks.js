@@ -43,6 +43,7 @@ const tasks = {
   phone: servePhone,
   build: ([part]) => (part === 'server' ? buildServer() : build()),
   prepare: () => build(),
+  simulate: (args) => run(['tsx', 'apps/teacher/testing/simulation/main.ts', ...args]),
   lint: (names) => runStages(linters, names),
   typecheck: (names) => runStages(typeChecks, names),
   async test(names) {

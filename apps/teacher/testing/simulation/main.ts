@@ -1,0 +1,59 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import { addEvents, startSimulator } from './simulate';
+
+/** The embedded database never vacuums in memory, so a worker starts afresh after this many. */
+const SEEDS_PER_SERVER = 250;
+
+const { values } = parseArgs({
+  options: {
+    seeds: { type: 'string', default: '100' },
+    start: { type: 'string', default: '1' },
+    workers: { type: 'string', default: String(availableParallelism()) },
+    trace: { type: 'boolean', default: false },
+  },
+});
+const [seeds, start, workers] = [values.seeds, values.start, values.workers].map(Number);
+
+async function work() {
+  const simulator = await startSimulator();
+  for (let seed = start; seed < start + seeds; seed++) process.send(await simulator.run(seed));
+  await simulator.close();
+  process.send('done', () => process.disconnect());
+}
+
+async function direct() {
+  const total = {};
+  const failed = [];
+  let ran = 0;
+  function report(result) {
+    if (result === 'done') return;
+    addEvents(total, result.events);
+    if (values.trace) console.log(result.trace.join('\n'));
+    if (result.failure) failed.push(result.seed);
+    if (result.failure) console.log(`Seed ${result.seed}: ${result.failure}`);
+    if (++ran % 100 === 0) console.log(`${ran} seeds, ${failed.length} failed`);
+  }
+
+  const share = Math.min(SEEDS_PER_SERVER, Math.ceil(seeds / workers));
+  let next = start;
+  async function keepBusy() {
+    while (next < start + seeds) {
+      const args = [`--start=${next}`, `--seeds=${Math.min(share, start + seeds - next)}`];
+      next += share;
+      await once(fork(process.argv[1], args).on('message', report), 'close');
+    }
+  }
+  await Promise.all(Array.from({ length: workers }, keepBusy));
+
+  console.table(Object.fromEntries(Object.entries(total).sort()));
+  console.log(`${ran} of ${seeds} seeds ran. Failed: ${failed.join(', ') || 'none'}`);
+  if (failed.length > 0 || ran < seeds) process.exitCode = 1;
+}
+
+if (![seeds, start, workers].every((value) => Number.isInteger(value) && value > 0)) {
+  console.error('--seeds, --start and --workers take whole numbers above 0.');
+  process.exitCode = 1;
+} else void (process.send ? work() : direct());
