@@ -22,5 +22,7 @@ export async function servePhone(args) {
     );
   }
   console.log(`The app will use the server at ${url}`);
-  await run(['expo', 'start', ...args], { cwd: app, env: { TASMEE_API_URL: url, EXPO_OFFLINE: '1' } });
+  // Expo's TypeScript set-up would rewrite tsconfig.json.
+  const env = { TASMEE_API_URL: url, EXPO_OFFLINE: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+  await run(['expo', 'start', ...args], { cwd: app, env });
 }
