@@ -3,8 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// expo-sqlite runs as WebAssembly in the browser, where fonts are WOFF2.
-config.resolver.assetExts.push('wasm', 'woff2');
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
 
 // The app's settings are compiled into a library's file, so a cached copy must not outlive them.
 config.cacheVersion = [readFileSync(require.resolve('./app.config.ts'), 'utf8'), process.env.TASMEE_API_URL].join();

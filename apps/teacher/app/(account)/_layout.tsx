@@ -1,0 +1,1 @@
+export { AccountScreens as default } from '@/components/shell/Gates';

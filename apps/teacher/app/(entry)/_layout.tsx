@@ -1,0 +1,1 @@
+export { SignedOutScreens as default } from '@/components/shell/Gates';

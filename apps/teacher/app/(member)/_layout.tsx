@@ -1,0 +1,1 @@
+export { MemberScreens as default } from '@/components/shell/Gates';

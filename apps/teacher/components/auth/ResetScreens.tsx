@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useServerInfo } from '@/hooks/data/useServerInfo';
+import { useForm } from '@/hooks/useForm';
+import { useText } from '@/hooks/useText';
+import { api } from '@/services/api';
+import { Field, Notice, Page, Submit, Text, toast, Vacancy } from '../kit';
+
+export function ForgotPasswordScreen() {
+  const { t } = useText();
+  const sendsMail = useServerInfo().data?.mail !== false;
+  const request = useMutation({ mutationFn: (body: { email: string }) => api.requestReset(body) });
+  const form = useForm({ initial: { email: '' }, schema: ({ resetBody }) => resetBody, send: request.mutateAsync });
+  if (!sendsMail) {
+    return (
+      <Page title={t('auth.resetTitle')}>
+        <Vacancy icon="key" text={t('auth.noMail')} />
+      </Page>
+    );
+  }
+  return (
+    <Page title={t('auth.resetTitle')} footer={<Submit form={form} label={t('auth.sendLink')} />}>
+      <Text colour="quiet">{t('auth.resetText')}</Text>
+      <Field kind="email" label={t('auth.email')} onSubmitEditing={form.submit} {...form.bind('email')} />
+      {request.isSuccess && <Notice tone="good" text={t('auth.resetSent')} />}
+    </Page>
+  );
+}
+
+export function NewPasswordScreen() {
+  const { t } = useText();
+  const { token } = useLocalSearchParams<{ token?: string }>();
+  const form = useForm({
+    initial: { password: '' },
+    toBody: ({ password }) => ({ token, password }),
+    schema: ({ confirmResetBody }) => confirmResetBody,
+    async send(body) {
+      await api.confirmReset(body);
+      toast(t('auth.passwordChanged'));
+      router.replace('/sign-in');
+    },
+  });
+  return (
+    <Page title={t('auth.resetTitle')} footer={<Submit form={form} />}>
+      <Field
+        kind="newPassword"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+        onSubmitEditing={form.submit}
+        {...form.bind('password')}
+      />
+    </Page>
+  );
+}

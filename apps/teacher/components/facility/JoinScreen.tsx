@@ -1,0 +1,68 @@
+import type { FacilityType, GradingMode } from '@tasmee/rules';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '@/contexts/SessionContext';
+import { useServerWrite } from '@/hooks/data/useServer';
+import { useWatched } from '@/hooks/data/useWatched';
+import { useForm } from '@/hooks/useForm';
+import { useNewId } from '@/hooks/useNewId';
+import { useText } from '@/hooks/useText';
+import type { CreateFacilityBody, JoinFacilityBody } from '@/services/api/client.generated';
+import { Field, Page, RowGroup, Segments, Submit, Text } from '../kit';
+import { DeleteAccountRow } from '../settings/DeleteAccount';
+import { SignOutRow } from '../settings/SignOut';
+import { FacilityTypeField, GradingModeField } from './fields';
+
+export function JoinScreen() {
+  const { t } = useText();
+  const directory = useWatched(useAccount().store.directory);
+  const [way, setWay] = useState<'join' | 'create'>('join');
+  const id = useNewId();
+
+  const join = useServerWrite((api, body: JoinFacilityBody) => api.joinFacility(body));
+  const joining = useForm({
+    initial: { inviteCode: '' },
+    schema: ({ joinFacilityBody }) => joinFacilityBody,
+    send: join.mutateAsync,
+    fieldOf: () => 'inviteCode',
+  });
+  const create = useServerWrite((api, body: CreateFacilityBody) => api.createFacility({ ...body, id }));
+  const creating = useForm({
+    initial: { name: '', type: 'centre' as FacilityType, gradingMode: 'both' as GradingMode },
+    schema: ({ createFacilityBody }) => createFacilityBody,
+    send: create.mutateAsync,
+  });
+
+  if (!directory || directory.facility)
+    return <Redirect href={directory?.facility?.id === id ? '/levels?first=1' : '/'} />;
+
+  const footer = <Submit form={way === 'join' ? joining : creating} label={t(`facility.${way}Action`)} />;
+  const ways = (['join', 'create'] as const).map((value) => ({ value, label: t(`facility.${value}`) }));
+  return (
+    <Page kind="first" title={t('facility.joinTitle')} footer={footer}>
+      <Text variant="lead">{t('facility.welcome', { name: directory.teacher.name })}</Text>
+      <Segments label={t('facility.joinTitle')} options={ways} value={way} onChange={setWay} />
+      {way === 'join' ? (
+        <>
+          <Field
+            kind="code"
+            label={t('facility.inviteCode')}
+            hint={t('facility.inviteHint')}
+            onSubmitEditing={joining.submit}
+            {...joining.bind('inviteCode')}
+          />
+          <RowGroup>
+            <SignOutRow />
+            <DeleteAccountRow />
+          </RowGroup>
+        </>
+      ) : (
+        <>
+          <Field kind="name" label={t('facility.name')} {...creating.bind('name')} />
+          <FacilityTypeField gender={directory.teacher.gender} {...creating.bind('type')} />
+          <GradingModeField {...creating.bind('gradingMode')} />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLook } from '@/hooks/useLook';
+import type { DateFieldProps } from './DateFieldProps';
+import { Labelled, useInputBox } from './Field';
+
+export function DateField({ value, onChange, min = '2000-01-01', max = '2069-12-31', ...labelling }: DateFieldProps) {
+  const { palette } = useLook();
+  const box = useInputBox();
+  // A date passes through impossible ones while it is typed; leaving the field returns it to the last good one.
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <Labelled {...labelling}>
+      <View style={box}>
+        <input
+          type="date"
+          aria-label={labelling.label}
+          value={typed ?? value}
+          min={min}
+          max={max}
+          required
+          onBlur={() => setTyped(null)}
+          onChange={({ target }) => {
+            setTyped(target.validity.valid ? null : target.value);
+            if (target.validity.valid) onChange(target.value);
+          }}
+          style={{
+            height: 48,
+            padding: '0 14px',
+            border: 0,
+            background: 'none',
+            color: palette.ink,
+            font: '16px Inter, sans-serif',
+          }}
+        />
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,92 @@
+import { useEffect, useId } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { RADIUS, SCRIM, SIDE } from '@/constants/metrics';
+import { useWatched } from '@/hooks/data/useWatched';
+import { themed } from '@/hooks/useLook';
+import { useText } from '@/hooks/useText';
+import { watched } from '@/services/watched';
+import { Button, type ButtonKind } from './Button';
+import { Column, Directed } from './Layout';
+import { Text } from './Text';
+
+interface Question {
+  title: string;
+  text?: string;
+  answers: { label: string; kind?: ButtonKind }[];
+}
+
+const asked = watched<(Question & { settle: (index: number | null) => void }) | null>(null);
+
+/** Resolves to the index of the answer chosen, or null for Cancel. */
+export function ask(question: Question): Promise<number | null> {
+  asked.get()?.settle(null);
+  return new Promise((resolve) =>
+    asked.set({
+      ...question,
+      settle(index) {
+        asked.set(null);
+        resolve(index);
+      },
+    }),
+  );
+}
+
+export const confirm = async (
+  title: string,
+  text: string | undefined,
+  label: string,
+  kind?: ButtonKind,
+): Promise<boolean> => (await ask({ title, text, answers: [{ label, kind }] })) === 0;
+
+// iOS shows a modal only from the topmost one, so each sheet has a host and the last one mounted asks.
+const hosts = watched<string[]>([]);
+
+export function Dialogs() {
+  const styles = useStyles();
+  const { t } = useText();
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
+  const question = useWatched(asked);
+  const isTopmost = useWatched(hosts).at(-1) === id;
+  if (!question || !isTopmost) return null;
+
+  const { title, text, answers, settle } = question;
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => settle(null)}
+    >
+      <Directed style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.centre}>
+          <Column gap={10} style={styles.dialog}>
+            <Text role="heading" aria-level={2} variant="section" centred>
+              {title}
+            </Text>
+            {!!text && (
+              <Text colour="quiet" centred style={styles.text}>
+                {text}
+              </Text>
+            )}
+            {answers.map(({ label, kind }, index) => (
+              <Button key={label} label={label} kind={kind} onPress={() => settle(index)} />
+            ))}
+            <Button kind="soft" label={t('common.cancel')} onPress={() => settle(null)} />
+          </Column>
+        </ScrollView>
+      </Directed>
+    </Modal>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  scrim: { backgroundColor: SCRIM },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SIDE },
+  dialog: { width: '100%', maxWidth: 360, padding: 20, borderRadius: RADIUS.dialog, backgroundColor: palette.card },
+  text: { marginBottom: 6 },
+}));

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH } from '@/constants/metrics';
+import { themed } from '@/hooks/useLook';
+import { useText } from '@/hooks/useText';
+import { RoundButton } from './Button';
+import { AboveKeyboard } from './keyboard';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+
+/** What every page shows under its header: the state of the sync. */
+export const BannerContext = createContext<ReactNode>(null);
+
+/** A page that was opened from a link has no page before it. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export interface FrameProps {
+  title?: string;
+  subtitle?: string;
+  action?: ReactNode;
+  /** Pinned below the content. */
+  footer?: ReactNode;
+  /** The content is a list that scrolls by itself, and takes `useListPadding`. */
+  isList?: boolean;
+  children: ReactNode;
+}
+
+export const useListPadding = () => useStyles().padding;
+
+export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactNode; aboveTabs?: boolean }) {
+  const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, children } = props;
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <AboveKeyboard style={styles.page}>
+      <View style={[styles.column, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
+        {title !== undefined && (
+          <Inline style={styles.header}>
+            <View style={styles.corner}>{leading}</View>
+            <Column fills gap={0}>
+              <Text role="heading" aria-level={1} variant="section" centred numberOfLines={subtitle ? 1 : 2}>
+                {title}
+              </Text>
+              {!!subtitle && (
+                <Text variant="detail" colour="quiet" centred numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <View style={styles.corner}>{action}</View>
+          </Inline>
+        )}
+        {banner}
+        {isList ? (
+          <View style={styles.fills}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.padding, styles.sections]}>
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+/** An `inner` page has a back arrow. A `tab` sits above the tab bar, and a `first` one has nothing before it. */
+export function Page({ kind = 'inner', ...frame }: FrameProps & { kind?: 'inner' | 'tab' | 'first' }) {
+  const { t } = useText();
+  const back = kind === 'inner' && (
+    <RoundButton kind="bare" icon="arrow-left" label={t('common.back')} onPress={goBack} />
+  );
+  return <Frame {...frame} leading={back} banner={use(BannerContext)} aboveTabs={kind === 'tab'} />;
+}
+
+const useStyles = themed((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  fills: { flex: 1 },
+  header: { minHeight: 60, paddingHorizontal: 10, paddingVertical: 4 },
+  corner: { minWidth: TOUCH },
+  padding: { paddingHorizontal: SIDE, paddingTop: 8, paddingBottom: SECTION_GAP },
+  sections: { flexGrow: 1, gap: SECTION_GAP - 4 },
+  footer: { gap: 8, paddingHorizontal: SIDE, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.border },
+}));

@@ -1,0 +1,26 @@
+import { Modal } from 'react-native';
+import { useText } from '@/hooks/useText';
+import { RoundButton } from './Button';
+import { Dialogs } from './Dialogs';
+import { Directed } from './Layout';
+import { Frame, type FrameProps } from './Page';
+
+/** A page over the current one, for a picker or a short form. It is open for as long as it is rendered. */
+export function Sheet({ onClose, ...frame }: FrameProps & { title: string; onClose: () => void }) {
+  const { t } = useText();
+  return (
+    <Modal
+      aria-label={frame.title}
+      animationType={process.env.EXPO_OS === 'web' ? 'none' : 'slide'}
+      statusBarTranslucent
+      navigationBarTranslucent
+      transparent
+      onRequestClose={onClose}
+    >
+      <Directed>
+        <Frame {...frame} leading={<RoundButton kind="bare" icon="x" label={t('common.close')} onPress={onClose} />} />
+        <Dialogs />
+      </Directed>
+    </Modal>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Gender } from '@tasmee/rules';
+import { DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useColorScheme } from 'react-native';
+import { PALETTES } from '@/constants/palette';
+import { LookContext } from '@/hooks/useLook';
+import { TextContext, textFor } from '@/hooks/useText';
+import { i18n } from '@/services/i18n';
+import { Dialogs } from '../kit/Dialogs';
+import { Directed } from '../kit/Layout';
+import { Toasts } from '../kit/Toasts';
+
+/** Theme, language and direction, with the dialogs and toasts that float over every screen. */
+export function Appearance({ gender = 'male', children }: { gender?: Gender; children: ReactNode }) {
+  const dark = useColorScheme() === 'dark';
+  const palette = PALETTES[dark ? 'dark' : 'light'];
+  const locale = useTranslation(undefined, { i18n, useSuspense: false }).i18n.language === 'ar' ? 'ar' : 'en';
+  const rtl = locale === 'ar';
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = locale;
+  }, [locale]);
+
+  return (
+    <LookContext value={{ palette, rtl }}>
+      <TextContext value={textFor(locale, gender)}>
+        <ThemeProvider value={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: palette.page } }}>
+          <LocaleProvider direction={rtl ? 'rtl' : 'ltr'}>
+            <Directed>
+              <StatusBar style="auto" />
+              {children}
+              <Toasts />
+              <Dialogs />
+            </Directed>
+          </LocaleProvider>
+        </ThemeProvider>
+      </TextContext>
+    </LookContext>
+  );
+}

@@ -1,0 +1,32 @@
+import { Redirect, Stack } from 'expo-router';
+import { use } from 'react';
+import { AccountContext, DirectoryContext, useAccount } from '@/contexts/SessionContext';
+import { useSyncStatus } from '@/hooks/data/useSync';
+import { useWatched } from '@/hooks/data/useWatched';
+import { Emblem, FailureNotice, Page, Waiting } from '../kit';
+import { SignOutButton } from '../settings/SignOut';
+
+export const Screens = () => <Stack screenOptions={{ headerShown: false }} />;
+
+export const SignedOutScreens = () => (use(AccountContext) ? <Redirect href="/" /> : <Screens />);
+
+export const AccountScreens = () => (use(AccountContext) ? <Screens /> : <Redirect href="/sign-in" />);
+
+function AwaitingFacility() {
+  const { store, syncer } = useAccount();
+  const { failure } = useSyncStatus();
+  if (useWatched(store.directory)) return <Redirect href="/join" />;
+  return (
+    <Page kind="first" title="" footer={failure && <SignOutButton />}>
+      <Emblem />
+      {failure ? <FailureNotice error={failure} onRetry={() => void syncer.sync()} /> : <Waiting />}
+    </Page>
+  );
+}
+
+export function MemberScreens() {
+  const account = use(AccountContext);
+  const directory = use(DirectoryContext);
+  if (!account) return <Redirect href="/sign-in" />;
+  return directory ? <Screens /> : <AwaitingFacility />;
+}

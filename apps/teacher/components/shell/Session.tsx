@@ -1,0 +1,68 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { Directory } from '@tasmee/contract';
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccountContext, DirectoryContext, PhoneContext, type FacilityDirectory } from '@/contexts/SessionContext';
+import { followStore, queryClient } from '@/hooks/data/queryClient';
+import { useWatched } from '@/hooks/data/useWatched';
+import type { Phone } from '@/services/session/phone';
+import { startPhone } from '@/services/session/start';
+import { askToKeepStorage } from '@/services/store/open';
+import { keepInSync } from '@/services/sync/triggers';
+import { watched } from '@/services/watched';
+import { BannerContext } from '../kit/Page';
+import { SyncBanner } from '../sync/SyncBanner';
+import { Appearance } from './Appearance';
+import { Breakdown } from './Breakdown';
+
+const NO_DIRECTORY = watched<Directory | null>(null);
+
+const hasFacility = (directory: Directory | null): directory is FacilityDirectory => !!directory?.facility;
+
+function SignedInState({ phone, children }: { phone: Phone; children: ReactNode }) {
+  const account = useWatched(phone.account);
+  const directory = useWatched(account?.store.directory ?? NO_DIRECTORY);
+
+  useEffect(() => {
+    if (!account) return;
+    void askToKeepStorage();
+    const stops = [followStore(account.store), keepInSync(account)];
+    return () => stops.forEach((stop) => stop());
+  }, [account]);
+
+  return (
+    <AccountContext value={account}>
+      <DirectoryContext value={hasFacility(directory) ? directory : null}>
+        <BannerContext value={account && <SyncBanner />}>
+          <Appearance gender={directory?.teacher.gender}>{children}</Appearance>
+        </BannerContext>
+      </DirectoryContext>
+    </AccountContext>
+  );
+}
+
+void SplashScreen.preventAutoHideAsync();
+let starting: Promise<Phone> | undefined;
+
+/** Opens the phone's database, and provides whoever is signed in there. */
+export function Session({ children }: { children: ReactNode }) {
+  const [started, setStarted] = useState<{ phone?: Phone; error?: unknown }>();
+  useEffect(() => {
+    void (starting ??= startPhone())
+      .then(
+        (phone) => setStarted({ phone }),
+        (error: unknown) => setStarted({ error }),
+      )
+      .then(SplashScreen.hideAsync);
+  }, []);
+
+  if (!started) return null;
+  if (!started.phone) return <Breakdown error={started.error} />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <PhoneContext value={started.phone}>
+        <SignedInState phone={started.phone}>{children}</SignedInState>
+      </PhoneContext>
+    </QueryClientProvider>
+  );
+}

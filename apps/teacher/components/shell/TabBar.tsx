@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS } from '@/constants/metrics';
+import { themed } from '@/hooks/useLook';
+import { useText } from '@/hooks/useText';
+import type { TextKey } from '@/services/i18n/translate';
+import { Icon, Press, Text, type IconName } from '../kit';
+
+const TABS: { name: string; icon: IconName; title: TextKey }[] = [
+  { name: 'index', icon: 'home', title: 'home.title' },
+  { name: 'settings', icon: 'settings', title: 'settings.title' },
+];
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { t } = useText();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
+      {TABS.map(({ name, icon, title }) => {
+        const current = state.routes[state.index]?.name === name;
+        const colour = current ? 'ink' : 'quiet';
+        return (
+          <Press
+            key={name}
+            role="tab"
+            label={t(title)}
+            aria-selected={current}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, current && styles.current]}
+          >
+            <Icon name={icon} size={21} colour={colour} />
+            <Text variant="small" colour={colour}>
+              {t(title)}
+            </Text>
+          </Press>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 16,
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  tab: {
+    minWidth: 84,
+    minHeight: 56,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.dialog + 4,
+  },
+  current: { backgroundColor: palette.veil },
+}));

@@ -1,0 +1,79 @@
+import { problemOfIssue } from '@tasmee/contract/problems';
+import { useRef, useState } from 'react';
+import type { ZodType } from 'zod';
+import { Refused } from '@/services/failures';
+import { useText } from './useText';
+
+type Contract = typeof import('@tasmee/contract');
+
+export interface FormOptions<Values, Body> {
+  initial: Values;
+  /** The server's own schema. The schemas are loaded at the first submit, to keep them out of the app's start. */
+  schema: (contract: Contract) => ZodType<Body>;
+  /** What was typed, as the request's body. Without it, the values are the body. */
+  toBody?: (values: Values) => unknown;
+  send: (body: Body) => Promise<unknown>;
+  /** Where to show a refusal that names no field. */
+  fieldOf?: (code: string) => keyof Values | undefined;
+}
+
+/** Keeps what was typed, whatever fails. An error stands beside the value of the same name, or else in `problem`. */
+export function useForm<Values extends object, Body>(options: FormOptions<Values, Body>) {
+  const text = useText();
+  const [opening] = useState(options.initial);
+  const [values, setValues] = useState(opening);
+  const [errors, setErrors] = useState<Partial<Record<keyof Values | '', string>>>({});
+  const [busy, setBusy] = useState(false);
+  const sending = useRef(false);
+
+  const placeOf = (field: PropertyKey | undefined) => {
+    const name = String(field).split('.')[0]!;
+    return (name in values ? name : '') as keyof Values | '';
+  };
+
+  function set(changes: Partial<Values>) {
+    setValues((current) => ({ ...current, ...changes }));
+    const answered = Object.fromEntries(Object.keys(changes).map((name) => [name, undefined]));
+    setErrors((current) => ({ ...current, ...answered, '': undefined }));
+  }
+
+  async function check(): Promise<typeof errors> {
+    const result = options.schema(await import('@tasmee/contract')).safeParse(options.toBody?.(values) ?? values);
+    if (result.success) return options.send(result.data).then(() => ({}));
+    const found = result.error.issues.map((issue) => [placeOf(issue.path[0]), text.problem(...problemOfIssue(issue))]);
+    return Object.fromEntries(found.reverse()) as typeof errors;
+  }
+
+  function errorsOf(error: unknown) {
+    const field = error instanceof Refused ? (error.problem.field ?? options.fieldOf?.(error.problem.code)) : undefined;
+    return { [placeOf(field)]: text.failure(error) } as typeof errors;
+  }
+
+  async function submit() {
+    if (sending.current) return;
+    sending.current = true;
+    setBusy(true);
+    setErrors(await check().catch(errorsOf));
+    setBusy(false);
+    sending.current = false;
+  }
+
+  return {
+    values,
+    set,
+    errors,
+    busy,
+    submit,
+    dirty: JSON.stringify(values) !== JSON.stringify(opening),
+    problem: errors[''],
+    hasFieldErrors: Object.entries(errors).some(([name, error]) => name !== '' && error),
+    /** The props that tie a control to a value. */
+    bind: <Name extends keyof Values>(name: Name) => ({
+      value: values[name],
+      error: errors[name],
+      onChange: (value: Values[Name]) => set({ [name]: value } as unknown as Partial<Values>),
+    }),
+  };
+}
+
+export type Form<Values extends object> = ReturnType<typeof useForm<Values, unknown>>;

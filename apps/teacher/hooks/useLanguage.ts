@@ -1,0 +1,8 @@
+import type { Locale } from '@tasmee/rules';
+import { usePhone } from '@/contexts/SessionContext';
+import { setLanguage } from '@/services/i18n';
+
+export function useChangeLanguage(): (locale: Locale) => Promise<void> {
+  const phone = usePhone();
+  return (locale) => setLanguage(locale).then(() => phone.keepLanguage(locale));
+}

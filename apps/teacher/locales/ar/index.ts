@@ -1,0 +1,32 @@
+import { admin } from './admin';
+import { attendance } from './attendance';
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { circle } from './circle';
+import { common } from './common';
+import { facility } from './facility';
+import { home } from './home';
+import { mushaf } from './mushaf';
+import { recitation } from './recitation';
+import { settings } from './settings';
+import { student } from './student';
+import { sync } from './sync';
+import { units } from './units';
+
+// `[masculine|feminine]` follows the teacher addressed, and `<masculine|feminine>` the student or group named.
+export const text = {
+  admin,
+  attendance,
+  auth,
+  calendar,
+  circle,
+  common,
+  facility,
+  home,
+  mushaf,
+  recitation,
+  settings,
+  student,
+  sync,
+  units,
+};

@@ -1,0 +1,15 @@
+import { Platform, Share } from 'react-native';
+
+export async function copyText(text: string): Promise<void> {
+  await (await import('expo-clipboard')).setStringAsync(text);
+}
+
+/** Opens the share sheet. A browser without one copies the text. */
+export async function shareText(message: string): Promise<'shared' | 'copied'> {
+  if (Platform.OS === 'web' && !('share' in navigator)) return copyText(message).then(() => 'copied');
+  await Share.share({ message }).catch((error: Error) => {
+    // A browser reports a closed sheet as an error.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared';
+}

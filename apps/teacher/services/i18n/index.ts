@@ -1,0 +1,19 @@
+import 'intl-pluralrules';
+import type { Locale } from '@tasmee/rules';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+
+export const i18n = createInstance();
+void i18n.init({ lng: 'en', fallbackLng: false, resources: {}, initAsync: false });
+
+export const currentLocale = (): Locale => (i18n.language === 'ar' ? 'ar' : 'en');
+
+export const phoneLocale = (): Locale => (getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en');
+
+const LOADERS = { ar: () => import('@/locales/ar'), en: () => import('@/locales/en') };
+
+/** A language's text is loaded when it is first shown. */
+export async function setLanguage(locale: Locale): Promise<void> {
+  i18n.addResourceBundle(locale, 'translation', (await LOADERS[locale]()).text);
+  await i18n.changeLanguage(locale);
+}

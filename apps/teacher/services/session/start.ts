@@ -1,0 +1,19 @@
+import type { Locale } from '@tasmee/rules';
+import { serverAddress } from '../api/address';
+import { setDefaultSend } from '../api/request';
+import { loadFonts } from '../device/fonts';
+import { currentLocale, phoneLocale, setLanguage } from '../i18n';
+import { openPhoneDatabase } from '../store/open';
+import { Phone } from './phone';
+
+/** All that the first screen needs, none of it from the server. */
+export async function startPhone(): Promise<Phone> {
+  const opening = openPhoneDatabase();
+  // A failure to open the database is worded in the phone's language, so that must be ready first.
+  await Promise.allSettled([opening, setLanguage(phoneLocale()), loadFonts()]);
+  const connection = { serverUrl: serverAddress(), locale: currentLocale };
+  const phone = await Phone.open(await opening, connection, { now: () => Date.now() });
+  setDefaultSend((config) => (phone.account.get() ?? phone).send(config));
+  await setLanguage(phone.values.get<Locale>('language') ?? phoneLocale());
+  return phone;
+}
