@@ -9,6 +9,7 @@ export * from './mushaf/ayahs';
 export * from './mushaf/juz';
 export * from './mushaf/portion';
 export * from './mushaf/surahs';
+export * from './outlook';
 export * from './records';
 export * from './schedule';
 export * from './standing';

@@ -27,7 +27,7 @@ export function Submit({ form, label }: { form: Submittable; label?: string }) {
   );
 }
 
-const mayDiscard = (t: Wording['t']) =>
+export const mayDiscard = (t: Wording['t']) =>
   confirm(t('common.discardTitle'), t('common.discardText'), t('common.discard'), 'danger');
 
 /** Asks before a screen with unsaved changes is left. Call the result, once they are saved, to leave without asking. */

@@ -66,8 +66,10 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
   );
 }
 
+export type PageProps = FrameProps & { kind?: 'inner' | 'tab' | 'first' };
+
 /** An `inner` page has a back arrow. A `tab` sits above the tab bar, and a `first` one has nothing before it. */
-export function Page({ kind = 'inner', ...frame }: FrameProps & { kind?: 'inner' | 'tab' | 'first' }) {
+export function Page({ kind = 'inner', ...frame }: PageProps) {
   const { t } = useText();
   const back = kind === 'inner' && (
     <RoundButton kind="bare" icon="arrow-left" label={t('common.back')} onPress={goBack} />

@@ -1,3 +1,4 @@
+import { router, type Href } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,18 +8,18 @@ import { useText } from '@/hooks/useText';
 import type { TextKey } from '@/services/i18n/translate';
 import { Icon, Press, Text, type IconName } from '../kit';
 
-const TABS: { name: string; icon: IconName; title: TextKey }[] = [
-  { name: 'index', icon: 'home', title: 'home.title' },
-  { name: 'settings', icon: 'settings', title: 'settings.title' },
+const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
+  { name: 'index', href: '/', icon: 'home', title: 'home.title' },
+  { name: 'settings', href: '/settings', icon: 'settings', title: 'settings.title' },
 ];
 
-export function TabBar({ state, navigation }: BottomTabBarProps) {
+export function TabBar({ state }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
-      {TABS.map(({ name, icon, title }) => {
+      {TABS.map(({ name, href, icon, title }) => {
         const current = state.routes[state.index]?.name === name;
         const colour = current ? 'ink' : 'quiet';
         return (
@@ -27,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             role="tab"
             label={t(title)}
             aria-selected={current}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => router.navigate(href)}
             style={[styles.tab, current && styles.current]}
           >
             <Icon name={icon} size={21} colour={colour} />

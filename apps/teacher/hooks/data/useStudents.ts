@@ -28,14 +28,6 @@ export function useCircleStudents(circleId: string): StudentFile[] | undefined {
   return useQuery(circleQuery(store, circleId)).data;
 }
 
-/** Reads a circle ahead of the tap that opens it. */
-export function usePreloadedCircle(circleId: string | undefined): void {
-  const { store } = useAccount();
-  useEffect(() => {
-    if (circleId) void queryClient.prefetchQuery(circleQuery(store, circleId));
-  }, [store, circleId]);
-}
-
 function studentInReadCircles(id: string): StudentFile | undefined {
   const circles = queryClient.getQueryCache().findAll({ queryKey: [LOCAL, 'circle'] });
   return circles

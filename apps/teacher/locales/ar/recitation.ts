@@ -29,6 +29,7 @@ export const recitation = {
   recent: 'المراجعة القريبة',
   older: 'المراجعة البعيدة',
   reviewPages: '{name}: عدد الصفحات',
+  addRange: 'تحديد الآيات',
   dropRange: 'بلا آيات',
   note: 'ملاحظة',
   praise: 'إرسال ثناء',
@@ -50,4 +51,5 @@ export const recitation = {
   muchAction: 'حفظه كما هو',
   nothingEntered: '[أدخل|أدخلي] حفظًا أو مراجعة، أو [اختر|اختاري] «<لم يحفظ|لم تحفظ>».',
   heardBy: 'استماع: {name}',
+  reviewAmount: '[اكتب|اكتبي] عدد صفحات المراجعة، حتى 604.',
 };

@@ -29,6 +29,7 @@ export const recitation = {
   recent: 'Recent review',
   older: 'Older review',
   reviewPages: '{name}: pages',
+  addRange: 'Name the ayahs',
   dropRange: 'Without ayahs',
   note: 'Note',
   praise: 'Send praise',
@@ -50,4 +51,5 @@ export const recitation = {
   muchAction: 'Save it anyway',
   nothingEntered: 'Enter a lesson or a review, or tap “Not prepared”.',
   heardBy: 'Heard by {name}',
+  reviewAmount: 'Enter the pages reviewed, up to 604.',
 };

@@ -1,0 +1,145 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Circle } from '@tasmee/contract';
+import { attendanceOn, heardOn, isAttending, type AttendanceStatus } from '@tasmee/rules';
+import { useState } from 'react';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useSaveMarks } from '@/hooks/data/useSaves';
+import { useToday } from '@/hooks/data/useToday';
+import { useFormDay } from '@/hooks/useFormDay';
+import { useText } from '@/hooks/useText';
+import { circleGender } from '@/services/records/people';
+import type { StudentFile } from '@/services/records/students';
+import { dayIn } from '@/services/store/unsent';
+import {
+  ask,
+  Button,
+  Column,
+  confirm,
+  FailureNotice,
+  Hairline,
+  Inline,
+  LeaveGuard,
+  mayDiscard,
+  Notice,
+  Page,
+  Text,
+  toast,
+  useLeaving,
+  useListPadding,
+  Vacancy,
+} from '../kit';
+import { WithCircle } from '../shell/Subjects';
+import { DayBar } from './DayBar';
+import { MarkRow } from './MarkRow';
+
+function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }) {
+  const { t, format } = useText();
+  const padding = useListPadding();
+  const about = circleGender(circle, useDirectory().facility, students);
+  const [date, setDate] = useState(useFormDay());
+  const [picked, setPicked] = useState<Record<string, AttendanceStatus>>({});
+  const save = useSaveMarks();
+  const leaving = useLeaving();
+  const isFuture = date > useToday();
+
+  const rows = students.map((student) => {
+    const day = dayIn(student.history.days, date);
+    return { student, day, status: picked[student.id] ?? attendanceOn(day)?.status };
+  });
+  const changes = rows.flatMap(({ student, day }) => {
+    const status = picked[student.id];
+    return status && status !== day.mark?.status ? [{ student, day, status }] : [];
+  });
+
+  const pick = (id: string, status: AttendanceStatus) => setPicked((current) => ({ ...current, [id]: status }));
+
+  async function markAllPresent() {
+    const others = rows.filter(({ day }) => day.mark && day.mark.status !== 'present');
+    const answer =
+      others.length > 0 &&
+      (await ask({
+        title: t('attendance.replaceTitle', { about }),
+        text: t('attendance.replaceText', { names: format.list(others.map(({ student }) => student.name)) }),
+        answers: [
+          { label: t('attendance.onlyUnmarked', { about }) },
+          { label: t('attendance.everyone'), kind: 'outline' },
+        ],
+      }));
+    if (answer === null) return;
+    const chosen = answer === 0 ? rows.filter(({ status }) => !status) : rows;
+    setPicked({ ...picked, ...Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])) });
+  }
+
+  async function changeDay(next: string) {
+    if (changes.length > 0 && !(await mayDiscard(t))) return;
+    setPicked({});
+    setDate(next);
+  }
+
+  async function submit() {
+    for (const { student, day, status } of changes) {
+      if (isAttending(status) || !heardOn(day)) continue;
+      const title = t('attendance.heardTitle', { name: student.name, about: student.gender });
+      if (!(await confirm(title, t('attendance.heardText'), t('attendance.markAnyway')))) return;
+    }
+    const marks = changes.map(({ student, status }) => ({ studentId: student.id, date, status }));
+    save.mutate(marks, {
+      onSuccess() {
+        if (marks.length > 0) toast(t('attendance.saved'));
+        leaving.leave();
+      },
+    });
+  }
+
+  const header = (
+    <Column>
+      <DayBar ahead value={date} onChange={(next) => void changeDay(next)} />
+      {isFuture ? (
+        <Notice text={t('attendance.futureDay')} />
+      ) : (
+        <Inline wraps>
+          <Text variant="control" colour="quiet" fills>
+            {t('attendance.marked', { marked: rows.filter(({ status }) => status).length, students: rows.length })}
+          </Text>
+          <Button
+            compact
+            icon="check-circle"
+            label={t('attendance.allPresent', { about })}
+            onPress={() => void markAllPresent()}
+          />
+        </Inline>
+      )}
+    </Column>
+  );
+  const footer = (
+    <>
+      <FailureNotice error={save.error} />
+      <Button label={t('common.save')} busy={save.isPending} onPress={() => void submit()} />
+    </>
+  );
+  return (
+    <Page isList title={t('attendance.title')} subtitle={circle.name} footer={footer}>
+      <LeaveGuard dirty={changes.length > 0} leaving={leaving} />
+      <FlashList
+        data={rows}
+        keyExtractor={({ student }) => student.id}
+        contentContainerStyle={padding}
+        ItemSeparatorComponent={Hairline}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Vacancy icon="users" text={t('circle.empty', { about })} />}
+        renderItem={({ item: { student, status } }) => (
+          <MarkRow
+            id={student.id}
+            name={student.name}
+            gender={student.gender}
+            status={status}
+            onlyExcuse={isFuture}
+            onPick={pick}
+          />
+        )}
+      />
+    </Page>
+  );
+}
+
+export const AttendanceScreen = () => <WithCircle screen={Sheet} />;

@@ -1,0 +1,101 @@
+import type { Circle } from '@tasmee/contract';
+import { meetingWeekdays, meetsOn, scheduleOf } from '@tasmee/rules';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useDayCounts } from '@/hooks/data/useStudents';
+import { useSyncOnFocus } from '@/hooks/data/useSync';
+import { useToday } from '@/hooks/data/useToday';
+import { useText } from '@/hooks/useText';
+import { circleGender, staffName } from '@/services/records/people';
+import type { DayCounts } from '@/services/records/students';
+import { MeetingButton } from '../circle/MeetingButton';
+import { Button, Column, Page, Row, Text, Vacancy } from '../kit';
+import { ByBranch } from './ByBranch';
+import { FirstSteps } from './FirstSteps';
+import { LeadCircle } from './LeadCircle';
+
+function CircleRow({ circle, counts }: { circle: Circle; counts?: DayCounts }) {
+  const { t, format } = useText();
+  const directory = useDirectory();
+  const { facility, teacher } = directory;
+  const weekdays = meetingWeekdays(circle.weekdays, facility.studyDays);
+  const detail = format.line(
+    t('units.students', { count: circle.studentCount, about: circleGender(circle, facility) }),
+    weekdays.length === 7 ? t('calendar.everyDay') : format.list(weekdays.map(format.shortWeekday)),
+    circle.teacherId !== teacher.id && (staffName(directory, circle.teacherId) ?? t('home.noTeacher')),
+  );
+  return (
+    <>
+      <Row
+        title={circle.name}
+        detail={detail}
+        value={counts && `${counts.marked}/${counts.students}`}
+        onPress={() => router.push(`/circle/${circle.id}`)}
+      />
+      {circle.teacherId === teacher.id && <MeetingButton circle={circle} />}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { t, format } = useText();
+  const { facility, circles, teacher } = useDirectory();
+  const today = useToday();
+  const counts = useDayCounts(today);
+  useSyncOnFocus();
+
+  const own = circles.filter((circle) => circle.teacherId === teacher.id || circle.access === 'cover');
+  const meeting = own.filter((circle) => meetsOn(scheduleOf(circle, facility), today));
+  const isUnfinished = ({ id }: Circle) => {
+    const count = counts?.[id];
+    return count && (count.marked < count.students || count.heard < count.attending);
+  };
+  const lead = meeting.find(isUnfinished) ?? meeting[0] ?? own[0];
+  const others = [...new Set([...own, ...circles])].filter((circle) => circle !== lead);
+
+  const header = (
+    <>
+      <Column gap={0} style={styles.date}>
+        <Text variant="control" colour="quiet">
+          {facility.name}
+        </Text>
+        <Text role="heading" aria-level={1} variant="title">
+          {format.dayName(today)}
+        </Text>
+        <Text colour="quiet">{format.hijri(today, facility.hijriOffset)}</Text>
+      </Column>
+      <FirstSteps />
+      {lead && counts && <LeadCircle circle={lead} counts={counts[lead.id]} today={today} />}
+      {circles.length === 0 && <Vacancy icon="book-open" text={t('home.noCircles')} />}
+    </>
+  );
+  const footer = (
+    <Column gap={8}>
+      <Button
+        kind={circles.length > 0 ? 'soft' : 'main'}
+        icon="plus"
+        label={t('home.newCircle')}
+        onPress={() => router.push('/circle/new')}
+      />
+      {teacher.isAdmin && circles.length > 1 && (
+        <Button kind="outline" icon="activity" label={t('admin.today')} onPress={() => router.push('/today')} />
+      )}
+    </Column>
+  );
+  return (
+    <Page kind="tab" isList>
+      <ByBranch
+        items={others}
+        keyOf={({ id }) => id}
+        renderRow={(circle) => <CircleRow circle={circle} counts={counts?.[circle.id]} />}
+        title={t('home.circles')}
+        grouped={facility.type === 'society'}
+        header={header}
+        footer={footer}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ date: { paddingTop: 12 } });

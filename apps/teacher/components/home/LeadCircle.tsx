@@ -1,0 +1,65 @@
+import type { Circle } from '@tasmee/contract';
+import { holidayOn, meetsOn, scheduleOf, type Day } from '@tasmee/rules';
+import { router, type Href } from 'expo-router';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useCircleStudents } from '@/hooks/data/useStudents';
+import { useText } from '@/hooks/useText';
+import { nextToRecite } from '@/services/records/lesson';
+import { circleGender } from '@/services/records/people';
+import type { DayCounts } from '@/services/records/students';
+import { MeetingButton } from '../circle/MeetingButton';
+import { Button, Card, Chip, Column, Icon, Inline, Press, Rail, Section, Text } from '../kit';
+
+/** The circle that the teacher most likely came for, with its next step as the button. */
+export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?: DayCounts; today: Day }) {
+  const { t, format } = useText();
+  const { facility, branches } = useDirectory();
+  // Read here, so that the circle's own screens open without a wait.
+  const students = useCircleStudents(circle.id);
+  const about = circleGender(circle, facility, students);
+  const meets = meetsOn(scheduleOf(circle, facility), today);
+  const holiday = holidayOn(facility.holidays, today);
+  const { marked = 0, heard = 0, attending = 0, students: size = circle.studentCount } = counts ?? {};
+  const next = students && nextToRecite(students, today);
+  const page: Href = `/circle/${circle.id}`;
+
+  function nextStep(): [string, Href] {
+    if (size === 0 || !meets) return [t('home.openCircle'), page];
+    if (marked < size && heard === 0) return [t('circle.takeAttendance'), `/circle/${circle.id}/attendance`];
+    if (!next) return [t('home.openCircle'), page];
+    return [t(heard > 0 ? 'home.continueRecitation' : 'home.startRecitation'), `/student/${next.id}/recite`];
+  }
+  const [step, href] = nextStep();
+
+  return (
+    <Section title={t(meets ? 'home.todaysCircle' : 'home.yourCircle')}>
+      <Card kind="lead">
+        <Press role="button" label={t('home.open', { name: circle.name })} onPress={() => router.push(page)}>
+          <Column gap={10}>
+            <Inline wraps gap={6}>
+              <Chip label={t('units.students', { count: size, about })} />
+              {branches.map(({ id, name }) => id === circle.branchId && <Chip key={id} icon="map-pin" label={name} />)}
+              {circle.access === 'cover' && <Chip label={t('home.covering')} />}
+              {!meets && <Chip label={holiday ? t('home.holiday', { name: holiday.name }) : t('home.notToday')} />}
+            </Inline>
+            <Inline>
+              <Text variant="lead" fills>
+                {circle.name}
+              </Text>
+              <Icon name="chevron-right" size={22} />
+            </Inline>
+            <Text colour="leadQuiet">
+              {format.line(
+                t('home.attendanceCount', { marked, students: size }),
+                attending > 0 && t('home.heardCount', { heard, attending }),
+              )}
+            </Text>
+            <Rail value={size && (100 * marked) / size} />
+          </Column>
+        </Press>
+        <Button label={step} onPress={() => router.push(href)} />
+        <MeetingButton circle={circle} />
+      </Card>
+    </Section>
+  );
+}

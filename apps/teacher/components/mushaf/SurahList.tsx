@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import { ayahsInSurah, juzOf, searchSurahs, surahName } from '@tasmee/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIDE } from '@/constants/metrics';
+import { useText } from '@/hooks/useText';
+import { Hairline, Input, Row, useListPadding, Vacancy } from '../kit';
+
+export function SurahList({ onPick, offers }: { onPick: (surah: number) => void; offers: (surah: number) => boolean }) {
+  const { t, locale, format } = useText();
+  const [query, setQuery] = useState('');
+  const padding = useListPadding();
+  const line = (surah: number) =>
+    t('mushaf.surahLine', { verses: format.amount('verses', ayahsInSurah(surah)), juz: juzOf({ surah, ayah: 1 }) });
+  return (
+    <>
+      <View style={styles.search}>
+        <Input
+          kind="search"
+          label={t('mushaf.search')}
+          placeholder={t('mushaf.search')}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlashList
+        key={query}
+        data={searchSurahs(query).filter(offers)}
+        keyExtractor={String}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+        ItemSeparatorComponent={Hairline}
+        ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
+        renderItem={({ item: surah }) => (
+          <Row
+            title={`${surah}. ${surahName(surah, locale)}`}
+            detail={line(surah)}
+            value={surahName(surah, locale === 'ar' ? 'en' : 'ar')}
+            onPress={() => onPick(surah)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SIDE } });

@@ -1,0 +1,72 @@
+import { toPages, toUnits } from './amounts';
+import { addDays, daysFromTo, type Day } from './days';
+import { attendanceOn, creditedPages, heardOn, isAway, type StudentDay } from './records';
+import { meetsOn, type Schedule } from './schedule';
+
+const PACE_DAYS = 28;
+const PACE_LESSONS = 5;
+
+const isLesson = (day: StudentDay) => {
+  const heard = heardOn(day);
+  return heard !== null && (heard.achievedPages > 0 || heard.unprepared) && !isAway(day);
+};
+
+/** Meetings needed for `pagesLeft` at the last four weeks' pace, or null with under five lessons to go by. */
+export function daysLeftAtPace(
+  pagesLeft: number,
+  days: readonly StudentDay[],
+  schedule: Schedule,
+  today: Day,
+): number | null {
+  const windowStart = addDays(today, 1 - PACE_DAYS);
+  const recent = days.filter(({ date }) => date >= windowStart && date <= today);
+  const lessons = recent.filter(isLesson);
+  const units = recent.reduce((sum, day) => sum + toUnits(creditedPages(day)), 0);
+  if (lessons.length < PACE_LESSONS || units === 0) return null;
+  // A newer student is measured from their first record, and today only once it is over for them.
+  const first = days[0]!.date > windowStart ? days[0]!.date : windowStart;
+  const last = recent.some((day) => day.date === today && (isLesson(day) || isAway(day))) ? today : addDays(today, -1);
+  const meetings = daysFromTo(first, last).filter((day) => meetsOn(schedule, day)).length;
+  return Math.ceil((toUnits(pagesLeft) * Math.max(1, meetings)) / units);
+}
+
+function lastOf(days: readonly StudentDay[], count: number, counts: (day: StudentDay) => boolean): StudentDay[] {
+  const found: StudentDay[] = [];
+  for (let index = days.length - 1; index >= 0 && found.length < count; index--) {
+    if (counts(days[index]!)) found.push(days[index]!);
+  }
+  return found;
+}
+
+/** Three absences with no attendance between. An excused day neither counts nor breaks the run. */
+export function keepsMissing(days: readonly StudentDay[]): boolean {
+  const marked = lastOf(days, 3, (day) => (day.mark ? day.mark.status !== 'excused' : heardOn(day) !== null));
+  return marked.length === 3 && marked.every((day) => day.mark?.status === 'absent');
+}
+
+/** The last two lessons that were heard both have to be repeated. */
+export function keepsRepeating(days: readonly StudentDay[]): boolean {
+  const lessons = lastOf(days, 2, (day) => isLesson(day) && !day.recitation?.unprepared);
+  return lessons.length === 2 && lessons.every((day) => day.recitation?.repeat);
+}
+
+/** What a day expected: the plan that its mark kept, unless it was excused or never marked. */
+export function expectedPages(day: StudentDay): number {
+  const attendance = attendanceOn(day);
+  return attendance && attendance.status !== 'excused' ? attendance.plannedPages : 0;
+}
+
+/** Running totals of pages planned and achieved, one for each of `dates`. */
+export function runningTotals(
+  days: readonly StudentDay[],
+  dates: readonly Day[],
+): { planned: number; achieved: number }[] {
+  const byDate = new Map(days.map((day) => [day.date, day]));
+  let [planned, achieved] = [0, 0];
+  return dates.map((date) => {
+    const day = byDate.get(date);
+    planned += day ? toUnits(expectedPages(day)) : 0;
+    achieved += toUnits(creditedPages(day));
+    return { planned: toPages(planned), achieved: toPages(achieved) };
+  });
+}
