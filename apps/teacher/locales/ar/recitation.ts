@@ -29,7 +29,6 @@ export const recitation = {
   recent: 'المراجعة القريبة',
   older: 'المراجعة البعيدة',
   reviewPages: '{name}: عدد الصفحات',
-  addRange: 'تحديد الآيات',
   dropRange: 'بلا آيات',
   note: 'ملاحظة',
   praise: 'إرسال ثناء',

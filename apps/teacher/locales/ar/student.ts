@@ -43,7 +43,6 @@ export const student = {
   reason: 'السبب',
   newPosition: 'الموضع الجديد: {amount}',
   last30: 'آخر 30 يومًا',
-  statusCount: '{status} {value}',
   finishDay: 'يوم الإتمام',
   chart: 'التقدّم مقابل الخطة',
   chartAchieved: 'المسمَّع: {amount}',

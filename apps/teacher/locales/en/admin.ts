@@ -52,9 +52,9 @@ export const admin = {
   noCircles: 'No circles yet. Create one from Home, or invite teachers.',
   archive: 'Archived students',
   emptyArchive: 'No one is archived. A student who is deleted from a circle waits here.',
-  showMore: 'Show more',
   restore: 'Restore',
   restored: '{name} is back in the circle',
   erase: 'Erase for good',
   eraseText: 'Their name, attendance, recitations and parent chat are erased. This cannot be undone.',
+  refresh: 'Refresh',
 };

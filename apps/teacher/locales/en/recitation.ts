@@ -29,7 +29,6 @@ export const recitation = {
   recent: 'Recent review',
   older: 'Older review',
   reviewPages: '{name}: pages',
-  addRange: 'Name the ayahs',
   dropRange: 'Without ayahs',
   note: 'Note',
   praise: 'Send praise',

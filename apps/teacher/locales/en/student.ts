@@ -40,7 +40,6 @@ export const student = {
   reason: 'Reason',
   newPosition: 'New position: {amount}',
   last30: 'Last 30 days',
-  statusCount: '{status} {value}',
   finishDay: 'Finish date',
   chart: 'Progress against plan',
   chartAchieved: 'Recited: {amount}',

@@ -23,7 +23,7 @@ export interface StudentFile extends StudentProfile {
   nextLevel: Level | null;
   course: Course;
   /** At least the last 60 days, and every adjustment. */
-  history: History & { adjustments: AdjustmentEntry[] };
+  history: Omit<History, 'adjustments'> & { adjustments: AdjustmentEntry[] };
   standing: Standing;
   /** Where the next portion starts. */
   bookmark: Bookmark;

@@ -1,0 +1,1 @@
+export { AddStudentScreen as default } from '@/components/student/AddStudentScreen';

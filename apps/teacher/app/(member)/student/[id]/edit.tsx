@@ -1,0 +1,1 @@
+export { EditStudentScreen as default } from '@/components/student/EditStudentScreen';

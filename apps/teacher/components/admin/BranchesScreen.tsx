@@ -1,0 +1,87 @@
+import type { Branch } from '@tasmee/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useNewId } from '@/hooks/useNewId';
+import { useServerForm } from '@/hooks/useServerForm';
+import { useText } from '@/hooks/useText';
+import { Button, Field, FormSheet, Notice, Page, Row, RowGroup, SwitchRow, Vacancy } from '../kit';
+import { AdminOnly } from '../shell/Subjects';
+import { DeleteButton } from './DeleteButton';
+
+function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }) {
+  const { t } = useText();
+  const { type } = useDirectory().facility;
+  const id = useNewId();
+  const form = useServerForm({
+    initial: { name: branch?.name ?? '', womenOnly: branch?.womenOnly ?? false },
+    schema: ({ createBranchBody }) => createBranchBody,
+    write: (api, body) => (branch ? api.updateBranch(branch.id, body) : api.createBranch({ ...body, id })),
+    onDone: onClose,
+  });
+  const { error, ...womenOnly } = form.bind('womenOnly');
+  return (
+    <FormSheet title={t(branch ? 'admin.editBranch' : 'admin.addBranch')} form={form} onClose={onClose}>
+      <Field kind="name" label={t('admin.branchName')} onSubmitEditing={form.submit} {...form.bind('name')} />
+      {(type !== 'womens_centre' || branch?.womenOnly) && (
+        <RowGroup>
+          <SwitchRow title={t('admin.womenOnly')} detail={t('admin.womenOnlyLine')} {...womenOnly} />
+        </RowGroup>
+      )}
+      {!!error && <Notice tone="bad" text={error} />}
+      {branch && (
+        <DeleteButton
+          label={t('admin.deleteBranch')}
+          question={t('admin.deleteNamed', { name: branch.name })}
+          write={(api) => api.deleteBranch(branch.id)}
+          onDone={onClose}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+function Branches() {
+  const { t } = useText();
+  const { branches } = useDirectory();
+  const { first } = useLocalSearchParams<{ first?: string }>();
+  const [editing, setEditing] = useState<{ branch?: Branch } | null>(null);
+  const footer = (
+    <>
+      <Button
+        kind={first && branches.length > 0 ? 'soft' : 'main'}
+        icon="plus"
+        label={t('admin.addBranch')}
+        onPress={() => setEditing({})}
+      />
+      {!!first && (
+        <Button
+          kind={branches.length > 0 ? 'main' : 'soft'}
+          label={t('common.continue')}
+          onPress={() => router.replace('/')}
+        />
+      )}
+    </>
+  );
+  return (
+    <Page title={t('admin.branches')} footer={footer}>
+      {branches.length === 0 ? (
+        <Vacancy icon="map-pin" text={t('admin.noBranches')} />
+      ) : (
+        <RowGroup>
+          {branches.map((branch) => (
+            <Row
+              key={branch.id}
+              title={branch.name}
+              detail={branch.womenOnly && t('admin.womenOnly')}
+              onPress={() => setEditing({ branch })}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {editing && <BranchSheet branch={editing.branch} onClose={() => setEditing(null)} />}
+    </Page>
+  );
+}
+
+export const BranchesScreen = () => <AdminOnly screen={Branches} />;

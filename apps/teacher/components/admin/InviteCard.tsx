@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { useText } from '@/hooks/useText';
+import { Button, Card, confirm, Inline, Section, Text } from '../kit';
+import { useServerAction } from '../shell/useServerAction';
+import { useShare } from '../shell/useShare';
+
+export function InviteCard() {
+  const { t } = useText();
+  const { serverUrl: url } = useAccount();
+  const { name, type, inviteCode: code = '' } = useDirectory().facility;
+  const { share, copy } = useShare();
+  const renew = useServerAction((api) => api.renewInviteCode());
+  const askToRenew = async () =>
+    (await confirm(t('admin.renewCode'), t('admin.renewText'), t('admin.renewCode'))) && renew.mutate();
+  return (
+    <Section title={t('facility.inviteCode')}>
+      <Card>
+        <Text variant="title" centred selectable style={styles.code}>
+          {code}
+        </Text>
+        <Text variant="detail" colour="quiet" centred>
+          {t('admin.inviteLine', { about: type === 'womens_centre' ? 'female' : 'male' })}
+        </Text>
+        <Inline wraps>
+          <Button compact fills kind="soft" icon="copy" label={t('common.copy')} onPress={() => copy(code)} />
+          <Button
+            compact
+            fills
+            kind="soft"
+            icon="share-2"
+            label={t('common.share')}
+            onPress={() => share(t('admin.inviteText', { name, code, url }))}
+          />
+          <Button
+            compact
+            fills
+            kind="soft"
+            label={t('admin.renewCode')}
+            busy={!!renew.pending}
+            onPress={() => void askToRenew()}
+          />
+        </Inline>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 6 } });

@@ -1,0 +1,73 @@
+import type { Level } from '@tasmee/contract';
+import type { Direction } from '@tasmee/rules';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useText } from '@/hooks/useText';
+import { Button, Page, RowGroup, Section, Vacancy } from '../kit';
+import { AdminOnly } from '../shell/Subjects';
+import { useServerAction } from '../shell/useServerAction';
+import { GradingRow } from './Grading';
+import { InviteCard } from './InviteCard';
+import { LevelList } from './LevelList';
+import { LevelSheet } from './LevelSheet';
+
+function JuzStart() {
+  const { t } = useText();
+  const start = useServerAction((api, direction: Direction) => api.createJuzLevels({ direction }));
+  const button = (direction: Direction, label: string) => (
+    <Button
+      kind="soft"
+      label={label}
+      busy={start.pending?.input === direction}
+      onPress={() => start.mutate(direction)}
+    />
+  );
+  return (
+    <Vacancy icon="layers" text={t('admin.noLevels')}>
+      {button('backward', t('admin.juzBackward'))}
+      {button('forward', t('admin.juzForward'))}
+    </Vacancy>
+  );
+}
+
+function LevelSetup() {
+  const { t } = useText();
+  const { levels: stored, facility } = useDirectory();
+  const { first } = useLocalSearchParams<{ first?: string }>();
+  const [editing, setEditing] = useState<{ level?: Level } | null>(null);
+  const reorder = useServerAction((api, order: Level[]) => api.orderLevels({ ids: order.map(({ id }) => id) }));
+  const levels = reorder.pending?.input ?? stored;
+
+  function move(from: number, to: number) {
+    const order = [...levels];
+    order.splice(to, 0, ...order.splice(from, 1));
+    reorder.mutate(order);
+  }
+
+  const add = <Button compact icon="plus" label={t('admin.addLevel')} onPress={() => setEditing({})} />;
+  const onward = first && levels.length > 0 && (
+    <Button
+      label={t('common.continue')}
+      onPress={() => router.replace(facility.type === 'society' ? '/branches?first=1' : '/')}
+    />
+  );
+  return (
+    <Page title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
+      <Section title={t('admin.levels')} action={add}>
+        {levels.length > 0 ? (
+          <LevelList levels={levels} onEdit={(level) => setEditing({ level })} onMove={move} />
+        ) : (
+          <JuzStart />
+        )}
+      </Section>
+      <RowGroup>
+        <GradingRow />
+      </RowGroup>
+      <InviteCard />
+      {editing && <LevelSheet level={editing.level} onClose={() => setEditing(null)} />}
+    </Page>
+  );
+}
+
+export const LevelsScreen = () => <AdminOnly screen={LevelSetup} />;
