@@ -17,7 +17,8 @@ import {
   type Recitation,
   type StudentDay,
 } from '@tasmee/rules';
-import { useDirectory } from '@/contexts/SessionContext';
+import { use } from 'react';
+import { DirectoryContext } from '@/contexts/SessionContext';
 import { percent } from '@/services/i18n/format';
 import { amountOf } from '@/services/records/lesson';
 import { useText } from './useText';
@@ -32,7 +33,8 @@ const rangeOf = ({ from, to }: { from: Ayah | null; to: Ayah | null }) => from &
 /** Portions and results in words, showing only what the facility's grading mode shows. */
 export function useRecordText() {
   const { t, format, locale } = useText();
-  const { gradingMode } = useDirectory().facility;
+  // A teacher who has left the facility can still read their unsynced records.
+  const gradingMode = use(DirectoryContext)?.facility.gradingMode ?? 'both';
 
   const range = (ayahs: AyahRange) => rangeLabel(ayahs, locale);
 

@@ -1,9 +1,26 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAccount } from '@/contexts/SessionContext';
 import { useWatched } from './useWatched';
 
 export const useSyncStatus = () => useWatched(useAccount().syncer.status);
+
+const SLOW_MS = 1000;
+
+/** True once a run has lasted long enough to be worth a spinner. */
+export function useSyncIsSlow(): boolean {
+  const { running } = useSyncStatus();
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!running) return;
+    const timer = setTimeout(() => setSlow(true), SLOW_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [running]);
+  return slow;
+}
 
 /** Every pending, refused and superseded record. */
 export const useUnsent = () => useWatched(useAccount().store.outbox.entries);

@@ -1,4 +1,13 @@
-import { blankDay, type Day, type Gender, type Mark, type Recitation, type StudentDay } from '@tasmee/rules';
+import {
+  blankDay,
+  dayNumber,
+  type Day,
+  type Direction,
+  type Gender,
+  type Mark,
+  type Recitation,
+  type StudentDay,
+} from '@tasmee/rules';
 
 export type RecordKind = 'mark' | 'recitation';
 
@@ -14,7 +23,7 @@ export type KindedRecord = { kind: 'mark'; record: Mark } | { kind: 'recitation'
 export type Unsent = KindedRecord & {
   date: Day;
   /** A copy, so that the record stays readable once its student is out of reach. */
-  student: { id: string; circleId: string; name: string; gender: Gender };
+  student: { id: string; circleId: string; name: string; gender: Gender; direction: Direction };
   delivery: Delivery;
   /** The phone's uncorrected clock at the save, and the times of the versions it was made over: both serve a restamp. */
   madeAt: number;
@@ -37,6 +46,20 @@ export const saveOf = (entry: Unsent): string =>
 
 export const countSaves = (entries: readonly Unsent[]): number => new Set(entries.map(saveOf)).size;
 
+/** The entries of each save, latest day first. */
+export function groupSaves(entries: readonly Unsent[]): Unsent[][] {
+  const saves = new Map<string, Unsent[]>();
+  for (const entry of [...entries].sort((a, b) => dayNumber(b.date) - dayNumber(a.date))) {
+    const save = saves.get(saveOf(entry));
+    if (save) save.push(entry);
+    else saves.set(saveOf(entry), [entry]);
+  }
+  return [...saves.values()];
+}
+
+export const inState = (entries: readonly Unsent[], state: Delivery['state']): Unsent[] =>
+  entries.filter(({ delivery }) => delivery.state === state);
+
 export const withRecord = (day: StudentDay, { kind, record }: KindedRecord): StudentDay => ({ ...day, [kind]: record });
 
 /** `days` with `changed` in place of those of the same date, oldest first. */
@@ -57,9 +80,10 @@ export function withPending(days: readonly StudentDay[], unsent: readonly Unsent
   return changed.size > 0 ? mergeDays(days, [...changed.values()]) : days;
 }
 
-export const studentOf = ({ id, circleId, name, gender }: Unsent['student']): Unsent['student'] => ({
+export const studentOf = ({ id, circleId, name, gender, direction }: Unsent['student']): Unsent['student'] => ({
   id,
   circleId,
   name,
   gender,
+  direction,
 });

@@ -35,7 +35,8 @@ export function keepInSync({ syncer, store }: Account): () => void {
     // A run under way sends whatever is pending before it ends.
     if (!syncer.status.get().running && store.outbox.entries.get().some(isPending)) syncIn(AFTER_SAVE_MS);
   });
-  const network = addNetworkStateListener(({ isConnected }) => isConnected && resume());
+  // Also when the network goes: the banner then says so before the next save, and not because of it.
+  const network = addNetworkStateListener(resume);
   const focus = AppState.addEventListener('change', (state) => state === 'active' && resume());
   resume();
 

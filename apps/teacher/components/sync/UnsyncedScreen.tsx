@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '@/contexts/SessionContext';
+import { useSyncStatus, useUnsent } from '@/hooks/data/useSync';
+import { useText } from '@/hooks/useText';
+import { countSaves, groupSaves, inState, saveOf, type Delivery, type Unsent } from '@/services/store/unsent';
+import { Button, Inline, Notice, Page, RoundButton, Section, Text, useListPadding, Vacancy } from '../kit';
+import { BannerContext } from '../kit/Page';
+import { useShare } from '../shell/useShare';
+import { SaveCard } from './SaveCard';
+import { useSaveText } from './useSaveText';
+import { useUnsentActions } from './useUnsentActions';
+
+type State = Delivery['state'];
+
+/** What needs the teacher comes first. */
+const STATES: State[] = ['refused', 'superseded', 'pending'];
+
+function StateHeading({ state, entries }: { state: State; entries: Unsent[] }) {
+  const { t } = useText();
+  const actions = useUnsentActions();
+  const several = countSaves(entries) > 1;
+  return (
+    <Section title={t(`sync.${state}`)}>
+      <Text variant="detail" colour="quiet">
+        {t(`sync.${state}Line`)}
+      </Text>
+      {several && state === 'refused' && (
+        <Inline wraps>
+          <Button compact kind="outline" label={t('sync.retryAll')} onPress={() => actions.retry(entries)} />
+          <Button compact kind="outline" label={t('sync.discardAll')} onPress={() => void actions.discard(entries)} />
+        </Inline>
+      )}
+      {several && state === 'superseded' && (
+        <Inline>
+          <Button compact kind="outline" label={t('sync.dismissAll')} onPress={() => actions.dismiss(entries)} />
+        </Inline>
+      )}
+    </Section>
+  );
+}
+
+export function UnsyncedScreen() {
+  const { t, failure: wordsFor } = useText();
+  const padding = useListPadding();
+  const { syncer } = useAccount();
+  const { running, failure } = useSyncStatus();
+  const unsent = useUnsent();
+  const words = useSaveText();
+  const { share } = useShare();
+
+  const rows = STATES.flatMap((state) => {
+    const entries = inState(unsent, state);
+    if (entries.length === 0) return [];
+    const saves = groupSaves(entries).map((save) => ({ key: `${state} ${saveOf(save[0]!)}`, state, entries: save }));
+    return [{ key: state, state, entries }, ...saves];
+  });
+  const shareAll = () => share(groupSaves(unsent).map(words.asMessage).join('\n\n'));
+  const action = unsent.length > 0 && <RoundButton icon="share-2" label={t('sync.shareAll')} onPress={shareAll} />;
+  const footer = (
+    <>
+      {failure && <Notice tone="warn" icon="cloud-off" text={wordsFor(failure)} />}
+      <Button icon="refresh-cw" label={t('sync.syncNow')} busy={running} onPress={() => void syncer.sync()} />
+    </>
+  );
+
+  return (
+    <BannerContext value={null}>
+      <Page isList title={t('sync.title')} action={action} footer={footer}>
+        <FlashList
+          data={rows}
+          keyExtractor={({ key }) => key}
+          getItemType={({ key, state }) => (key === state ? 'heading' : 'save')}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={padding}
+          ListEmptyComponent={<Vacancy icon="check-circle" text={t('sync.allSynced')} />}
+          renderItem={({ item: { key, state, entries } }) => (
+            <View style={styles.row}>
+              {key === state ? <StateHeading state={state} entries={entries} /> : <SaveCard save={entries} />}
+            </View>
+          )}
+        />
+      </Page>
+    </BannerContext>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: 16 } });
