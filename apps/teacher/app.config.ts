@@ -20,8 +20,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
-    // The app mirrors itself by its own language, so the system must not mirror it a second time.
-    ['expo-localization', { supportedLocales: ['en', 'ar'], supportsRTL: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,6 @@
 import { describeApi } from '@tasmee/contract/openapi';
+import compression from 'compression';
+import { constants } from 'node:zlib';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { accountHandlers } from './accounts/handlers';
@@ -38,6 +40,8 @@ export function createApp(services: Services): Express {
   const app = express().set('trust proxy', trustProxy).set('etag', false);
   // A server on a centre's own network may have no HTTPS to upgrade to.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  // A first pull is megabytes of very repetitive text.
+  app.use('/changes', compression({ level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
   app.use(apiRouter(services, handlers));
 
   let description: object | undefined;

@@ -24,5 +24,8 @@ export const daysFromTo = (from: Day, to: Day): Day[] =>
 export const localDay = (moment: Date): Day =>
   dayFromNumber(Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) / MS_PER_DAY);
 
+/** The day in UTC, which is all that a server can know. */
+export const utcDay = (time: number): Day => dayFromNumber(Math.floor(time / MS_PER_DAY));
+
 /** Noon on `day` by this device's clock, for libraries that want a Date. */
 export const localNoon = (day: Day): Date => new Date(`${day}T12:00:00`);

@@ -88,3 +88,9 @@ export const lessonQuantity = (recitation: Recitation): number | null =>
 
 export const reviewGrade = (review: Review, penalties: Penalties): number =>
   qualityGrade(review, penalties, review.pages);
+
+/** `days` with `changed` in place of those of the same date, oldest first. */
+export function mergeDays(days: readonly StudentDay[], changed: readonly StudentDay[]): StudentDay[] {
+  const byDate = new Map([...days, ...changed].map((day) => [day.date, day]));
+  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+}

@@ -2,7 +2,7 @@ import { amountToPages, toPages, toUnits, UNITS_PER_LINE, type PlanType } from '
 import { addDays, type Day } from './days';
 import { bookmarkOn, tally, type History, type Tally } from './history';
 import { ayahAfter, measureRange, readingOrder, type AyahRange, type Direction } from './mushaf/ayahs';
-import { pagesOfRange, rangeOfAyahs, rangeOfPages, type Bookmark, type Measure } from './mushaf/portion';
+import { measureOf, pagesOfRange, rangeOfAyahs, rangeOfPages, type Bookmark, type Measure } from './mushaf/portion';
 import { creditedPages, heardOn, isAway, type StudentDay } from './records';
 import { nthMeeting, type Schedule } from './schedule';
 
@@ -20,7 +20,7 @@ export function courseOf(
   levelsFollow: Direction | null,
 ): Course {
   const { planType, dailyAmount, reviewOnly } = student;
-  const weighed = planType === 'verses' && levelsFollow !== null;
+  const { weighed } = measureOf(planType, levelsFollow);
   return { planType, dailyAmount, reviewOnly, weighed, levelPages: level.sizePages, isLastLevel: level.isLast };
 }
 

@@ -59,12 +59,18 @@ function reached(caller: Member, row: CircleRow, now: number): ReachedCircle[] {
 }
 
 /** The open circles that the caller reaches in any way, oldest first. */
-export async function circlesInReach(session: Session, caller: Member, now: number): Promise<ReachedCircle[]> {
+export async function circlesInReach(
+  session: Session,
+  caller: Member,
+  now: number,
+  { closedToo = false } = {},
+): Promise<ReachedCircle[]> {
+  const open = closedToo ? '' : 'and not c.closed';
   const { teacher, facility } = caller;
   const rows = await (teacher.isAdmin
-    ? session.query<CircleRow>(`${CIRCLES} and not c.closed order by c.number`, [facility.id])
+    ? session.query<CircleRow>(`${CIRCLES} ${open} order by c.number`, [facility.id])
     : session.query<CircleRow>(
-        `${CIRCLES} and not c.closed and (c.teacher_id = $2 or c.cover_teacher_id = $2) order by c.number`,
+        `${CIRCLES} ${open} and (c.teacher_id = $2 or c.cover_teacher_id = $2) order by c.number`,
         [facility.id, teacher.id],
       ));
   return rows.flatMap((row) => reached(caller, row, now));

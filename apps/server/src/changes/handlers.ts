@@ -1,3 +1,86 @@
-import type { Handlers } from '../http/handlers';
+import type { Changes, Directory, Routes } from '@tasmee/contract';
+import type { Session } from '@tasmee/db';
+import { seesStudents } from '@tasmee/rules';
+import { createHash } from 'node:crypto';
+import { circlesInReach, type ReachedCircle } from '../access/reach';
+import { isMember, readCaller, type Caller } from '../accounts/caller';
+import { readBranches, readLevels } from '../facility/lists';
+import type { Call, Handlers } from '../http/handlers';
+import { Refusal } from '../http/refusal';
+import { readCircleChange } from './circle';
+import { readCursor, writeCursor } from './cursor';
 
-export const changeHandlers = {} satisfies Handlers;
+/** A page ends with the circle that takes it past this many students and days. */
+const PAGE_ROWS = 1500;
+
+const digestOf = (value: unknown) =>
+  createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16);
+
+async function readDirectory(tx: Session, caller: Caller, circles: ReachedCircle[]): Promise<Directory> {
+  const { teacher, facility } = caller;
+  if (!facility) return { teacher, facility, staff: [], branches: [], levels: [], circles: [] };
+  const staff = await tx.query<Directory['staff'][number]>(
+    'select id, name, gender, is_admin as "isAdmin" from teachers where facility_id = $1 order by name, id',
+    [facility.id],
+  );
+  const [branches, levels] = [await readBranches(tx, facility.id), await readLevels(tx, facility.id)];
+  return { teacher, facility, staff, branches, levels, circles: circles.map(({ circle }) => circle) };
+}
+
+async function readChanges(
+  tx: Session,
+  { caller: { signInId }, query, now }: Call<Routes['pullChanges']>,
+): Promise<Changes> {
+  const sent = readCursor(query.cursor);
+  // Read again, so that the whole page shows one moment.
+  const caller = await readCaller(tx, signInId);
+  if (!caller) throw new Refusal('unauthorized');
+  const epoch = digestOf(await tx.query(`select value from settings where key = 'epoch'`));
+  const reached = isMember(caller) ? await circlesInReach(tx, caller, now()) : [];
+
+  // A version from the future means that the database was put back by other means than our own restore.
+  const restored =
+    !!sent &&
+    (sent.epoch !== epoch || reached.some(({ number, version }) => (sent.versions.get(number) ?? 0) > version));
+  const held = restored ? null : sent;
+
+  const also = new Set(query.also?.toLowerCase().split(','));
+  const isOwn = ({ circle }: ReachedCircle) => circle.access !== 'admin';
+  const fed = reached
+    .filter(
+      (each) => seesStudents(each.circle.access) && (query.scope === 'all' || isOwn(each) || also.has(each.circle.id)),
+    )
+    .sort((a, b) => Number(isOwn(b)) - Number(isOwn(a)));
+
+  const versions = new Map<number, number>();
+  const circles: Changes['circles'] = [];
+  let [rows, more] = [0, false];
+  for (const { circle, number, version } of fed) {
+    const heldVersion = held?.versions.get(number);
+    if (heldVersion === version || rows > PAGE_ROWS) {
+      more ||= heldVersion !== version;
+      if (heldVersion !== undefined) versions.set(number, heldVersion);
+      continue;
+    }
+    const change = await readCircleChange(tx, circle.facilityId, circle.id, heldVersion ?? -1);
+    rows += change.students.reduce((sum, { days }) => sum + days.length, change.studentIds.length + 1);
+    circles.push(change);
+    versions.set(number, version);
+  }
+
+  const directory = await readDirectory(tx, caller, reached);
+  const digest = digestOf(directory);
+  return {
+    cursor: writeCursor({ epoch, directory: digest, versions }),
+    more,
+    serverTime: new Date(now()).toISOString(),
+    restored,
+    directory: digest === held?.directory ? null : directory,
+    circleIds: fed.map(({ circle }) => circle.id),
+    circles,
+  };
+}
+
+export const changeHandlers = {
+  pullChanges: (call) => call.database.transaction((tx) => readChanges(tx, call), { snapshot: true }),
+} satisfies Handlers;

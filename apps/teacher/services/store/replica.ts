@@ -1,8 +1,7 @@
 import type { AdjustmentEntry, Changes, StudentProfile } from '@tasmee/contract';
-import type { Baseline, Day, StudentDay } from '@tasmee/rules';
+import { mergeDays, type Baseline, type Day, type StudentDay } from '@tasmee/rules';
 import { watched } from '../watched';
 import type { Reading, Transaction } from './database';
-import { mergeDays } from './unsent';
 
 /** A student as the server last told of them. It is replaced, never changed in place. */
 export interface StoredStudent {

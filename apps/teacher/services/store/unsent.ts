@@ -1,6 +1,7 @@
 import {
   blankDay,
   dayNumber,
+  mergeDays,
   type Day,
   type Direction,
   type Gender,
@@ -61,12 +62,6 @@ export const inState = (entries: readonly Unsent[], state: Delivery['state']): U
   entries.filter(({ delivery }) => delivery.state === state);
 
 export const withRecord = (day: StudentDay, { kind, record }: KindedRecord): StudentDay => ({ ...day, [kind]: record });
-
-/** `days` with `changed` in place of those of the same date, oldest first. */
-export function mergeDays(days: readonly StudentDay[], changed: readonly StudentDay[]): StudentDay[] {
-  const byDate = new Map([...days, ...changed].map((day) => [day.date, day]));
-  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
-}
 
 export const dayIn = (days: readonly StudentDay[], date: Day): StudentDay =>
   days.find((day) => day.date === date) ?? blankDay(date);

@@ -28,6 +28,11 @@ export interface Measure {
   weighed: boolean;
 }
 
+export const measureOf = (planType: PlanType, levelsFollow: Direction | null): Measure => ({
+  planType,
+  weighed: planType === 'verses' && levelsFollow !== null,
+});
+
 export const bookmarkAt = (next: Ayah | null, direction: Direction): Bookmark => ({ next, direction, remainder: 0 });
 
 export const defaultDirection = (start: Ayah, levelsFollow: Direction | null): Direction =>
