@@ -4,7 +4,9 @@ import { build } from 'esbuild';
 // The root package lists just what cannot be bundled: native code, and WebAssembly found by path.
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
-await Promise.all(['dist/server', 'dist/migrations'].map((dir) => rm(dir, { recursive: true, force: true })));
+await Promise.all(
+  ['dist/server', 'dist/family', 'dist/migrations'].map((dir) => rm(dir, { recursive: true, force: true })),
+);
 await build({
   entryPoints: { tasmee: 'apps/server/src/cli/main.ts' },
   outdir: 'dist/server',
@@ -18,6 +20,15 @@ await build({
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module';const require=requireFrom(import.meta.url);",
   },
+  logLevel: 'warning',
+});
+await build({
+  entryPoints: ['index.html', 'page.ts', 'page.css'].map((name) => `apps/server/family/${name}`),
+  outdir: 'dist/family',
+  bundle: true,
+  minify: true,
+  target: ['chrome90', 'safari15'],
+  loader: { '.html': 'copy', '.ttf': 'file' },
   logLevel: 'warning',
 });
 await cp('lib/db/migrations', 'dist/migrations', {

@@ -28,6 +28,7 @@ const linters = {
 const typeChecks = {
   app: (exec) => exec(['npm', 'run', 'typecheck'], { cwd: app }),
   server: (exec) => exec(['tsc']),
+  family: (exec) => exec(['tsc', '--project', 'apps/server/family']),
 };
 
 /** Runs the built command in this process, so that signals reach it. */

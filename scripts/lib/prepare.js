@@ -43,7 +43,14 @@ export function install() {
 const shared = ['pnpm-lock.yaml', 'tsconfig.base.json', 'lib/rules', 'lib/contract'];
 
 export function buildServer(exec = run) {
-  const inputs = [...shared, 'package.json', 'lib/db', 'apps/server', 'scripts/build-server.js'];
+  const inputs = [
+    ...shared,
+    'package.json',
+    'lib/db',
+    'apps/server',
+    'apps/teacher/assets/fonts',
+    'scripts/build-server.js',
+  ];
   return ifStale({ name: 'server', inputs, output: 'dist/server/tasmee.js' }, () =>
     exec(['node', 'scripts/build-server.js']),
   );

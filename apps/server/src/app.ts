@@ -5,7 +5,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { accountHandlers } from './accounts/handlers';
 import { changeHandlers } from './changes/handlers';
-import { chatHandlers } from './chat/handlers';
+import { chatHandlers, FAMILY_PATH } from './chat/handlers';
 import { circleHandlers } from './circles/handlers';
 import { facilityHandlers } from './facility/handlers';
 import { answerErrors } from './http/errors';
@@ -36,7 +36,7 @@ const handlers: Handlers = {
 };
 
 export function createApp(services: Services): Express {
-  const { trustProxy = false, webDir } = services.options;
+  const { trustProxy = false, webDir, familyDir } = services.options;
   const app = express().set('trust proxy', trustProxy).set('etag', false);
   // A server on a centre's own network may have no HTTPS to upgrade to.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
@@ -46,6 +46,7 @@ export function createApp(services: Services): Express {
 
   let description: object | undefined;
   app.get('/openapi.json', (_request, response) => response.json((description ??= describeApi())));
+  if (familyDir) app.use(FAMILY_PATH, express.static(familyDir));
   if (webDir) app.use(webApp(webDir));
 
   app.use(() => {

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { loadSigningKey } from './accounts/access-tokens';
 import { createApp } from './app';
+import { serveChat } from './chat/sockets';
 import { drain } from './http/drain';
 import type { ServerOptions, Services } from './services';
 import { settleSetting } from './settings';
@@ -26,5 +27,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const services: Services = { database, logger, options, now, signingKey, publicUrl: options.publicUrl ?? url };
   http.on('request', createApp(services));
-  return { url, close: () => drain(http) };
+  const stopChat = await serveChat(http, services);
+  return { url, close: () => Promise.all([stopChat(), drain(http)]).then(() => undefined) };
 }

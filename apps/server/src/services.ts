@@ -12,6 +12,8 @@ export interface ServerOptions {
   /** Express's `trust proxy` setting. */
   trustProxy?: boolean | number | string;
   webDir?: string;
+  /** The built page that a parent's or student's link opens. */
+  familyDir?: string;
   /** The seeded teacher's credentials, on a demo server. */
   demo?: { email: string; password: string };
   /** The time in milliseconds; tests move it. */

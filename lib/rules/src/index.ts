@@ -14,5 +14,6 @@ export * from './records';
 export * from './schedule';
 export * from './standing';
 export * from './stamps';
+export * from './statistics';
 export * from './teaching';
 export * from './typed-text';

@@ -91,8 +91,4 @@ export const accountHandlers = {
       await tx.orm.delete(teachers).where(eq(teachers.id, caller.teacher.id));
     });
   },
-
-  async setPushToken({ database, caller, body }) {
-    await database.orm.update(teachers).set({ pushToken: body.token }).where(eq(teachers.id, caller.teacher.id));
-  },
 } satisfies Handlers;

@@ -13,6 +13,7 @@ const STOP_LIMIT_MS = 20_000;
 
 // Beside the bundle. Run from source, this folder is the code that serves it, and there is only the API.
 const webDir = fileURLToPath(new URL('../web', import.meta.url));
+const familyDir = fileURLToPath(new URL('../family', import.meta.url));
 
 /** Repeats are ignored: under npm, one Ctrl+C arrives twice. */
 const stopSignal = () =>
@@ -28,6 +29,7 @@ async function runUntilStopped(database: Database, { location, logLevel, server 
     database,
     logger,
     webDir: existsSync(join(webDir, 'index.html')) ? webDir : undefined,
+    familyDir,
   });
   const address = server.publicUrl ?? url;
   const stops: (() => Promise<unknown>)[] = [close];

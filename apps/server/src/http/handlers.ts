@@ -10,7 +10,13 @@ export interface Download {
   bytes: Buffer;
 }
 
-type CallerOf<R extends Route> = { anyone: null; teacher: Caller; member: Member; admin: Member }[R['openTo']];
+type CallerOf<R extends Route> = {
+  anyone: null;
+  bearer: Caller | null;
+  teacher: Caller;
+  member: Member;
+  admin: Member;
+}[R['openTo']];
 type Parsed<Schema, File> = Schema extends ZodType ? output<Schema> : Schema extends 'file' ? File : undefined;
 type Part<R, Key extends string, File> = R extends Record<Key, infer Schema> ? Parsed<Schema, File> : undefined;
 

@@ -13,7 +13,7 @@ const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 const readFile = promisify(express.raw({ limit: LIMITS.rosterBytes, type: () => true }));
 
 function checkRole(route: Route, caller: Caller | null) {
-  if (route.openTo === 'anyone') return;
+  if (route.openTo === 'anyone' || route.openTo === 'bearer') return;
   if (!caller) throw new Refusal('unauthorized');
   if (route.openTo !== 'teacher' && !caller.facility) throw new Refusal('no_facility');
   if (route.openTo === 'admin' && !caller.teacher.isAdmin) throw new Refusal('forbidden');

@@ -89,7 +89,7 @@ export const accountRoutes = {
     method: 'put',
     path: '/me/push-token',
     summary: 'Set or clear the push token; a parent link may call it too',
-    openTo: 'teacher',
+    openTo: 'bearer',
     body: pushTokenBody,
   },
 } as const satisfies Record<string, Route>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { conversation, memberChoice, memberLink } from '../schemas/conversations';
+import { conversation, linkHolder, memberChoice, memberLink } from '../schemas/conversations';
 import type { Route } from './route';
 
 export const conversationRoutes = {
@@ -26,5 +26,12 @@ export const conversationRoutes = {
     openTo: 'member',
     query: memberChoice,
     body: memberChoice,
+  },
+  openMemberLink: {
+    method: 'get',
+    path: '/me/link',
+    summary: 'Whose link the token is, and the conversations that it opens',
+    openTo: 'bearer',
+    reply: linkHolder,
   },
 } as const satisfies Record<string, Route>;

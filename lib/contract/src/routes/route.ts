@@ -1,10 +1,11 @@
 import type * as z from 'zod';
 
 /**
- * Who may call a route: anyone; a signed-in teacher; one who belongs to a facility; its admin.
+ * Who may call a route: anyone; a teacher or a family's link, which the handler tells apart; a signed-in teacher;
+ * one who belongs to a facility; its admin.
  * What a member reaches within the facility is the handler's to check.
  */
-type Callers = 'anyone' | 'teacher' | 'member' | 'admin';
+type Callers = 'anyone' | 'bearer' | 'teacher' | 'member' | 'admin';
 
 export interface Route {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';

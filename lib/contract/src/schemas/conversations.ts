@@ -1,11 +1,68 @@
+import { LIMITS, withoutDirectionMarks } from '@tasmee/rules';
 import * as z from 'zod';
-import { id } from './fields';
+import { freeText, id, says } from './fields';
 
-export const conversation = z
-  .object({ id, kind: z.enum(['circle', 'parent']), studentId: id.optional() })
+const member = z.enum(['parent', 'student']);
+export type FamilyMember = z.infer<typeof member>;
+
+const linkState = z.enum(['none', 'shared', 'opened']);
+export type LinkState = z.infer<typeof linkState>;
+
+const thread = z.object({
+  id,
+  kind: z.enum(['circle', 'parent']),
+  studentId: id.optional(),
+  name: z.string().describe("The circle's or the student's"),
+});
+
+export const conversation = thread
+  .extend({
+    links: z.object({ parent: linkState, student: linkState }).optional(),
+    latest: z.object({ text: z.string(), sentAt: z.string() }).nullable(),
+  })
   .meta({ id: 'Conversation' });
 export type Conversation = z.infer<typeof conversation>;
 
-export const memberChoice = z.object({ member: z.enum(['parent', 'student']).optional() });
+export const memberChoice = z.object({ member: member.optional() });
 
 export const memberLink = z.object({ url: z.string(), token: z.string() }).meta({ id: 'MemberLink' });
+
+export const linkHolder = z
+  .object({ member, studentId: id, studentName: z.string(), conversations: z.array(thread) })
+  .meta({ id: 'LinkHolder' });
+export type LinkHolder = z.infer<typeof linkHolder>;
+
+const messageText = freeText(LIMITS.messageLength, 'message_length')
+  .refine((text) => withoutDirectionMarks(text).trim() !== '', says('message_empty'))
+  .trim();
+
+/** What a member sends over the chat's socket. */
+export const clientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('join'), conversationId: id }),
+  z.object({ type: z.literal('earlier'), conversationId: id, before: id }),
+  z.object({
+    type: z.literal('message'),
+    conversationId: id,
+    text: messageText,
+    clientId: freeText(100, 'invalid_field').optional(),
+  }),
+]);
+export type ClientFrame = z.infer<typeof clientFrame>;
+
+export interface ChatMessage {
+  id: string;
+  conversationId: string;
+  /** A teacher's id, or the student's for a message from the family. */
+  senderId: string;
+  senderRole: 'teacher' | FamilyMember;
+  /** The teacher's or the student's name; empty once the account is deleted. */
+  senderName: string;
+  text: string;
+  sentAt: string;
+  clientId: string | null;
+}
+
+export type ServerFrame =
+  | { type: 'history' | 'earlier'; conversationId: string; messages: ChatMessage[]; more: boolean }
+  | ({ type: 'message' } & ChatMessage)
+  | { type: 'error'; code: string; message: string };

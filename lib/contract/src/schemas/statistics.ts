@@ -9,7 +9,12 @@ export const statistics = z
     averageGrade: z.number().nullable(),
     plannedPages: z.number(),
     achievedPages: z.number(),
-    behind: z.array(z.object({ studentId: id, name: z.string(), shortfallPages: z.number() })),
+    behind: z
+      .array(z.object({ studentId: id, name: z.string(), shortfallPages: z.number() }))
+      .describe('Furthest behind first; empty for a caller who sees only the totals'),
+    from: day,
+    to: day,
+    daily: z.array(z.object({ date: day, plannedPages: z.number(), achievedPages: z.number() })),
   })
   .meta({ id: 'Statistics' });
 export type Statistics = z.infer<typeof statistics>;
