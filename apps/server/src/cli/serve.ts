@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Database } from '@tasmee/db';
 import { pino } from 'pino';
+import { DEMO_ACCOUNT, seedDemo } from '../demo/seed';
 import { loggable } from '../http/errors';
 import { startServer } from '../server';
 import { keepDailyBackups } from './daily-backups';
@@ -42,6 +43,7 @@ async function runUntilStopped(database: Database, { location, logLevel, server 
         ),
       );
     }
+    if (server.demo) await seedDemo(url);
     console.log(`Tasmee is running at ${address}\n${note}`);
     await stopped;
   } finally {
@@ -62,9 +64,10 @@ export function serveDemo(settings: Settings): Promise<void> {
   const demo: Settings = {
     ...settings,
     location: { memory: true },
-    server: { ...settings.server, smtpUrl: undefined },
+    server: { ...settings.server, smtpUrl: undefined, demo: DEMO_ACCOUNT },
   };
   return withDatabase(demo.location, async (database) => {
-    await runUntilStopped(database, demo, 'This is a demo: nothing is kept once it stops.');
+    const note = `This is a demo: nothing is kept once it stops. Sign in as ${DEMO_ACCOUNT.email} with ${DEMO_ACCOUNT.password}.`;
+    await runUntilStopped(database, demo, note);
   });
 }

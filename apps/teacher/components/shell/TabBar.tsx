@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/metrics';
@@ -13,7 +13,7 @@ const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
   { name: 'settings', href: '/settings', icon: 'settings', title: 'settings.title' },
 ];
 
-export function TabBar({ state }: BottomTabBarProps) {
+function TabBar({ state }: BottomTabBarProps) {
   const styles = useStyles();
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
@@ -39,6 +39,16 @@ export function TabBar({ state }: BottomTabBarProps) {
         );
       })}
     </View>
+  );
+}
+
+export function MainTabs() {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
   );
 }
 
