@@ -66,7 +66,7 @@ function settle(parts: SyncParts, batch: Unsent[], results: Result[], serverTime
         const held = day[entry.kind];
         // A restored server can answer with less than this phone holds, and then this may be the only copy.
         if (!held || stampTime(held.editedAt) < stampTime(result.record.editedAt)) {
-          days.set(entry.student.id(changed, [withRecord(day, storedIn(result.record))]));
+          days.set(entry.student.id, mergeDays(changed, [withRecord(day, storedIn(result.record))]));
         }
       }
       // The reply is about the version that was sent, and not about one saved while it travelled.
