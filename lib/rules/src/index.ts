@@ -1,4 +1,5 @@
 export * from './amounts';
+export * from './class-list';
 export * from './days';
 export * from './edits';
 export * from './grades';

@@ -13,6 +13,8 @@ export const LIMITS = {
   jsonBytes: 2 * 1024 * 1024,
   rosterBytes: 2 * 1024 * 1024,
   rosterUnpackedBytes: 20 * 1024 * 1024,
+  /** Rows of any kind in one sheet of a class list. */
+  rosterRows: 10_000,
   /** How far back a day may be recorded, and how far ahead it may be excused. */
   recordDays: 60,
   clockAheadMs: 5 * 60_000,

@@ -1,4 +1,4 @@
-import { registerQuery, rosterQuery, rosterResult } from '../schemas/roster';
+import { enrolManyBody, registerQuery, rosterQuery, rosterResult } from '../schemas/roster';
 import type { Route } from './route';
 
 export const rosterRoutes = {
@@ -9,6 +9,14 @@ export const rosterRoutes = {
     openTo: 'member',
     query: rosterQuery,
     body: 'file',
+    reply: rosterResult,
+  },
+  enrolMany: {
+    method: 'post',
+    path: '/circles/:id/students',
+    summary: 'Enrol several students, all or none, skipping those already in the circle',
+    openTo: 'member',
+    body: enrolManyBody,
     reply: rosterResult,
   },
   exportRegister: {

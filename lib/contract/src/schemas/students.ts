@@ -51,7 +51,7 @@ export const student = studentProfile
   .meta({ id: 'Student' });
 export type Student = z.infer<typeof student>;
 
-const studentFields = z.object({
+export const studentFields = z.object({
   circleId: id,
   name,
   gender,
@@ -71,7 +71,7 @@ const studentFields = z.object({
 export const planProblem = (type: PlanType, amount: number) =>
   isDailyAmount(type, amount) ? null : (`daily_${type}` as const);
 
-function checkPlan(plan: { planType?: PlanType; dailyAmount?: number }, context: z.RefinementCtx) {
+export function checkPlan(plan: { planType?: PlanType; dailyAmount?: number }, context: z.RefinementCtx) {
   const message = plan.planType && plan.dailyAmount !== undefined && planProblem(plan.planType, plan.dailyAmount);
   if (message) context.addIssue({ code: 'custom', message, path: ['dailyAmount'] });
 }

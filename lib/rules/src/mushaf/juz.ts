@@ -35,3 +35,10 @@ export function placeInLevels<Level extends { sizePages: number }>(
   }
   return null;
 }
+
+/** The ayah at which a level begins, where levels follow the mushaf. */
+export function startOfLevel(levels: readonly { sizePages: number }[], index: number, levelsFollow: Direction): Ayah {
+  const order = readingOrder(levelsFollow);
+  const before = levels.slice(0, index).reduce((units, level) => units + toUnits(level.sizePages), 0);
+  return order.ayahAt(order.placeReaching(unitsOutsideLevels(levelsFollow) + before + 1));
+}

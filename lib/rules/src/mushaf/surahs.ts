@@ -38,8 +38,7 @@ function keysOf({ ar, en }: (typeof names)[number]): string[] {
 
 let searchKeys: string[][] | undefined;
 
-/** Surah numbers for a name in either script or a number: whole matches, then beginnings, then parts. */
-export function searchSurahs(query: string): number[] {
+function matchesOf(query: string): { surah: number; rank: number }[] {
   const wanted = spellingKey(query);
   searchKeys ??= names.map((name, index) => [...keysOf(name), String(index + 1)]);
   const rank = (keys: string[]) =>
@@ -51,6 +50,17 @@ export function searchSurahs(query: string): number[] {
   return searchKeys
     .map((keys, index) => ({ surah: index + 1, rank: rank(keys) }))
     .filter((match) => match.rank >= 0)
-    .sort((a, b) => a.rank - b.rank)
-    .map((match) => match.surah);
+    .sort((a, b) => a.rank - b.rank);
+}
+
+/** Surah numbers for a name in either script or a number: whole matches, then beginnings, then parts. */
+export const searchSurahs = (query: string): number[] => matchesOf(query).map((match) => match.surah);
+
+/** The one surah that a name or number means, or null where it could be none or several. */
+export function findSurah(query: string): number | null {
+  const spelt = looseText(query);
+  const exact = names.findIndex(({ ar, en }) => looseText(ar) === spelt || looseText(en) === spelt);
+  if (exact >= 0) return exact + 1;
+  const [best, next] = matchesOf(query);
+  return best && (best.rank === 0 ? next?.rank !== 0 : best.rank === 1 && !next) ? best.surah : null;
 }
