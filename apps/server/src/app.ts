@@ -13,6 +13,7 @@ import type { Handlers } from './http/handlers';
 import { Refusal } from './http/refusal';
 import { apiRouter } from './http/router';
 import { recordHandlers } from './records/handlers';
+import { registerHandlers } from './register/handlers';
 import { rosterHandlers } from './roster/handlers';
 import type { Services } from './services';
 import { statisticsHandlers } from './statistics/handlers';
@@ -33,6 +34,7 @@ const handlers: Handlers = {
   ...statisticsHandlers,
   ...chatHandlers,
   ...rosterHandlers,
+  ...registerHandlers,
 };
 
 export function createApp(services: Services): Express {

@@ -1,0 +1,66 @@
+import ExcelJS, { type Style, type Worksheet } from 'exceljs';
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import type { Cell } from './columns';
+import type { Table } from './table';
+
+const A4 = 9;
+const HEADING_ROWS = 3;
+const PRINT_SCALE = 65;
+
+const rule = { style: 'thin', color: { argb: 'FFC8C0B0' } } as const;
+
+function styleOf(isName: boolean, isStrong: boolean, rightToLeft: boolean): Partial<Style> {
+  const start = rightToLeft ? 'right' : 'left';
+  return {
+    font: { name: 'Arial', size: 10, bold: isStrong },
+    border: { top: rule, bottom: rule, left: rule, right: rule },
+    alignment: {
+      horizontal: isName ? start : 'center',
+      vertical: 'middle',
+      wrapText: true,
+      readingOrder: rightToLeft ? 'rtl' : 'ltr',
+    },
+    // As text, a name that starts with "=" stays one even after the cell is edited.
+    ...(isName && { numFmt: '@' }),
+    ...(isStrong && { fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFEDE8DE' } } }),
+  };
+}
+
+/** Cells share their style objects, which is what lets ExcelJS write each only once. */
+function rowAdder(sheet: Worksheet, rightToLeft: boolean) {
+  const stylesOf = (isStrong: boolean) => [true, false].map((isName) => styleOf(isName, isStrong, rightToLeft));
+  const [plain, strong] = [stylesOf(false), stylesOf(true)];
+  return (cells: Cell[], isStrong: boolean) => {
+    const row = sheet.addRow(cells);
+    cells.forEach((_, index) => (row.getCell(index + 1).style = (isStrong ? strong : plain)[Math.min(index, 1)]!));
+    return row;
+  };
+}
+
+export async function write({ name, title, rightToLeft, groups, rows }: Table): Promise<Buffer> {
+  const stream = new PassThrough();
+  const bytes = buffer(stream);
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
+  workbook.creator = workbook.lastModifiedBy = 'Tasmee';
+  const margins = { left: 0.3, right: 0.3, top: 0.4, bottom: 0.4, header: 0.2, footer: 0.2 };
+  const sheet = workbook.addWorksheet(name, {
+    views: [{ state: 'frozen', xSplit: 1, ySplit: HEADING_ROWS, rightToLeft }],
+    pageSetup: { orientation: 'landscape', paperSize: A4, scale: PRINT_SCALE, margins },
+  });
+  const columns = groups.flatMap((group) => group.columns);
+  sheet.columns = columns.map(({ width }) => ({ width }));
+  const addRow = rowAdder(sheet, rightToLeft);
+
+  sheet.addRow([title]).getCell(1).style = { font: { name: 'Arial', size: 14, bold: true }, alignment: { readingOrder: rightToLeft ? 'rtl' : 'ltr' } };
+  addRow(groups.flatMap((group) => group.columns.map((_, index) => (index === 0 && group.heading) || null)), true);
+  let last = 0;
+  for (const { columns: { length } } of groups) {
+    if (length > 1) sheet.mergeCells(2, last + 1, 2, last + length);
+    last += length;
+  }
+  addRow(columns.map(({ heading }) => heading), true).commit();
+  for await (const { cells, isTotal } of rows) addRow(cells, isTotal).commit();
+  await workbook.commit();
+  return bytes;
+}

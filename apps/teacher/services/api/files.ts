@@ -1,0 +1,30 @@
+import type { Period } from '@tasmee/rules';
+import type { MadeFile } from '../device/FileTypes';
+import { api } from '.';
+import { request, type Send } from './request';
+
+// The generated client speaks in Blobs, which React Native can neither make from bytes nor read.
+
+/** A file takes longer than a record to make and to carry. */
+const FILE_TIMEOUT_MS = 90_000;
+
+const sendFile: Send = (config) =>
+  request({ ...config, timeout: FILE_TIMEOUT_MS, ...(config.responseType && { responseType: 'arraybuffer' }) });
+
+/** What a file or pasted text holds. Nothing is stored. */
+export const previewClassList = (circleId: string, list: ArrayBuffer | string) =>
+  api.importRoster(circleId, list as unknown as Blob, { preview: 'true' }, sendFile);
+
+const TYPES = { xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', csv: 'text/csv' };
+
+export type RegisterFormat = keyof typeof TYPES;
+
+export async function fetchRegister(
+  circle: { id: string; name: string },
+  { from, to }: Period,
+  format: RegisterFormat,
+): Promise<MadeFile> {
+  const bytes = (await api.exportRegister(circle.id, { from, to, format }, sendFile)) as unknown as ArrayBuffer;
+  const name = circle.name.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+  return { name: `${`${name} ${from} ${to}`.trim()}.${format}`, type: TYPES[format], bytes };
+}
