@@ -13,6 +13,8 @@ export interface FormOptions<Values, Body> {
   /** What was typed, as the request's body. Without it, the values are the body. */
   toBody?: (values: Values) => unknown;
   send: (body: Body) => Promise<unknown>;
+  /** The value behind a path into the body, where that is not the path's first step. */
+  fieldAt?: (path: PropertyKey[]) => PropertyKey | undefined;
   /** Where to show a refusal that names no field. */
   fieldOf?: (code: string) => keyof Values | undefined;
 }
@@ -40,7 +42,11 @@ export function useForm<Values extends object, Body>(options: FormOptions<Values
   async function check(): Promise<typeof errors> {
     const result = options.schema(await import('@tasmee/contract')).safeParse(options.toBody?.(values) ?? values);
     if (result.success) return options.send(result.data).then(() => ({}));
-    const found = result.error.issues.map((issue) => [placeOf(issue.path[0]), text.problem(...problemOfIssue(issue))]);
+    const { fieldAt = (path) => path[0] } = options;
+    const found = result.error.issues.map((issue) => [
+      placeOf(fieldAt(issue.path)),
+      text.problem(...problemOfIssue(issue)),
+    ]);
     return Object.fromEntries(found.reverse()) as typeof errors;
   }
 

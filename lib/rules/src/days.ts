@@ -20,6 +20,11 @@ export const weekdayOf = (day: Day): number => weekdayOfNumber(dayNumber(day));
 export const daysFromTo = (from: Day, to: Day): Day[] =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) => addDays(from, index));
 
+export function gregorianMonthOf(day: Day): { from: Day; to: Day } {
+  const firstOf = (within: Day) => `${within.slice(0, 8)}01`;
+  return { from: firstOf(day), to: addDays(firstOf(addDays(firstOf(day), 31)), -1) };
+}
+
 /** The day that this device's calendar shows at `moment`. */
 export const localDay = (moment: Date): Day =>
   dayFromNumber(Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate()) / MS_PER_DAY);

@@ -40,12 +40,17 @@ function gradeOn(day: StudentDay): number | null {
   return heard && isAttending(attendanceOn(day)!.status) ? lessonGrade(heard) : null;
 }
 
-/** The figures of any students' days within `period`, in all and for each date. */
+/** The figures of any students' days. */
+export const totalsOf = (days: readonly StudentDay[]) => ({
+  attendanceRate: mean(expectedMarks(days).map(({ status }) => (isAttending(status) ? 100 : 0))),
+  averageGrade: mean(days.flatMap((day) => gradeOn(day) ?? [])),
+  ...quantitiesOf(days),
+});
+
+/** The same for days within `period`, in all and for each date. */
 export function figuresOf(days: readonly StudentDay[], { from, to }: Period) {
   return {
-    attendanceRate: mean(expectedMarks(days).map(({ status }) => (isAttending(status) ? 100 : 0))),
-    averageGrade: mean(days.flatMap((day) => gradeOn(day) ?? [])),
-    ...quantitiesOf(days),
+    ...totalsOf(days),
     daily: daysFromTo(from, to).map((date) => ({ date, ...quantitiesOf(days.filter((day) => day.date === date)) })),
   };
 }

@@ -7,7 +7,9 @@ const line = (cells: Cell[]) => `${Papa.unparse([cells], { escapeFormulae: /^[=+
 
 /** One row of headings, for other programs to read. The byte-order mark is how Excel knows that it is UTF-8. */
 export async function write({ groups, rows }: Table): Promise<Buffer> {
-  const headings = groups.flatMap(({ date, columns }) => columns.map(({ heading }) => (date ? `${date} ${heading}` : heading)));
+  const headings = groups.flatMap(({ date, columns }) =>
+    columns.map(({ heading }) => (date ? `${date} ${heading}` : heading)),
+  );
   const lines = ['\ufeff', line(headings)];
   for await (const { cells } of rows) lines.push(line(cells));
   return Buffer.from(lines.join(''));

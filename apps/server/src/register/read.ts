@@ -1,6 +1,14 @@
 import type { Circle } from '@tasmee/contract';
 import { studentDays, students, type Session } from '@tasmee/db';
-import { attendanceOn, rangesByDay, type AyahRange, type Day, type Gender, type Period, type StudentDay } from '@tasmee/rules';
+import {
+  attendanceOn,
+  rangesByDay,
+  type AyahRange,
+  type Day,
+  type Gender,
+  type Period,
+  type StudentDay,
+} from '@tasmee/rules';
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import { baselineFor, readHistories } from '../records/histories';
 
@@ -21,9 +29,18 @@ const STUDENTS_AT_ONCE = 25;
 export async function readRegister(tx: Session, circle: Circle, { from, to }: Period): Promise<RegisterStudent[]> {
   const { facilityId } = circle;
   const recorded = await tx.orm
-    .select({ id: studentDays.studentId, dates: sql<string>`string_agg(to_char(${studentDays.date}, 'YYYY-MM-DD'), ' ')` })
+    .select({
+      id: studentDays.studentId,
+      dates: sql<string>`string_agg(to_char(${studentDays.date}, 'YYYY-MM-DD'), ' ')`,
+    })
     .from(studentDays)
-    .where(and(eq(studentDays.facilityId, facilityId), eq(studentDays.circleId, circle.id), between(studentDays.date, from, to)))
+    .where(
+      and(
+        eq(studentDays.facilityId, facilityId),
+        eq(studentDays.circleId, circle.id),
+        between(studentDays.date, from, to),
+      ),
+    )
     .groupBy(studentDays.studentId);
   const datesOf = new Map(recorded.map(({ id, dates }) => [id, new Set(dates.split(' '))]));
   const rows = await tx.orm

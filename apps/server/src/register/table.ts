@@ -24,7 +24,8 @@ interface Subject {
 
 export function registerTable(students: RegisterStudent[], { circle, facility, period, locale }: Subject): Table {
   const everyone = students.length > 0 && students.every(({ gender }) => gender === 'female') ? 'female' : 'male';
-  const say: Style['say'] = (word, values, about = everyone) => phrase(WORDING[locale][word], { locale }, { about, values });
+  const say: Style['say'] = (word, values, about = everyone) =>
+    phrase(WORDING[locale][word], { locale }, { about, values });
   const style = { locale, gradingMode: facility.gradingMode, say };
   const [totals, daily] = [totalColumns(style), dayColumns(style)];
   const dates = [...new Set(students.flatMap(({ days }) => days.map(({ date }) => date)))].sort();
@@ -72,7 +73,9 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
 
   return {
     name: say('register'),
-    title: [facility.name, circle.name, say('period', { from: slashed(period.from), to: slashed(period.to) })].join(' · '),
+    title: [facility.name, circle.name, say('period', { from: slashed(period.from), to: slashed(period.to) })].join(
+      ' · ',
+    ),
     rightToLeft: locale === 'ar',
     groups: [
       { heading: '', columns: headed([{ heading: 'name', width: 28 }]) },

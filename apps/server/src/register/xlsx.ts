@@ -52,14 +52,25 @@ export async function write({ name, title, rightToLeft, groups, rows }: Table): 
   sheet.columns = columns.map(({ width }) => ({ width }));
   const addRow = rowAdder(sheet, rightToLeft);
 
-  sheet.addRow([title]).getCell(1).style = { font: { name: 'Arial', size: 14, bold: true }, alignment: { readingOrder: rightToLeft ? 'rtl' : 'ltr' } };
-  addRow(groups.flatMap((group) => group.columns.map((_, index) => (index === 0 && group.heading) || null)), true);
+  sheet.addRow([title]).getCell(1).style = {
+    font: { name: 'Arial', size: 14, bold: true },
+    alignment: { readingOrder: rightToLeft ? 'rtl' : 'ltr' },
+  };
+  addRow(
+    groups.flatMap((group) => group.columns.map((_, index) => (index === 0 && group.heading) || null)),
+    true,
+  );
   let last = 0;
-  for (const { columns: { length } } of groups) {
+  for (const {
+    columns: { length },
+  } of groups) {
     if (length > 1) sheet.mergeCells(2, last + 1, 2, last + length);
     last += length;
   }
-  addRow(columns.map(({ heading }) => heading), true).commit();
+  addRow(
+    columns.map(({ heading }) => heading),
+    true,
+  ).commit();
   for await (const { cells, isTotal } of rows) addRow(cells, isTotal).commit();
   await workbook.commit();
   return bytes;

@@ -1,6 +1,6 @@
 import { westernDigits } from '@tasmee/rules';
 import { Refusal } from '../http/refusal';
-import { columnOf, findHeader, type Column, type Header } from './headings';
+import { columnOf, findHeader, HEADER_WITHIN, type Column, type Header } from './headings';
 import type { Sheet, SheetRow } from './sheet';
 import { genderIn, isTotal } from './words';
 
@@ -16,10 +16,12 @@ const skipped = ({ number, cells }: SheetRow, key: Refusal['key']): Entry => ({
 });
 
 /** "1.", "٢-", "(3)", "4️⃣" or a bullet. */
-const MARKER = /^(?:\(?\p{Nd}{1,3}(?:\ufe0f?\u20e3|\s*[-.):/،_–ـ]|\s)|[-–—•●▪◦·*\p{Extended_Pictographic}\ufe0f])+\s*/u;
+const MARKER =
+  /^(?:\(?\p{Nd}{1,3}(?:\ufe0f?\u20e3|\s*[-.):/،_–ـ]|\s)|[-–—•●▪◦·*\p{Extended_Pictographic}\p{Emoji_Modifier}]|\ufe0f|\u200d)+\s*/u;
 
 /** A message marks bold with asterisks, and ticks names off with pictures. */
-const bare = (name: string) => name.replace(MARKER, '').replace(/^\*|[\s*,،;\p{Extended_Pictographic}\ufe0f]+$/gu, '');
+const bare = (name: string) =>
+  name.replace(MARKER, '').replace(/^\*|(?:[\s*,،;\p{Extended_Pictographic}\p{Emoji_Modifier}]|\ufe0f|\u200d)+$/gu, '');
 
 function underHeader(row: SheetRow, header: Header, { separator }: Sheet): Entry[] {
   const fields: Fields = {};
@@ -63,7 +65,8 @@ function unheadedFields({ cells }: SheetRow): Fields | null {
 function unheadedEntries({ rows }: Sheet): Entry[] {
   const firstNumbered = rows.findIndex(({ cells }) => /^\(?1(\D|$)/.test(westernDigits(cells.find(Boolean)!)));
   const read = rows.map(unheadedFields);
-  if (read.filter(Boolean).length * 2 <= rows.length) throw new Refusal('roster_no_names');
+  const headsOtherColumns = rows.slice(0, HEADER_WITHIN).some(({ cells }) => cells.filter(columnOf).length > 1);
+  if (headsOtherColumns || read.filter(Boolean).length * 2 <= rows.length) throw new Refusal('roster_no_names');
   return rows.map((row, index) => {
     const fields = read[index];
     if (row.cells.some(isTotal)) return skipped(row, 'row_total');

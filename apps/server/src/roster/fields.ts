@@ -32,7 +32,8 @@ function contactIn(text: string): string {
 function levelIn(text: string, levels: Level[]): string {
   const wanted = looseText(text);
   const named = levels.filter((level) => looseText(level.name) === wanted);
-  const matches = named.length > 0 ? named : levels.filter((level) => looseText(level.name).match(/\d+/)?.[0] === wanted);
+  const matches =
+    named.length > 0 ? named : levels.filter((level) => looseText(level.name).match(/\d+/)?.[0] === wanted);
   return matches.length === 1 ? matches[0]!.id : refuse('row_level', text);
 }
 
@@ -43,8 +44,8 @@ const UNIT_WORDS = {
 };
 
 const AMOUNT_WORDS: [RegExp, string][] = [
-  [/^(نصف|half( an?)?|setengah|½|1\/2)/i, '0.5'],
-  [/^(ربع|(a )?quarter|seperempat|¼|1\/4)/i, '0.25'],
+  [/^(نصف|half( an?)?|setengah|1[/⁄]2)/i, '0.5'],
+  [/^(ربع|(a )?quarter|seperempat|1[/⁄]4)/i, '0.25'],
   [/^(صفحتان|صفحتين|وجهان|وجهين)/, '2 صفحة'],
   [/^(صفحة|وجه) واحدة?/, '1 صفحة'],
 ];
@@ -77,7 +78,8 @@ function planOf(fields: Fields): Plan {
 function startOf(fields: Fields): Ayah | undefined {
   if (!fields.surah) return fields.ayah ? refuse('row_ayah_alone') : undefined;
   const text = westernDigits(fields.surah).replace(/^(\d+)\.0+$|^\d+[-. ]+(?=\p{L})/u, '$1');
-  const [, named = text, verse = '1'] = /^(\d+(?= ?:)|(?!(?:sura[ht]?|سورة) \d+$).*\p{L})[\s:,،(-]+(\d+)\)?$/iu.exec(text) ?? [];
+  const [, named = text, verse = '1'] =
+    /^(\d+(?= ?:)|(?!(?:sura[ht]?|سورة) \d+$).*\p{L})[\s:,،(-]+(\d+)\)?$/iu.exec(text) ?? [];
   const surah = findSurah(named) ?? refuse('row_surah', fields.surah);
   return parsed(ayah, { surah, ayah: parseNumber(fields.ayah || verse) });
 }

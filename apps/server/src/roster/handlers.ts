@@ -23,7 +23,10 @@ import { readClassList, type ClassList } from './read';
 type CircleCall = Services & { caller: Member; reader: Reader; params: { id: string } };
 
 function replyOf({ students, skipped, sheet }: ClassList, reader: Reader): RosterResult {
-  const worded = skipped.map(({ row, skip }) => ({ row, message: describeProblem(skip.key, reader, skip.details).message }));
+  const worded = skipped.map(({ row, skip }) => ({
+    row,
+    message: describeProblem(skip.key, reader, skip.details).message,
+  }));
   return { students, skipped: worded.sort((a, b) => a.row - b.row), sheet };
 }
 
@@ -74,8 +77,11 @@ export const rosterHandlers = {
     const gender = query.gender ?? defaultStudentGender(facility.type, reached.circle.audience) ?? undefined;
     const syllabus = { levels, levelsFollow: facility.levelsFollow };
     // Asked for no defaults, a preview shows only what the file says, so that the app can fill in the rest.
-    const asRead = query.preview && [query.levelId, query.planType, query.dailyAmount, query.gender].every((each) => !each);
-    const students = asRead ? read.students : read.students.map((row) => withListDefaults(row, { ...query, gender }, syllabus));
+    const asRead =
+      query.preview && [query.levelId, query.planType, query.dailyAmount, query.gender].every((each) => !each);
+    const students = asRead
+      ? read.students
+      : read.students.map((row) => withListDefaults(row, { ...query, gender }, syllabus));
     const list = await newcomersOf(database, reached.circle, withinAudience({ ...read, students }, reached.circle));
     checkRoom(reached, list.students.length);
     if (query.preview) return replyOf(list, reader);

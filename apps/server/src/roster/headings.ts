@@ -15,6 +15,11 @@ const some = (...patterns: string[]) => `(?:${patterns.join('|')})*`;
 
 const ABOUT_PHONE = some(NUMBER, PARENT, STUDENT, PHONE, FULL);
 
+const AMOUNT = anyOf('amount target portion مقدار كمية ورد مقرر');
+
+/** "Pages per day" or "Amount (lines)". "Pages" alone could as well be those already memorised. */
+const amountIn = (unit: string) => whole(`(?:${DAILY}|${AMOUNT})+(?:in)?${unit}${DAILY}?|(?:عدد)?${unit}${DAILY}`);
+
 /** Tried in this order, each against the whole heading: "Teacher's name" and "Guardian's job" mean nothing here. */
 const HEADINGS = {
   name: whole(`${some(FULL, STUDENT)}${NAME}${some(FULL, STUDENT, 'ه')}|(?!طالب$)${STUDENT}+ه?`),
@@ -27,11 +32,13 @@ const HEADINGS = {
   plan: whole(
     `${DAILY}?${anyOf('plantype plan unit نوعالخطة خطة وحدة jenisrencana rencana satuan')}${anyOf('حفظ')}?${DAILY}?`,
   ),
-  amount: whole(`${DAILY}?${anyOf('amount target portion مقدار كمية ورد مقرر')}${anyOf('حفظ')}?${DAILY}?|jumlah${DAILY}`),
-  pages: whole(`${DAILY}${UNITS.pages}|(?:عدد)?${UNITS.pages}${DAILY}`),
-  lines: whole(`${DAILY}${UNITS.lines}|(?:عدد)?${UNITS.lines}${DAILY}`),
-  verses: whole(`${DAILY}${UNITS.verses}|(?:عدد)?${UNITS.verses}${DAILY}`),
-  surah: whole(`${some(START, NAME, NUMBER)}${anyOf('surah sura surat سورة')}${some(START, NAME, NUMBER)}|${anyOf('start startposition موضعالبداية')}`),
+  amount: whole(`${DAILY}?${AMOUNT}${anyOf('حفظ')}?${DAILY}?|jumlah${DAILY}`),
+  pages: amountIn(UNITS.pages),
+  lines: amountIn(UNITS.lines),
+  verses: amountIn(UNITS.verses),
+  surah: whole(
+    `${some(START, NAME, NUMBER)}${anyOf('surah sura surat سورة')}${some(START, NAME, NUMBER)}|${anyOf('start startposition موضعالبداية')}`,
+  ),
   ayah: whole(`${some(START, NUMBER)}${anyOf('ayah aya ayat verse آية')}${some(START, NUMBER)}`),
   serial: whole(`${NUMBER}|${anyOf('sn serial id م ت مسلسل تسلسل')}`),
 };

@@ -21,8 +21,9 @@ const CELL_LENGTH = 300;
 /** A dash, or the like, is how people write "nothing". */
 const NOTHING = /^([-–—_./]+|n\/a|null|none|#N\/A|لا يوجد|بدون|tidak ada)$/i;
 
+/** Text copied from a PDF holds Arabic's joined letter shapes, which NFKC turns back into letters. */
 function tidyCell(text: string): string {
-  const cell = tidyName(text.trim().slice(0, CELL_LENGTH).replace(/\s+/g, ' ')).normalize('NFC');
+  const cell = tidyName(text.trim().slice(0, CELL_LENGTH).replace(/\s+/g, ' ')).normalize('NFKC');
   return NOTHING.test(cell) ? '' : cell;
 }
 

@@ -6,7 +6,10 @@ export const anyOf = (words: string): string => `(?:(?:ال)?(?:${words.split(' 
 export const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`, 'u');
 
 /** The first of `meanings` whose pattern the text fits. */
-export function meaningOf<Meaning extends string>(text: string, meanings: Record<Meaning, RegExp>): Meaning | undefined {
+export function meaningOf<Meaning extends string>(
+  text: string,
+  meanings: Record<Meaning, RegExp>,
+): Meaning | undefined {
   const loose = looseText(text);
   return (Object.keys(meanings) as Meaning[]).find((meaning) => meanings[meaning].test(loose));
 }

@@ -1,6 +1,7 @@
 import type { Circle } from '@tasmee/contract';
 import type { Gender } from '@tasmee/rules';
 import { router, type Href } from 'expo-router';
+import { useDirectory } from '@/contexts/SessionContext';
 import { useServerWrite } from '@/hooks/data/useServer';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
@@ -16,6 +17,7 @@ interface Props {
 /** What a circle needs now and then, out of the way of the daily job. */
 export function CircleMenu({ circle, students, about, onClose }: Props) {
   const { t } = useText();
+  const { levels } = useDirectory();
   const reviewWeek = useServerWrite((api, reviewOnly: boolean) => api.setReviewWeek(circle.id, { reviewOnly }));
   const setReviewWeek = (reviewOnly: boolean) => () => reviewWeek.mutate(reviewOnly, { onSuccess: onClose });
   const open = (href: Href) => () => {
@@ -26,6 +28,15 @@ export function CircleMenu({ circle, students, about, onClose }: Props) {
     <Sheet title={circle.name} onClose={onClose}>
       <RowGroup>
         <Row icon="edit-2" title={t('circle.editTitle')} onPress={open(`/circle/${circle.id}/edit`)} />
+        {levels.length > 0 && (
+          <Row icon="users" title={t('roster.addMany', { about })} onPress={open(`/circle/${circle.id}/add-many`)} />
+        )}
+        <Row
+          icon="file-text"
+          title={t('roster.register')}
+          detail={t('roster.registerLine')}
+          onPress={open(`/circle/${circle.id}/register`)}
+        />
         {students.some(({ reviewOnly }) => !reviewOnly) && (
           <Row
             icon="rotate-ccw"

@@ -81,6 +81,12 @@ function NoStudents({ circle, about }: { circle: Circle; about: Gender }) {
         label={t('circle.addStudent', { about })}
         onPress={() => router.push(`/circle/${circle.id}/add-student`)}
       />
+      <Button
+        kind="soft"
+        icon="users"
+        label={t('roster.addMany', { about })}
+        onPress={() => router.push(`/circle/${circle.id}/add-many`)}
+      />
     </Vacancy>
   );
 }

@@ -46,6 +46,7 @@ const KINDS = {
   decimal: { inputMode: 'decimal', selectTextOnFocus: true },
   whole: { inputMode: 'numeric', selectTextOnFocus: true },
   lines: { multiline: true, textAlignVertical: 'top' },
+  list: { multiline: true, textAlignVertical: 'top', autoCapitalize: 'words', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
 interface InputProps extends Pick<TextInputProps, 'placeholder' | 'onSubmitEditing' | 'autoFocus'> {
@@ -81,6 +82,7 @@ export function Input({ label, value, onChange, kind = 'text', invalid, centred,
         style={[
           styles.input,
           kind === 'lines' && styles.tall,
+          kind === 'list' && [styles.tall, styles.list],
           typeface(centred ? 18 : 16, !!centred, value ? hasArabic(value) : rtl),
           { textAlign: centred ? 'center' : rtl ? 'right' : 'left' },
         ]}
@@ -126,5 +128,6 @@ const useStyles = themed((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  list: { height: 200 },
   tall: { minHeight: 96, paddingVertical: 10 },
 }));

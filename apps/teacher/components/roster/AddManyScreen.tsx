@@ -10,7 +10,7 @@ function AddMany({ circle }: { circle: Circle }) {
   const about = circleGender(circle, useDirectory().facility);
   const [names, setNames] = useState('');
   const [list, setList] = useState<RosterResult | null>(null);
-  if (list) return <ListPreview circle={circle} about={about} list={list} onBack={() => setList(null)} />;
+  if (list) return <ListPreview circle={circle} list={list} onBack={() => setList(null)} />;
   return <ListSource circle={circle} about={about} names={names} onNames={setNames} onRead={setList} />;
 }
 

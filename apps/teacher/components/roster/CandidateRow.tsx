@@ -7,7 +7,15 @@ import type { Candidate } from './useEnrolment';
 /** Where a student starts unless the list or the teacher says otherwise. */
 const USUAL_START = { surah: 114, ayah: 1 };
 
-export function CandidateRow({ student, onStart, onToggle }: { student: Candidate; onStart: () => void; onToggle: () => void }) {
+export function CandidateRow({
+  student,
+  onStart,
+  onToggle,
+}: {
+  student: Candidate;
+  onStart: () => void;
+  onToggle: () => void;
+}) {
   const { t, format } = useText();
   const words = useRecordText();
   const { levels } = useDirectory();

@@ -6,7 +6,15 @@ import { AmountFields, LevelSelect } from '../student/StudentFields';
 import type { DefaultsForm } from './useEnrolment';
 
 /** Asks only for what some row lacks. */
-export function ListDefaults({ circle, listed, form }: { circle: Circle; listed: ListedStudent[]; form: DefaultsForm }) {
+export function ListDefaults({
+  circle,
+  listed,
+  form,
+}: {
+  circle: Circle;
+  listed: ListedStudent[];
+  form: DefaultsForm;
+}) {
   const { t } = useText();
   const lacks = (field: keyof ListedStudent) => listed.some((student) => student[field] === undefined);
   const asksGender = circle.audience === 'mixed' && lacks('gender');

@@ -2,7 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { Circle, RosterResult } from '@tasmee/contract';
 import type { Gender } from '@tasmee/rules';
 import { useState } from 'react';
+import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
+import { circleGender } from '@/services/records/people';
 import {
   Button,
   Column,
@@ -59,18 +61,24 @@ function SkippedRows({ skipped }: Pick<RosterResult, 'skipped'>) {
 
 interface Props {
   circle: Circle;
-  about: Gender;
   list: RosterResult;
   onBack: () => void;
 }
 
-export function ListPreview({ circle, about: usual, list, onBack }: Props) {
+export function ListPreview({ circle, list, onBack }: Props) {
   const { t } = useText();
+  const { facility } = useDirectory();
   const padding = useListPadding();
   const leaving = useLeaving();
   const [placing, setPlacing] = useState<Candidate | null>(null);
-  const { form, candidates, setStart, toggle, dirty } = useEnrolment(circle, list, (count, added) => {
-    toast(t('roster.added', { count, about: genderOf(added) }));
+  const genderOf = (students: { gender?: Gender }[]) =>
+    circleGender(
+      circle,
+      facility,
+      students.map(({ gender = 'male' }) => ({ gender })),
+    );
+  const { form, candidates, setStart, toggle, dirty } = useEnrolment(circle, list, (added) => {
+    toast(t('roster.added', { count: added.length, about: genderOf(added) }));
     leaving.leave();
   });
   const chosen = candidates.filter(({ leftOut }) => !leftOut);

@@ -13,7 +13,15 @@ export function monthHolding(day: Day, calendar: Calendar, hijriOffset: number):
 }
 
 /** Shows the month that holds `day`, and moves `day` into the month before or after. */
-export function MonthStepper({ calendar, day, onChange }: { calendar: Calendar; day: Day; onChange: (day: Day) => void }) {
+export function MonthStepper({
+  calendar,
+  day,
+  onChange,
+}: {
+  calendar: Calendar;
+  day: Day;
+  onChange: (day: Day) => void;
+}) {
   const { t, format } = useText();
   const { hijriOffset } = useDirectory().facility;
   const today = useToday();
@@ -26,7 +34,11 @@ export function MonthStepper({ calendar, day, onChange }: { calendar: Calendar; 
   return (
     <Card>
       <Inline>
-        <RoundButton icon="chevron-left" label={t('roster.previousMonth')} onPress={() => onChange(addDays(from, -1))} />
+        <RoundButton
+          icon="chevron-left"
+          label={t('roster.previousMonth')}
+          onPress={() => onChange(addDays(from, -1))}
+        />
         <Column fills gap={2} aria-live="polite">
           <Text variant="section" centred>
             {name}

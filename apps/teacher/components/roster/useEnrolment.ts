@@ -10,7 +10,7 @@ import { newStudentValues } from '../student/studentValues';
 export type Candidate = ListedStudent & { leftOut: boolean };
 
 /** A previewed list as the teacher completes it, and its enrolment. */
-export function useEnrolment(circle: Circle, list: RosterResult, onDone: (added: number) => void) {
+export function useEnrolment(circle: Circle, list: RosterResult, onDone: (added: ListedStudent[]) => void) {
   const directory = useDirectory();
   const date = useToday();
   const [starts, setStarts] = useState<Record<number, Ayah>>({});
@@ -39,7 +39,7 @@ export function useEnrolment(circle: Circle, list: RosterResult, onDone: (added:
     schema: ({ enrolManyBody }) => enrolManyBody,
     // A row has already passed what it says itself, so what is wrong with it is one of the defaults.
     fieldAt: (path) => path[2],
-    send: (body) => enrol.mutateAsync(body).then(({ students }) => onDone(students.length)),
+    send: (body) => enrol.mutateAsync(body).then(({ students }) => onDone(students)),
   });
   return {
     form,

@@ -1,4 +1,4 @@
-import { GENDERS, mayEnrol, PLAN_TYPES, type Audience } from '@tasmee/rules';
+import { GENDERS, mayEnrol, PLAN_TYPES, type Audience, type PlanType } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
 import type { Form } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
@@ -30,7 +30,13 @@ export function ParentFields({ form }: Props) {
   );
 }
 
-export function LevelFields({ form, asksPages, hint }: Props & { asksPages: boolean; hint?: string | false }) {
+interface Bound<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export function LevelSelect(bound: Bound<string | null>) {
   const { t, format } = useText();
   const { levels } = useDirectory();
   const options = levels.map(({ id, name, sizePages }) => ({
@@ -38,32 +44,52 @@ export function LevelFields({ form, asksPages, hint }: Props & { asksPages: bool
     label: name,
     detail: format.amount('pages', sizePages),
   }));
+  return <Select label={t('student.level')} options={options} {...bound} />;
+}
+
+export function LevelFields({ form, asksPages, hint }: Props & { asksPages: boolean; hint?: string | false }) {
+  const { t } = useText();
   return (
     <>
-      <Select label={t('student.level')} options={options} {...form.bind('levelId')} />
+      <LevelSelect {...form.bind('levelId')} />
       {asksPages && <Field kind="decimal" label={t('student.pagesDone')} hint={hint} {...form.bind('positionPages')} />}
     </>
   );
 }
 
-export function PlanFields({ form }: Props) {
+interface AmountProps {
+  planType: PlanType;
+  amount: Bound<string>;
+  onPlan: (plan: Pick<StudentValues, 'planType' | 'dailyAmount'>) => void;
+}
+
+export function AmountFields({ planType, amount, onPlan }: AmountProps) {
   const { t } = useText();
-  const { planType, dailyAmount, reviewOnly } = form.values;
-  const typedOwn = dailyAmount !== USUAL_AMOUNT[planType];
+  const typedOwn = amount.value !== USUAL_AMOUNT[planType];
   return (
     <>
       <Segmented
         label={t('student.plan')}
         options={PLAN_TYPES.map((value) => ({ value, label: t(`units.${value}Name`) }))}
         value={planType}
-        onChange={(next) => form.set({ planType: next, dailyAmount: typedOwn ? dailyAmount : USUAL_AMOUNT[next] })}
+        onChange={(next) => onPlan({ planType: next, dailyAmount: typedOwn ? amount.value : USUAL_AMOUNT[next] })}
       />
       <Field
         kind={planType === 'pages' ? 'decimal' : 'whole'}
         label={t('student.dailyAmount')}
         hint={t('units.perDay', { amount: t(`units.${planType}Name`) })}
-        {...form.bind('dailyAmount')}
+        {...amount}
       />
+    </>
+  );
+}
+
+export function PlanFields({ form }: Props) {
+  const { t } = useText();
+  const { planType, reviewOnly } = form.values;
+  return (
+    <>
+      <AmountFields planType={planType} amount={form.bind('dailyAmount')} onPlan={form.set} />
       <RowGroup>
         <SwitchRow
           title={t('circle.reviewOnly')}

@@ -8,6 +8,7 @@ import { facility } from './facility';
 import { home } from './home';
 import { mushaf } from './mushaf';
 import { recitation } from './recitation';
+import { roster } from './roster';
 import { settings } from './settings';
 import { student } from './student';
 import { sync } from './sync';
@@ -25,6 +26,7 @@ export const text = {
   home,
   mushaf,
   recitation,
+  roster,
   settings,
   student,
   sync,

@@ -6,7 +6,8 @@ export const roster = {
   nothingCopied: 'Nothing could be pasted. Copy the names, then paste them into the box.',
   fromFile: 'Or from a file',
   chooseFile: 'Choose an Excel or CSV file',
-  fileHint: 'It needs a column headed “Name”. Gender, parent, phone, level, plan, daily amount, surah and ayah are read too.',
+  fileHint:
+    'It needs a column headed “Name”. Gender, parent, phone, level, plan, daily amount, surah and ayah are read too.',
   preview: 'Preview',
   anotherList: 'Use another list',
   sheet: 'Read from the sheet “{sheet}”.',
@@ -19,6 +20,7 @@ export const roster = {
   leftOut: 'Left out',
   skipped_one: '{count} row skipped',
   skipped_other: '{count} rows skipped',
+  showAll: 'Show all',
   row: 'Row {row}',
   nobody: 'There is no one here to add.',
   add_one: 'Add {count} student',

@@ -17,12 +17,11 @@ export const previewClassList = (circleId: string, list: ArrayBuffer | string) =
 
 const TYPES = { xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', csv: 'text/csv' };
 
-export type RegisterFormat = keyof typeof TYPES;
+export type RegisterQuery = Period & { format: keyof typeof TYPES };
 
 export async function fetchRegister(
   circle: { id: string; name: string },
-  { from, to }: Period,
-  format: RegisterFormat,
+  { from, to, format }: RegisterQuery,
 ): Promise<MadeFile> {
   const bytes = (await api.exportRegister(circle.id, { from, to, format }, sendFile)) as unknown as ArrayBuffer;
   const name = circle.name.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');

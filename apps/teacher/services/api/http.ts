@@ -21,7 +21,12 @@ export interface Credentials {
 const isProblem = (body: unknown): body is Refused['problem'] =>
   typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 
-const problemIn = ({ data }: AxiosResponse<unknown>) => (isProblem(data) ? data : null);
+/** A request for a file gets its refusal as bytes too. */
+function problemIn({ data, config, headers }: AxiosResponse<unknown>) {
+  const isUnread = config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
+  const body: unknown = isUnread ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
+  return isProblem(body) ? body : null;
+}
 
 function bodyOf(response: AxiosResponse<unknown>): unknown {
   const { status, data, config, headers } = response;

@@ -1,0 +1,98 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ok, startTestServer } from '../testing';
+
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+
+async function upload(teacher, circle, list, query = {}) {
+  const response = await fetch(`${server.url}/circles/${circle.id}/roster?${new URLSearchParams(query)}`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${teacher.accessToken}` },
+    body: list,
+  });
+  return { status: response.status, body: await response.json() };
+}
+
+const usual = ({ levels }) => ({ levelId: levels[0].id, planType: 'pages', dailyAmount: 1, gender: 'male' });
+const enrolled = (admin, circle) => ok(admin.get(`/circles/${circle.id}/students`));
+
+test('a preview stores nothing; an import fills in what rows lack; a second adds nobody', async () => {
+  const centre = await server.centre();
+  const { admin, circle, levels } = centre;
+  const list = 'Name,Gender,Level,Plan,Surah\nBilal,,,,\nHind,F,L2,lines,Al-Mulk\n,M,,,';
+  const preview = await ok(upload(admin, circle, list, { preview: true }));
+  expect(preview.students[0]).toEqual({ row: 2, name: 'Bilal' });
+  expect(preview.skipped).toEqual([{ row: 4, message: 'It has no name.' }]);
+  expect(await enrolled(admin, circle)).toEqual([]);
+
+  const { students } = await ok(upload(admin, circle, list, usual(centre)));
+  expect(await enrolled(admin, circle)).toMatchObject([
+    { id: students[0].id, name: 'Bilal', gender: 'male', levelId: levels[0].id, daysLeft: 20 },
+    { gender: 'female', levelId: levels[1].id, planType: 'lines', dailyAmount: 15, start: { surah: 67, ayah: 1 } },
+  ]);
+  const again = await ok(upload(admin, circle, list, usual(centre)));
+  expect(again.students).toEqual([]);
+  expect(again.skipped[0]).toEqual({ row: 2, message: 'Bilal is already in this circle.' });
+});
+
+test('one row that cannot be completed stops them all, by its number', async () => {
+  const centre = await server.centre();
+  const { gender: _, ...query } = usual(centre);
+  const { status, body } = await upload(centre.admin, centre.circle, 'Name,Gender\nBilal,M\nNoor,', query);
+  expect([status, body.message]).toEqual([400, 'Row 3: Choose male or female.']);
+  expect(await enrolled(centre.admin, centre.circle)).toEqual([]);
+});
+
+test('the other gender, the archived and repeats are skipped, and namesakes are not', async () => {
+  const centre = await server.centre();
+  const circle = await centre.addCircle({ name: 'Boys', audience: 'male' });
+  const { id } = await centre.enrol({ circleId: circle.id, name: 'عبدالله' });
+  await ok(centre.admin.post(`/students/${id}/archive`));
+  const list = 'Name,Gender,Phone\nHind,F,\nعبد الله,,\nAli,,0511111111\nALI,,+966511111111\nAli,,0522222222';
+  const { students, skipped } = await ok(upload(centre.admin, circle, list, usual(centre)));
+  expect(students.map(({ row }) => row)).toEqual([4, 6]);
+  expect(skipped.map(({ message }) => message)).toEqual([
+    'Hind is female, and this circle is for males.',
+    'عبد الله is in this circle’s archive, and can be restored from there.',
+    'ALI is already in row 4.',
+  ]);
+});
+
+test('where levels follow the mushaf, a start gives the level and a level the start', async () => {
+  const admin = await server.signUp();
+  await ok(admin.post('/facilities', { name: 'Centre', type: 'centre', gradingMode: 'both' }));
+  const levels = await ok(admin.post('/levels/juz', { direction: 'backward' }));
+  const circle = await ok(admin.post('/circles', { name: 'Circle', weekdays: [0], remote: false }));
+  await ok(upload(admin, circle, 'Name,Level,Surah\nA,,Nuh\nB,29,\nC,,', usual({ levels })));
+  const [a, b, c] = await enrolled(admin, circle);
+  expect(a.levelId).toBe(levels[1].id);
+  expect(a.positionPages).toBeGreaterThan(8);
+  expect(b).toMatchObject({ levelId: levels[1].id, positionPages: 0, start: { surah: 77, ayah: 1 } });
+  expect(c).toMatchObject({ levelId: levels[0].id, positionPages: 0, start: { surah: 114, ayah: 1 } });
+});
+
+test('previewed rows are enrolled all or none, and once however often they are sent', async () => {
+  const centre = await server.centre();
+  const circle = await centre.addCircle({ name: 'Boys', audience: 'male' });
+  const send = (students) => centre.admin.post(`/circles/${circle.id}/students`, { students });
+  const bilal = { ...usual(centre), row: 1, name: 'Bilal', start: { surah: 78, ayah: 5 } };
+
+  expect((await send([bilal, { ...bilal, row: 2, name: 'Hind', gender: 'female' }])).status).toBe(409);
+  expect(await enrolled(centre.admin, circle)).toEqual([]);
+  const replies = await Promise.all([ok(send([bilal])), ok(send([bilal]))]);
+  expect(replies.flatMap(({ students }) => students)).toHaveLength(1);
+  expect(await enrolled(centre.admin, circle)).toMatchObject([{ nextPortion: { from: bilal.start } }]);
+});
+
+test('limits and reach', async () => {
+  const centre = await server.centre();
+  const { admin, circle } = centre;
+  const names = Array.from({ length: 500 }, (_, index) => `Student ${index}`).join('\n');
+  expect((await ok(upload(admin, circle, names, usual(centre)))).students).toHaveLength(500);
+  expect((await upload(admin, circle, 'Bilal', { preview: true })).body.code).toBe('circle_full');
+  expect((await upload(admin, circle, 'a'.repeat(2 ** 21 + 1))).status).toBe(413);
+  expect((await upload(await centre.colleague(), circle, 'Bilal', { preview: true })).status).toBe(404);
+  const elsewhere = await server.centre();
+  expect((await upload(elsewhere.admin, elsewhere.circle, 'Bilal', usual(centre))).status).toBe(404);
+});
