@@ -1,0 +1,33 @@
+// Stand-ins for the parts of a phone that Node lacks. All else in a screen test is the app itself.
+
+jest.mock('expo-sqlite', () => {
+  const { Disk } = require('../sync/disk');
+  const disk = new Disk();
+  return { openDatabaseAsync: async () => disk.connect() };
+});
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: require('../../app.config').default },
+  };
+});
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+jest.mock('expo-network', () => {
+  const state = { type: 'WIFI', isConnected: true, isInternetReachable: true };
+  return {
+    getNetworkStateAsync: async () => state,
+    useNetworkState: () => state,
+    addNetworkStateListener: () => ({ remove() {} }),
+  };
+});
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+require('@shopify/flash-list/jestSetup');
+
+globalThis.WebSocket = require('ws');
