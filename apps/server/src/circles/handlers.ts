@@ -1,7 +1,8 @@
 import type { Circle } from '@tasmee/contract';
-import { circles, students, type Session } from '@tasmee/db';
+import { circles, type Session } from '@tasmee/db';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { isIdTaken } from '../access/chosen-ids';
 import { circlesInReach, reachCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import { changeFacility } from '../facility/change';
@@ -24,8 +25,8 @@ export const circleHandlers = {
     changeFacility(call, async (tx, caller) => {
       const current = { ...call, caller };
       const { id = randomUUID(), name, weekdays, remote } = call.body;
-      // A student's id names the parent's private thread, which a circle of the same id would open.
-      if (await tx.orm.$count(students, eq(students.id, id))) throw new Refusal('not_found');
+      // A retry finds its own circle here; anyone else's id is not found.
+      if (await isIdTaken(tx, [id])) return openCircle(tx, current, id);
       const bare = { id, facilityId: caller.facility.id, teacherId: caller.teacher.id, name, weekdays, remote };
       const [created] = await tx.orm.insert(circles).values(bare).onConflictDoNothing().returning();
       if (created) await editCircle(tx, current, await openCircle(tx, current, id), call.body);

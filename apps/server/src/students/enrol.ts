@@ -2,6 +2,7 @@ import type { createStudentBody } from '@tasmee/contract';
 import { students, type Session } from '@tasmee/db';
 import { defaultDirection, LIMITS, mayEnrol, placeInLevels, toUnits, type Day, type Gender } from '@tasmee/rules';
 import type { output } from 'zod';
+import { isIdTaken } from '../access/chosen-ids';
 import type { ReachedCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import { found, Refusal } from '../http/refusal';
@@ -47,6 +48,8 @@ export async function enrolStudents(
 ): Promise<StudentRow[]> {
   if (enrolments.length === 0) return [];
   checkRoom(reached, enrolments.length);
+  const chosenIds = enrolments.flatMap(({ id }) => id ?? []);
+  if (await isIdTaken(tx, chosenIds)) throw new Refusal('invalid_field', { field: 'id' });
   const ladder = await readLadder(tx, facility.id);
   const inUse = [...ladder.values()].filter(({ removed }) => !removed);
   const version = await raiseVersion(tx, [reached.circle.id]);
