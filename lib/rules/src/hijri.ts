@@ -1,5 +1,8 @@
-import umalqura from '@umalqura/core';
+import imported from '@umalqura/core';
 import { addDays, type Day } from './days';
+
+// The package is CommonJS: Metro unwraps its default export, and Node does not.
+const umalqura = 'default' in imported ? (imported.default as typeof imported) : imported;
 
 export interface HijriDate {
   year: number;
