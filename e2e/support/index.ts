@@ -7,6 +7,7 @@ import { launchServer, type ServerProcess } from '../../apps/server/src/testing/
 
 export { expect } from '@playwright/test';
 export * from './app';
+export * from './screens';
 export * from './seed';
 
 export const builtCommand = fileURLToPath(new URL('../../dist/server/tasmee.js', import.meta.url));

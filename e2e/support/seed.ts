@@ -88,3 +88,20 @@ export async function seedCircle(server: Server, seed: Seed = {}) {
 /** The date in the tests' time zone, some days from today. */
 export const day = (offset = 0) =>
   new Date(Date.now() + offset * 86_400_000).toLocaleDateString('en-CA', { timeZone: 'Asia/Riyadh' });
+
+/** Records a recitation as if it had been entered on its own day, `offset` days from today. */
+export function seedRecitation(
+  api: ReturnType<typeof apiClient>,
+  student: { id: string },
+  offset: number,
+  fields: Fields = {},
+) {
+  const usual = { achievedPages: 1, mistakes: 0, hesitations: 0, editedAt: `${day(offset)}T00:00:00+03:00` };
+  return api('PUT', `/students/${student.id}/recitations/${day(offset)}`, { ...usual, ...fields });
+}
+
+export const seedMark = (api: ReturnType<typeof apiClient>, student: { id: string }, offset: number, status: string) =>
+  api('PUT', `/students/${student.id}/attendance/${day(offset)}`, {
+    status,
+    editedAt: `${day(offset)}T00:00:00+03:00`,
+  });

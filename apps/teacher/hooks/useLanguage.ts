@@ -4,5 +4,5 @@ import { setLanguage } from '@/services/i18n';
 
 export function useChangeLanguage(): (locale: Locale) => Promise<void> {
   const phone = usePhone();
-  return (locale) => setLanguage(locale).then(() => phone.keepLanguage(locale));
+  return (locale) => phone.keepLanguage(locale).then(() => setLanguage(locale));
 }

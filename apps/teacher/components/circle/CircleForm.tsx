@@ -32,7 +32,7 @@ function CircleForm({ circle }: { circle?: Circle }) {
   const today = useToday();
   const id = useNewId();
   const leaving = useLeaving();
-  const close = useServerAction((api) => api.closeCircle(circle!.id));
+  const close = useServerAction((api, circleId: string) => api.closeCircle(circleId));
 
   const form = useServerForm({
     initial: {
@@ -71,10 +71,10 @@ function CircleForm({ circle }: { circle?: Circle }) {
   const people = eligible.map(({ id: value, name: label }) => ({ value, label }));
   const none = { value: null, label: t('common.none') };
 
-  async function askToClose() {
-    const text = t('circle.closeText', { about: circleGender(circle!, facility) });
+  async function askToClose(closing: Circle) {
+    const text = t('circle.closeText', { about: circleGender(closing, facility) });
     if (await confirm(t('circle.close'), text, t('circle.close'), 'danger'))
-      close.mutate(undefined, () => router.dismissTo('/'));
+      close.mutate(closing.id, () => router.dismissTo('/'));
   }
 
   return (
@@ -140,7 +140,12 @@ function CircleForm({ circle }: { circle?: Circle }) {
         />
       )}
       {teacher.isAdmin && circle?.studentCount === 0 && (
-        <Button kind="danger" label={t('circle.close')} busy={!!close.pending} onPress={() => void askToClose()} />
+        <Button
+          kind="danger"
+          label={t('circle.close')}
+          busy={!!close.pending}
+          onPress={() => void askToClose(circle)}
+        />
       )}
     </Page>
   );

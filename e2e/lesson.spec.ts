@@ -1,0 +1,290 @@
+import {
+  button,
+  choose,
+  day,
+  expect,
+  figure,
+  goOffline,
+  goOnline,
+  input,
+  mark,
+  openCircle,
+  pickAyah,
+  recite,
+  row,
+  seedCircle,
+  seedMark,
+  seedRecitation,
+  sees,
+  signIn,
+  tap,
+  test,
+} from './support';
+
+const mulk = { start: { surah: 67, ayah: 1 } };
+
+test('offline, attendance and 20 on-plan recitations take 24 taps and no typing', async ({ page, server }) => {
+  const names = Array.from({ length: 20 }, (_, index) => `Student ${index + 1}`);
+  const { teacher, api, circle } = await seedCircle(server, { students: names });
+  await signIn(page, teacher);
+  await sees(page, 'Attendance 0/20');
+  await goOffline(page);
+  await page.evaluate(() => {
+    const counts = Object.assign(window, { taps: 0, keys: 0 });
+    addEventListener('click', () => counts.taps++, true);
+    addEventListener('input', () => counts.keys++, true);
+  });
+
+  for (const step of ['Take attendance', 'All present', 'Save', 'Start recitation']) await tap(page, step);
+  for (const name of names) {
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await tap(page, 'Save and next');
+  }
+  await sees(page, 'Attendance 20/20 · Heard 20/20');
+  expect(await page.evaluate('[taps, keys]')).toEqual([24, 0]);
+
+  await sees(page, '21 unsynced');
+  await goOnline(page);
+  const positions = async () =>
+    (await api<{ positionPages: number }[]>('GET', `/circles/${circle.id}/students`)).map((each) => each.positionPages);
+  await expect.poll(positions).toEqual(names.map(() => 1));
+});
+
+test('the amount and the ayahs follow each other, and the next portion is the homework', async ({ page, server }) => {
+  await signIn(page, (await seedCircle(server, { students: [{ name: 'Ahmad', ...mulk }] })).teacher);
+  await openCircle(page);
+  await row(page, 'Ahmad').click();
+  await sees(page, /^Al-Mulk 1–12$/);
+  await sees(page, 'page 562 · Planned: 1 page');
+  await input(page, /^Amount/).fill('2');
+  await sees(page, /^Al-Mulk 1–26$/);
+  await tap(page, 'Last ayah');
+  await tap(page, 'Ayah 12');
+  await expect(input(page, /^Amount/)).toHaveValue('1');
+  await tap(page, 'First ayah');
+  await tap(page, 'Ayah 13');
+  await sees(page, /^Al-Mulk 13–26$/);
+  await tap(page, 'Save');
+  await sees(page, 'Homework: Al-Mulk 27 – Al-Qalam 15');
+
+  await tap(page, 'Details of Ahmad');
+  await tap(page, 'Set next portion');
+  await tap(page, /^Starts at/);
+  await pickAyah(page, 'الانسان', 1);
+  await choose(page, 'Towards Al-Baqarah');
+  await tap(page, 'Save');
+  await sees(page, /^Al-Insan 1–\d+, page/);
+  await sees(page, '1 of 20 pages');
+});
+
+test('a half-entered recitation survives leaving and closing, and a slip can be undone or removed', async ({
+  page,
+  server,
+}) => {
+  const { teacher, api, students } = await seedCircle(server);
+  const stored = () => expect.poll(() => api('GET', `/students/${students[0].id}/recitations`));
+  await signIn(page, teacher);
+  await openCircle(page);
+  await row(page, 'Ahmad').click();
+  await tap(page, /^Mistakes: add one/);
+  await tap(page, /^Hesitations: add one/);
+  await tap(page, 'Back');
+  await row(page, 'Ahmad').click();
+  await expect(figure(page, 'Grade')).toContainText('8.5');
+  await page.waitForTimeout(500);
+  await page.reload();
+  await expect(figure(page, 'Grade')).toContainText('8.5');
+
+  await tap(page, 'Save and next');
+  await expect(page.getByRole('heading', { name: 'Bilal' })).toBeVisible();
+  await stored().toMatchObject([{ qualityGrade: 8.5 }]);
+  await tap(page, 'Undo');
+  await stored().toEqual([]);
+
+  await page.goto('/app/');
+  await openCircle(page);
+  await recite(page, 'Ahmad', '1');
+  await stored().toMatchObject([{ qualityGrade: 10 }]);
+  await row(page, 'Ahmad').click();
+  await tap(page, 'Remove');
+  await tap(page, 'Remove');
+  await expect(row(page, 'Ahmad')).toContainText('Not heard');
+  await stored().toEqual([]);
+});
+
+test('a lesson can be a repeat, not prepared, a second try, a further portion and review', async ({ page, server }) => {
+  const { teacher, api, students } = await seedCircle(server, {
+    students: ['Ahmad', 'Bilal', 'Hamza'].map((name) => ({ name, ...mulk })),
+  });
+  const reviews = [
+    { kind: 'recent', pages: 1, mistakes: 0, hesitations: 0, from: { surah: 2, ayah: 6 }, to: { surah: 2, ayah: 16 } },
+  ];
+  await seedRecitation(api, students[0], -1, { repeat: true, reviews });
+  await signIn(page, teacher);
+  await openCircle(page);
+  await tap(page, /^Next to recite/);
+  await tap(page, /^Mistakes: add one/);
+  await tap(page, 'Repeat');
+  await expect(page.getByRole('heading', { name: 'Bilal' })).toBeVisible();
+  await tap(page, 'Not prepared');
+  await expect(page.getByRole('heading', { name: 'Hamza' })).toBeVisible();
+  await tap(page, 'Skip');
+  await expect(row(page, 'Ahmad')).toContainText(/Repeat · 9\/10.*0%.*Repeated twice/);
+  await expect(row(page, 'Bilal')).toContainText('Not prepared');
+  await expect(row(page, 'Hamza')).toContainText('Not heard');
+
+  await row(page, 'Ahmad').click();
+  await tap(page, 'Try again');
+  await tap(page, 'Add more');
+  await sees(page, /^Al-Mulk 1–26$/);
+  await tap(page, /^Recent review/);
+  await input(page, 'Recent review: pages').fill('2');
+  await sees(page, 'Al-Baqarah 17–29');
+  await tap(page, /^Recent review · Mistakes: add one/);
+  await expect(figure(page, 'Recent review · Grade')).toContainText('9.5');
+  await tap(page, 'Save');
+  await expect(row(page, 'Ahmad')).toContainText(/Heard · 10\/10.*10%/);
+  await tap(page, 'Details of Ahmad');
+  await sees(page, 'Recent review: Al-Baqarah 17–29 · 2 pages · Grade 9.5');
+});
+
+test('a review week opens every student on review, and moves no one', async ({ page, server }) => {
+  await signIn(page, (await seedCircle(server)).teacher);
+  await openCircle(page);
+  await tap(page, 'Circle actions');
+  await tap(page, /^Review only, for everyone/);
+  await expect(row(page, 'Bilal')).toContainText('Review only');
+  await row(page, 'Ahmad').click();
+  await input(page, 'Recent review: pages').fill('5');
+  await tap(page, 'Save');
+  await expect(row(page, 'Ahmad')).toContainText(/Review.*0% · Review only/);
+  await tap(page, 'Details of Ahmad');
+  await expect(page.getByText(/^Finishes/)).toBeHidden();
+});
+
+test('earlier days, advance excuses, holidays and corrections', async ({ page, server }) => {
+  const { teacher, api, students } = await seedCircle(server);
+  for (const offset of [-4, -3]) await seedMark(api, students[1], offset, 'absent');
+  await seedRecitation(api, students[2], -1);
+  await signIn(page, teacher);
+  await openCircle(page);
+  await tap(page, 'Previous day');
+  await tap(page, 'Take attendance');
+  await mark(page, 'Bilal', 'Absent');
+  await mark(page, 'Hamza', 'Absent');
+  await tap(page, 'Save');
+  await sees(page, 'Hamza was heard this day');
+  await tap(page, 'Mark anyway');
+  await expect(row(page, 'Bilal')).toContainText('3 absences in a row');
+  await expect(row(page, 'Hamza')).toContainText('L1 · 0%');
+  await row(page, 'Hamza').click();
+  await sees(page, 'can be edited only on the day it was entered');
+  await tap(page, 'Back');
+  await recite(page, 'Ahmad', '1');
+
+  await tap(page, 'Details of Ahmad');
+  await tap(page, 'Excuse in advance');
+  await page.getByLabel('Last day').fill(day(3));
+  await sees(page, 'Excuses 3 meeting days.');
+  await tap(page, 'Save');
+  const marks = [3, 2, 1].map((offset) => ({ date: day(offset), status: 'excused' }));
+  await expect
+    .poll(() => api('GET', `/students/${students[0].id}/attendance`))
+    .toMatchObject([...marks, { date: day(-1), status: 'present' }]);
+
+  await tap(page, 'Correct position');
+  await input(page, 'Pages').fill('١٧');
+  await tap(page, 'Save');
+  await sees(page, 'Give the reason.');
+  await input(page, 'Reason').fill('Heard at the old centre');
+  await tap(page, 'Save');
+  await sees(page, '18 of 20 pages');
+  await sees(page, 'Correction: added 17 pages');
+  const finishes = (offset) =>
+    `Finishes ${new Date(day(offset)).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' })}`;
+  await sees(page, finishes(1));
+
+  await page.goto('/app/holidays');
+  await tap(page, 'Add holiday');
+  await input(page, 'Name').fill('Break');
+  await page.getByLabel('First day').fill(day(1));
+  await page.getByLabel('Last day').fill(day(7));
+  await tap(page, 'Save');
+  await expect(button(page, 'Remove Break')).toBeVisible();
+  await page.goto(`/app/student/${students[0].id}`);
+  await sees(page, finishes(8));
+});
+
+test('Student Detail gives the real pace, pages through old history, and shares the day', async ({ page, server }) => {
+  const { teacher, api, students } = await seedCircle(server, {
+    levels: [{ name: 'L1', sizePages: 100 }],
+    students: [{ name: 'Ahmad', ...mulk }],
+  });
+  await seedRecitation(api, students[0], -200, { note: 'The very first lesson' });
+  for (const offset of [-10, -8, -6, -4, 0])
+    await seedRecitation(api, students[0], offset, { achievedPages: 0.5, mistakes: 1 });
+  await page.addInitScript(() =>
+    Object.assign(navigator, { share: async ({ text }) => Object.assign(window, { shared: text }) }),
+  );
+  await signIn(page, teacher);
+  await openCircle(page);
+  await tap(page, 'Details of Ahmad');
+  await sees(page, 'At recent pace:');
+  await sees(page, 'Present 5');
+  await tap(page, 'Share the day');
+  await expect
+    .poll(() => page.evaluate('window.shared'))
+    .toMatch(/^Ahmad · Present\n.* AH\nLesson: Al-Qalam .* · Grade 9 · 50% of plan\nHomework: Al-Qalam/);
+  await tap(page, 'Show older');
+  await sees(page, 'The very first lesson');
+  await sees(page, /^Al-Mulk 1–12$/);
+});
+
+test('the 30 juz place a student by their ayah alone', async ({ page, server }) => {
+  await signIn(page, (await seedCircle(server, { levels: [], students: [] })).teacher);
+  await tap(page, 'Set up levels');
+  await tap(page, 'The 30 juz, from An-Nas');
+  await expect(button(page, /^Juz 30/)).toContainText('23 pages');
+  await tap(page, 'Back');
+  await openCircle(page);
+  await tap(page, 'Add student');
+  await input(page, 'Name').fill('Ahmad');
+  await choose(page, 'Male');
+  await tap(page, /^Start position/);
+  await pickAyah(page, '67', 13);
+  await expect(button(page, 'Level: Juz 29')).toBeVisible();
+  await choose(page, 'Verses');
+  await tap(page, 'Save');
+  // Eighteen ayahs of Al-Mulk are left of the juz, at ten a day.
+  await expect(row(page, 'Ahmad')).toContainText('Juz 29 · 92% · 2 days left');
+});
+
+for (const [timezoneId, time, offset] of [
+  ['Asia/Jakarta', '05:00', '+07:00'],
+  ['America/Los_Angeles', '19:00', '-08:00'],
+]) {
+  test(`today is right at ${time} in ${timezoneId}, and a form open over midnight keeps its day`, async ({
+    server,
+    newDevice,
+  }) => {
+    const { teacher, api, students } = await seedCircle(server);
+    const page = await newDevice({ timezoneId });
+    await signIn(page, teacher);
+    await sees(page, 'Attendance 0/3');
+    await goOffline(page);
+    // Offline, so that the server does not put the clock right.
+    await page.clock.setSystemTime(`2026-01-14T${time}:00${offset}`);
+    await page.reload();
+    await sees(page, 'Wednesday, 14 January');
+    await openCircle(page);
+    await row(page, 'Ahmad').click();
+    await page.clock.setSystemTime(`2026-01-15T00:10:00${offset}`);
+    await tap(page, /^Mistakes: add one/);
+    await tap(page, 'Save');
+    await sees(page, 'Thursday, 15 January');
+    await goOnline(page);
+    await expect
+      .poll(() => api('GET', `/students/${students[0].id}/recitations`))
+      .toMatchObject([{ date: '2026-01-14', mistakes: 1 }]);
+  });
+}
