@@ -70,7 +70,7 @@ export function worldAt(url) {
 
 /** A real server on a free loopback port, over a fresh database. */
 export async function startTestServer(options = {}) {
-  const database = await openTestDatabase();
+  const database = options.database ?? (await openTestDatabase());
   const logger = pino({ level: 'error' });
   const server = await startServer({ database, host: '127.0.0.1', port: 0, logger, ...options });
   const close = async () => {

@@ -98,8 +98,9 @@ export const ACTIONS = {
 
   promote: ({ random, students }, device) =>
     attempt(device, async () => {
-      const student = await device.file(random.pick(students));
-      if (!student?.standing.canPromote) return;
+      const files = await Promise.all(students.map((each) => device.file(each)));
+      const student = random.pick(files.filter((file) => file?.standing.canPromote));
+      if (!student) return;
       await device.sync();
       await api.promoteStudent(student.id, { fromLevelId: student.levelId, date: device.today }, device.account.send);
     }),

@@ -6,10 +6,10 @@ import { Device } from '../sync/device';
 import { Ledger } from './ledger';
 import { randomFrom } from './random';
 
-const LEVEL_PAGES = [4, 6, 200];
+const LEVEL_PAGES = [3, 2, 4, 200];
 const PLANS = [
   { planType: 'pages', dailyAmount: 1, start: { surah: 2, ayah: 1 }, positionPages: 3 },
-  { planType: 'lines', dailyAmount: 20, start: { surah: 114, ayah: 1 }, positionPages: 0 },
+  { planType: 'lines', dailyAmount: 20, start: { surah: 114, ayah: 1 }, positionPages: 1 },
   { planType: 'verses', dailyAmount: 7, start: { surah: 78, ayah: 1 }, positionPages: 2.5 },
 ];
 
