@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { launchServer } from '../apps/server/src/testing/process';
-import { builtCommand, expect, goOffline, goOnline, test } from './support';
+import { builtCommand, expect, goOffline, goOnline, seedCircle, signIn, test } from './support';
 
 const SCRIPTS = '_expo/static/js/web';
 const dist = join(builtCommand, '../..');
@@ -48,7 +48,10 @@ function makeLaterRelease(web) {
   return `/app/${SCRIPTS}/${later}`;
 }
 
-test('a new release leaves an open page working, and takes over at the next start', async ({ page }, testInfo) => {
+test('a new release spares an open page, takes over at the next start and keeps unsent records', async ({
+  page,
+  context,
+}, testInfo) => {
   const release = testInfo.outputPath('release');
   cpSync(dist, release, { recursive: true });
   const server = await launchServer({
@@ -56,8 +59,16 @@ test('a new release leaves an open page working, and takes over at the next star
     env: { DATA_DIR: join(release, 'data') },
   });
   try {
-    await page.goto(`${server.url}/app/`);
+    const { teacher, api, students } = await seedCircle(server);
+    await signIn(page, teacher, server.url);
+    await page.getByText('Fajr Circle').first().click();
+    await page.getByRole('button', { name: 'Take attendance' }).click();
+    await page.getByRole('button', { name: 'All present' }).click();
     await goOffline(page);
+    await context.route('**/sync', (route) => route.abort());
+    await page.getByRole('button', { name: /^Save/ }).click();
+    const unsent = page.getByText('1 unsynced').filter({ visible: true }).first();
+    await expect(unsent).toBeVisible();
     const oldEntry = await entryOf(page);
 
     await server.stop();
@@ -72,7 +83,12 @@ test('a new release leaves an open page working, and takes over at the next star
 
     await page.reload({ waitUntil: 'commit' });
     await expect(page.locator(`script[src="${laterEntry}"]`)).toBeAttached();
-    await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+    await expect(unsent).toBeVisible();
+    await context.unroute('**/sync');
+    await page.reload();
+    await expect
+      .poll(() => api('GET', `/students/${students[0].id}/attendance`))
+      .toMatchObject([{ status: 'present' }]);
   } finally {
     await server.stop();
   }

@@ -16,6 +16,8 @@ await build({
   platform: 'node',
   target: 'node20',
   external: [...Object.keys(dependencies), 'pg-native'],
+  // Other packages' malformed manifests are nothing that a user can act on.
+  logOverride: { 'package.json': 'silent' },
   // Bundled CommonJS packages still require Node's own modules.
   banner: {
     js: "import { createRequire as requireFrom } from 'node:module';const require=requireFrom(import.meta.url);",

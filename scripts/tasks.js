@@ -1,7 +1,8 @@
 // Every npm script. Each sets up what it needs, so nothing here may import a package before `install`.
+import { join } from 'node:path';
 import { servePhone } from './lib/phone.js';
 import { build, buildServer, install } from './lib/prepare.js';
-import { app, run, runStages, TaskError } from './lib/run.js';
+import { app, root, run, runStages, TaskError } from './lib/run.js';
 import { requirePrograms } from './lib/system.js';
 
 const cache = (name) => `node_modules/.cache/${name}`;
@@ -50,6 +51,9 @@ const tasks = {
   async test(names) {
     const runs = (stage) => names.length === 0 || names.includes(stage);
     await requirePrograms([runs('browser') && 'chromium', runs('postgres') && 'postgresql'].filter(Boolean));
+    // Tests that start the server many times use the bundle, which starts in half the time.
+    await buildServer();
+    process.env.TASMEE_TEST_COMMAND = join(root, 'dist/server/tasmee.js');
     await runStages(tests, names);
   },
   async e2e(args) {

@@ -1,8 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Opens the app and signs in through its form, in whichever language it shows. */
-export async function signIn(page: Page, { email, password }: { email: string; password: string }): Promise<void> {
-  await page.goto('/app/');
+export async function signIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  origin = '',
+): Promise<void> {
+  await page.goto(`${origin}/app/`);
   const field = (label: RegExp) => page.getByLabel(label).and(page.locator('input'));
   await field(/^(Email|البريد الإلكتروني)$/).fill(email);
   await field(/^(Password|كلمة المرور)$/).fill(password);

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { freePort } from '@tasmee/db/testing';
 
 interface Launch {
-  /** The built command; by default it runs from source. */
+  /** The built command. Without it or TASMEE_TEST_COMMAND, it runs from source. */
   command?: string;
   args?: string[];
   env?: Record<string, string>;
@@ -14,7 +14,7 @@ const fromSource = ['--import', 'tsx', fileURLToPath(new URL('../cli/main.ts', i
 // A developer's own settings must never point a test at real data or real mail.
 const unset = { DATABASE_URL: '', DATA_DIR: '', PUBLIC_URL: '', SMTP_URL: '', TRUST_PROXY: '', HOST: '', PORT: '' };
 
-function spawnCommand({ command, args = ['serve'], env }: Launch) {
+function spawnCommand({ command = process.env.TASMEE_TEST_COMMAND, args = ['serve'], env }: Launch) {
   const child = spawn(process.execPath, [...(command ? [command] : fromSource), ...args], {
     env: { ...process.env, ...unset, ...env },
   });
