@@ -1,5 +1,6 @@
 import { toPages, toUnits } from './amounts';
 import { addDays, daysFromTo, type Day } from './days';
+import { expectedPages } from './outlook';
 import { attendanceOn, creditedPages, heardOn, isAttending, lessonGrade, type StudentDay } from './records';
 
 export interface Period {
@@ -18,13 +19,13 @@ export interface Quantities {
 const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 const mean = (values: number[]) => (values.length > 0 ? total(values) / values.length : null);
 
-/** The marks that count: an excused day is neither planned nor missed. */
+/** The marks that count: an excused day is neither attended nor missed. */
 const expectedMarks = (days: readonly StudentDay[]) =>
   days.flatMap((day) => attendanceOn(day) ?? []).filter(({ status }) => status !== 'excused');
 
 function quantitiesOf(days: readonly StudentDay[]): Quantities {
   return {
-    plannedPages: toPages(total(expectedMarks(days).map((mark) => toUnits(mark.plannedPages)))),
+    plannedPages: toPages(total(days.map((day) => toUnits(expectedPages(day))))),
     achievedPages: toPages(total(days.map((day) => toUnits(creditedPages(day))))),
   };
 }

@@ -1,6 +1,6 @@
-import { phrase } from '@tasmee/contract';
+import { phrase, type RecitationRecord } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
-import { rangeLabel, type AyahRange, type Day, type Gender, type Locale } from '@tasmee/rules';
+import { rangeLabel, type Gender, type Locale } from '@tasmee/rules';
 import { createHash } from 'node:crypto';
 import type { Member } from '../accounts/caller';
 import { loggable } from '../http/errors';
@@ -9,12 +9,7 @@ import { teacherAsMember } from './members';
 import { postMessage } from './messages';
 import { localPushSender } from './push';
 
-export interface Praise {
-  studentId: string;
-  date: Day;
-  /** What was heard, where that is known. */
-  range: AyahRange | null;
-}
+type Praise = Pick<RecitationRecord, 'studentId' | 'date' | 'from' | 'to'>;
 
 // Praise may arrive days after the lesson, so it never says "today".
 const WORDING: Record<Locale, { named: string; plain: string }> = {
@@ -28,7 +23,8 @@ const WORDING: Record<Locale, { named: string; plain: string }> = {
   },
 };
 
-function wordPraise(locale: Locale, { name, gender }: { name: string; gender: Gender }, range: AyahRange | null) {
+function wordPraise(locale: Locale, { name, gender }: { name: string; gender: Gender }, { from, to }: Praise) {
+  const range = from && to && { from, to };
   const values = { name, portion: range ? rangeLabel(range, locale) : '' };
   return phrase(WORDING[locale][range ? 'named' : 'plain'], { locale }, { about: gender, values });
 }
@@ -60,7 +56,7 @@ export async function writePraise(tx: Session, caller: Member, praises: Praise[]
   const notifications: Notification[] = [];
   for (const praise of praises) {
     const student = byId.get(praise.studentId)!;
-    const text = wordPraise(caller.teacher.locale, student, praise.range);
+    const text = wordPraise(caller.teacher.locale, student, praise);
     const draft = { id: praiseId(praise), conversationId: student.id, text };
     const isNew = await postMessage(tx, teacherAsMember(caller), draft);
     if (isNew && student.reachable) notifications.push({ studentId: student.id, text });
@@ -69,7 +65,10 @@ export async function writePraise(tx: Session, caller: Member, praises: Praise[]
 }
 
 /** A teacher without a token has notifications off. A failed push is only logged: the praise is already in the chat. */
-export async function pushPraise(call: Services & { caller: Member }, notifications: Notification[]): Promise<void> {
+export async function pushPraise(
+  call: Pick<Services, 'database' | 'logger'> & { caller: Member },
+  notifications: Notification[],
+): Promise<void> {
   const { caller, logger } = call;
   if (!caller.teacher.pushToken) return;
   for (const { studentId, text } of notifications) {

@@ -11,7 +11,10 @@ export interface PushSender {
 }
 
 /** Notifies through the recipient's thread, reusing the message if it is there, and logs that it did. */
-export const localPushSender = ({ database, logger }: Services, member: ChatMember): PushSender => ({
+export const localPushSender = (
+  { database, logger }: Pick<Services, 'database' | 'logger'>,
+  member: ChatMember,
+): PushSender => ({
   async send(recipientId, _title, body) {
     const [written] = await database.query<{ id: string }>(
       `select id from messages where facility_id = $1 and conversation_id = $2 and sender_id = $3 and text = $4

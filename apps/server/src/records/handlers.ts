@@ -37,12 +37,12 @@ export const recordHandlers = {
     return storedOrRefuse((await writeRecords(call, { attendance: [], recitations })).recitations);
   },
 
-  async pushRecords({ database, now, caller, reader, body }) {
+  async pushRecords({ database, now, logger, caller, reader, body }) {
     if (body.attendance.length + body.recitations.length > LIMITS.syncBatch) throw new Refusal('batch_too_large');
     const outOfReach = (records: unknown[]) => records.map(() => new Refusal('not_found'));
     const results = isMember(caller)
       ? await writeRecords(
-          { database, now, caller },
+          { database, now, logger, caller },
           {
             attendance: readEach(syncedAttendance, body.attendance),
             recitations: readEach(syncedRecitation, body.recitations),

@@ -18,6 +18,7 @@ import {
   type Verdict,
 } from '@tasmee/rules';
 import type { Member } from '../accounts/caller';
+import { pushPraise, writePraise } from '../chat/praise';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { courseOfRow, readLadder } from '../students/rows';
@@ -75,7 +76,7 @@ async function readPasts(tx: Session, { facility }: Member, pages: Map<string, P
   return pasts;
 }
 
-async function writeIn(tx: Session, caller: Member, batch: Batch, now: number): Promise<Outcomes | null> {
+async function writeIn(tx: Session, caller: Member, batch: Batch, now: number) {
   const { facility, teacher } = caller;
   const pages = await openPages(tx, caller, [...wellFormed(batch.attendance), ...wellFormed(batch.recitations)], now);
   if (!pages) return null;
@@ -121,7 +122,7 @@ async function writeIn(tx: Session, caller: Member, batch: Batch, now: number): 
   }
 
   const ranges = new Map([...pasts].map(([page, { history }]) => [page, rangesByDay(history)]));
-  return {
+  const outcomes: Outcomes = {
     attendance: marks.map((result) =>
       result instanceof Refusal ? result : { outcome: result.outcome, record: attendanceRecordOf(result.day) },
     ),
@@ -132,15 +133,21 @@ async function writeIn(tx: Session, caller: Member, batch: Batch, now: number): 
       return { outcome, record: recitationRecordOf(day, derived) };
     }),
   };
+  const applied = wellFormed(outcomes.recitations).filter(({ outcome }) => outcome === 'applied');
+  const praised = applied.map(({ record }) => record).filter(({ praise, deleted }) => praise && !deleted);
+  return { outcomes, notifications: await writePraise(tx, caller, praised) };
 }
 
 /** The one way in for attendance and recitation. Each record is judged on its own, attendance first. */
 export async function writeRecords(
-  { database, now, caller }: Pick<Services, 'database' | 'now'> & { caller: Member },
+  call: Pick<Services, 'database' | 'now' | 'logger'> & { caller: Member },
   batch: Batch,
 ): Promise<Outcomes> {
+  const { database, now, caller } = call;
   for (;;) {
-    const outcomes = await database.transaction((tx) => writeIn(tx, caller, batch, now()));
-    if (outcomes) return outcomes;
+    const written = await database.transaction((tx) => writeIn(tx, caller, batch, now()));
+    if (!written) continue;
+    await pushPraise(call, written.notifications);
+    return written.outcomes;
   }
 }

@@ -31,6 +31,7 @@ import {
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { CircleMenu } from './CircleMenu';
+import { FollowUp } from './FollowUp';
 import { MeetingButton } from './MeetingButton';
 import { StudentRow } from './StudentRow';
 
@@ -63,7 +64,12 @@ function NoStudents({ circle, about }: { circle: Circle; about: Gender }) {
   const { levels } = useDirectory();
   const { syncer } = useAccount();
   const { failure } = useSyncStatus();
-  if (circle.access === 'totals') return <Vacancy icon="eye-off" text={t('circle.totalsOnly')} />;
+  if (circle.access === 'totals')
+    return (
+      <Vacancy icon="eye-off" text={t('circle.totalsOnly')}>
+        <FollowUp circle={circle} />
+      </Vacancy>
+    );
   if (circle.studentCount > 0) {
     if (!failure) return <Waiting />;
     return (
@@ -129,6 +135,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
             onPress={() => router.push(`/circle/${circle.id}/add-student`)}
           />
         )}
+        <FollowUp circle={circle} />
         <MeetingButton circle={circle} />
       </Inline>
     </Column>

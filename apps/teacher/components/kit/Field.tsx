@@ -47,6 +47,7 @@ const KINDS = {
   whole: { inputMode: 'numeric', selectTextOnFocus: true },
   lines: { multiline: true, textAlignVertical: 'top' },
   list: { multiline: true, textAlignVertical: 'top', autoCapitalize: 'words', autoCorrect: false },
+  message: { multiline: true, textAlignVertical: 'center' },
 } satisfies Record<string, TextInputProps>;
 
 interface InputProps extends Pick<TextInputProps, 'placeholder' | 'onSubmitEditing' | 'autoFocus'> {
@@ -56,10 +57,11 @@ interface InputProps extends Pick<TextInputProps, 'placeholder' | 'onSubmitEditi
   kind?: keyof typeof KINDS;
   invalid?: boolean;
   centred?: boolean;
+  disabled?: boolean;
 }
 
 /** The box alone, for where its purpose shows without a label. */
-export function Input({ label, value, onChange, kind = 'text', invalid, centred, ...rest }: InputProps) {
+export function Input({ label, value, onChange, kind = 'text', invalid, centred, disabled, ...rest }: InputProps) {
   const styles = useStyles();
   const { palette, rtl } = useLook();
   const { t } = useText();
@@ -67,13 +69,17 @@ export function Input({ label, value, onChange, kind = 'text', invalid, centred,
   const [focused, setFocused] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
   return (
-    <Inline gap={0} style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+    <Inline
+      gap={0}
+      style={[styles.box, focused && styles.focused, invalid && styles.invalid, disabled && styles.disabled]}
+    >
       <TextInput
         {...KINDS[kind]}
         {...rest}
-        {...(Platform.OS === 'web' && { 'aria-invalid': invalid, dir: value || !rtl ? 'auto' : 'rtl' })}
+        {...(Platform.OS === 'web' && { 'aria-invalid': invalid, disabled, dir: value || !rtl ? 'auto' : 'rtl' })}
         aria-label={label}
         value={value}
+        readOnly={disabled}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
@@ -83,6 +89,7 @@ export function Input({ label, value, onChange, kind = 'text', invalid, centred,
           styles.input,
           kind === 'lines' && styles.tall,
           kind === 'list' && [styles.tall, styles.list],
+          kind === 'message' && styles.grows,
           typeface(centred ? 18 : 16, !!centred, value ? hasArabic(value) : rtl),
           { textAlign: centred ? 'center' : rtl ? 'right' : 'left' },
         ]}
@@ -129,5 +136,7 @@ const useStyles = themed((palette) => ({
     outlineStyle: 'solid',
   },
   list: { height: 200 },
+  disabled: { backgroundColor: palette.band },
+  grows: { maxHeight: 140, paddingVertical: 12, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
   tall: { minHeight: 96, paddingVertical: 10 },
 }));

@@ -3,6 +3,7 @@ import { useAccount } from '@/contexts/SessionContext';
 import { useSaveRecitation } from '@/hooks/data/useSaves';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
+import { notificationsAreOn } from '@/services/push';
 import type { Draft, Lesson } from '@/services/records/lesson';
 import { reviewsOf } from '@/services/records/review';
 import { saveRecitation, type RecitationChange } from '@/services/records/save';
@@ -29,10 +30,11 @@ export function useLessonSave(student: StudentFile, date: Day, lesson: Lesson) {
     toast(await report(), { action: { label: t('common.undo'), onPress: undo } });
   }
 
-  async function savedWithHomework() {
+  async function savedWithHomework(praised: boolean) {
     const portion = student.reviewOnly ? null : (await readStudent(account.store, studentId))?.standing.nextPortion;
     const homework = portion ? t('recitation.homework', { portion: words.range(portion) }) : '';
-    return `${t('recitation.savedFor', { name })} ${homework}`.trim();
+    const notice = praised && !(await notificationsAreOn(account)) ? `\n${t('chat.praiseInChatOnly')}` : '';
+    return `${t('recitation.savedFor', { name })} ${homework}`.trim() + notice;
   }
 
   return {
@@ -41,7 +43,9 @@ export function useLessonSave(student: StudentFile, date: Day, lesson: Lesson) {
       const { mistakes, hesitations, note, praise, repeat, unprepared, range } = draft;
       const seen = { planType, weighed, plannedPages, mistakePenalty, hesitationPenalty };
       const heard = { achievedPages, mistakes, hesitations, note: note.trim(), praise, repeat, unprepared, ...range };
-      return put({ studentId, date, ...seen, ...heard, reviews: reviewsOf(draft.reviews) }, savedWithHomework);
+      return put({ studentId, date, ...seen, ...heard, reviews: reviewsOf(draft.reviews) }, () =>
+        savedWithHomework(praise),
+      );
     },
     remove: () => put({ ...saved!, studentId, date, deleted: true }, () => t('recitation.removed', { name })),
   };

@@ -7,6 +7,7 @@ import { staffGender } from '@/services/records/people';
 import { confirm, Page, Row, RowGroup, Section, Segments } from '../kit';
 import { useServerAction } from '../shell/useServerAction';
 import { DeleteAccountRow } from './DeleteAccount';
+import { Notifications } from './Notifications';
 import { ProfileSheet } from './ProfileSheet';
 import { SignOutRow } from './SignOut';
 
@@ -77,6 +78,7 @@ export function SettingsScreen() {
           onChange={(next) => void changeLanguage(next)}
         />
       </Section>
+      <Notifications />
       <Section title={facility.name}>
         <FacilityRows />
       </Section>

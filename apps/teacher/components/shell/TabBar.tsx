@@ -10,6 +10,7 @@ import { Icon, Press, Text, type IconName } from '../kit';
 
 const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
   { name: 'index', href: '/', icon: 'home', title: 'home.title' },
+  { name: 'chat', href: '/chat', icon: 'message-circle', title: 'chat.title' },
   { name: 'settings', href: '/settings', icon: 'settings', title: 'settings.title' },
 ];
 

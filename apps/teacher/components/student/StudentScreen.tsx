@@ -8,6 +8,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
+import { LinkCard } from '../chat/LinkCard';
 import {
   Button,
   Column,
@@ -89,6 +90,7 @@ function Overview({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof t
         {manages && <Row icon="edit-2" title={t('student.correct')} onPress={() => onOpen('correction')} />}
         <Row icon="calendar" title={t('student.excuse')} onPress={() => onOpen('excuse')} />
       </RowGroup>
+      {circle.access === 'teacher' && <LinkCard student={student} />}
       <Section title={t('student.history')} />
     </Column>
   );

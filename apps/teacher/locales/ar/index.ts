@@ -2,6 +2,7 @@ import { admin } from './admin';
 import { attendance } from './attendance';
 import { auth } from './auth';
 import { calendar } from './calendar';
+import { chat } from './chat';
 import { circle } from './circle';
 import { common } from './common';
 import { facility } from './facility';
@@ -10,6 +11,7 @@ import { mushaf } from './mushaf';
 import { recitation } from './recitation';
 import { roster } from './roster';
 import { settings } from './settings';
+import { statistics } from './statistics';
 import { student } from './student';
 import { sync } from './sync';
 import { units } from './units';
@@ -20,6 +22,7 @@ export const text = {
   attendance,
   auth,
   calendar,
+  chat,
   circle,
   common,
   facility,
@@ -28,6 +31,7 @@ export const text = {
   recitation,
   roster,
   settings,
+  statistics,
   student,
   sync,
   units,

@@ -49,6 +49,7 @@ export const socketTransport =
       const query = `token=${encodeURIComponent(secret)}&locale=${locale}`;
       socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/chat?${query}`);
       socket.onopen = () => listener.onOpen();
+      socket.onerror = () => closed || listener.onDrop();
       socket.onclose = retry;
       socket.onmessage = ({ data }) => {
         failures = 0;

@@ -1,0 +1,78 @@
+import type { FamilyMember } from '@tasmee/contract';
+import { useState } from 'react';
+import { useAccount } from '@/contexts/SessionContext';
+import { useLinks } from '@/hooks/data/useConversations';
+import { useServerWrite } from '@/hooks/data/useServer';
+import { useText } from '@/hooks/useText';
+import { reachableLink } from '@/services/chat/links';
+import type { StudentFile } from '@/services/records/students';
+import { Button, Card, confirm, FailureNotice, Inline, Sheet, Text, toast } from '../kit';
+import { useShare } from '../shell/useShare';
+
+interface Props {
+  student: StudentFile;
+  member: FamilyMember;
+  onClose: () => void;
+}
+
+/** The server keeps no copy of a link, so it can be shared only just after it is made. */
+export function LinkSheet({ student, member, onClose }: Props) {
+  const { t } = useText();
+  const { serverUrl } = useAccount();
+  const { share, copy } = useShare();
+  const state = useLinks(student)?.[member];
+  const [url, setUrl] = useState<string | null>(null);
+  const create = useServerWrite((api) => api.createMemberLink(student.id, { member }));
+  const revoke = useServerWrite((api) => api.revokeMemberLink(student.id, { member }));
+  const { name, gender: about } = student;
+
+  async function makeLink() {
+    if (state !== 'none' && !(await confirm(t('chat.newLink'), t('chat.newLinkText'), t('common.continue')))) return;
+    create.mutate(undefined, { onSuccess: (link) => setUrl(reachableLink(link.url, serverUrl)) });
+  }
+
+  function onRevoked() {
+    onClose();
+    toast(t('chat.revoked'));
+  }
+
+  async function revokeLink() {
+    if (await confirm(t('chat.revoke'), t('chat.revokeText'), t('chat.revokeNow'), 'danger'))
+      revoke.mutate(undefined, { onSuccess: onRevoked });
+  }
+
+  return (
+    <Sheet title={t(`chat.${member}Link`, { about })} onClose={onClose}>
+      <Text colour="quiet">{t(`chat.${member}LinkText`, { about })}</Text>
+      {url ? (
+        <>
+          <Card kind="tinted">
+            <Text selectable variant="detail" {...{ dir: 'ltr' }}>
+              {url}
+            </Text>
+          </Card>
+          <Inline>
+            <Button
+              fills
+              icon="share-2"
+              label={t('common.share')}
+              onPress={() => share(`${t('chat.invitation', { name })}\n${url}`)}
+            />
+            <Button fills kind="soft" icon="copy" label={t('common.copy')} onPress={() => copy(url)} />
+          </Inline>
+        </>
+      ) : (
+        <Button
+          icon="link"
+          label={t(state === 'none' ? 'chat.makeLink' : 'chat.newLink')}
+          busy={create.isPending}
+          onPress={() => void makeLink()}
+        />
+      )}
+      {state !== 'none' && !create.isPending && (
+        <Button kind="danger" label={t('chat.revoke')} busy={revoke.isPending} onPress={() => void revokeLink()} />
+      )}
+      <FailureNotice error={create.error ?? revoke.error} />
+    </Sheet>
+  );
+}

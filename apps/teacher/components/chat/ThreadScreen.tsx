@@ -1,0 +1,108 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { SIDE } from '@/constants/metrics';
+import { useLinks } from '@/hooks/data/useConversations';
+import { useCircle } from '@/hooks/data/useStudents';
+import { useThread } from '@/hooks/data/useThread';
+import { useText } from '@/hooks/useText';
+import type { StudentFile } from '@/services/records/students';
+import { Button, Column, Inline, Input, Notice, Page, RoundButton, toast, Vacancy, Waiting } from '../kit';
+import { Missing } from '../shell/Missing';
+import { WithStudent } from '../shell/Subjects';
+import { LinkSheet } from './LinkSheet';
+import { Messages, type MessageList } from './Messages';
+
+interface Props {
+  id: string;
+  title: string;
+  subtitle: string;
+  notice?: ReactNode;
+}
+
+function Thread({ id, title, subtitle, notice }: Props) {
+  const { t, failure } = useText();
+  const { thread, state } = useThread(id, (error) => toast(failure(error), { failed: true }));
+  const list = useRef<MessageList>(null!);
+  const { status, messages, draft, refusal } = state;
+  if (status === 'barred') return <Missing />;
+  const live = status === 'live';
+
+  function send() {
+    thread.send();
+    list.current?.scrollToOffset({ offset: 0 });
+  }
+
+  const composer = (
+    <>
+      {status === 'offline' && <Notice tone="warn" icon="wifi-off" text={t('common.offline')} />}
+      {refusal && <Notice tone="bad" text={refusal} />}
+      <Inline>
+        <Column fills>
+          <Input
+            kind="message"
+            label={t('chat.message')}
+            placeholder={t('chat.message')}
+            value={draft}
+            disabled={!live}
+            onChange={(text) => thread.type(text)}
+          />
+        </Column>
+        <RoundButton
+          icon="send"
+          label={t('chat.send')}
+          disabled={!live || state.sending || !draft.trim()}
+          onPress={send}
+        />
+      </Inline>
+    </>
+  );
+  return (
+    <Page isList title={title} subtitle={subtitle} footer={composer}>
+      <Column style={{ paddingHorizontal: SIDE }}>
+        {notice}
+        {messages.length === 0 && status === 'connecting' && <Waiting />}
+        {messages.length === 0 && status !== 'connecting' && (
+          <Vacancy icon="message-circle" text={t(live ? 'chat.empty' : 'chat.emptyOffline')} />
+        )}
+      </Column>
+      <Messages
+        messages={messages}
+        more={live && state.more}
+        loadingEarlier={state.loadingEarlier}
+        onEarlier={() => thread.loadEarlier()}
+        listRef={list}
+      />
+    </Page>
+  );
+}
+
+function ParentThread({ student }: { student: StudentFile }) {
+  const { t } = useText();
+  const state = useLinks(student)?.parent;
+  const [sharing, setSharing] = useState(false);
+  const notice = state && state !== 'opened' && (
+    <Notice icon="link" text={t('chat.notConnected')}>
+      <Button compact kind="outline" label={t('chat.parentLink')} onPress={() => setSharing(true)} />
+    </Notice>
+  );
+  return (
+    <>
+      <Thread
+        id={student.id}
+        title={t('chat.parentOf', { name: student.name })}
+        subtitle={t('chat.private')}
+        notice={notice}
+      />
+      {sharing && <LinkSheet student={student} member="parent" onClose={() => setSharing(false)} />}
+    </>
+  );
+}
+
+/** A circle's id names its group, and a student's the parent's thread. */
+export function ThreadScreen() {
+  const { t } = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const circle = useCircle(id);
+  if (!circle) return <WithStudent key={id} screen={ParentThread} />;
+  return <Thread key={id} id={id} title={circle.name} subtitle={t('chat.groupLine')} />;
+}

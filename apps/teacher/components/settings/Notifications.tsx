@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { useText } from '@/hooks/useText';
+import { LOCAL_PUSH_TOKEN, notificationsAreOn } from '@/services/push';
+import { askPermission } from '@/services/push/permission';
+import { Column, Notice, RowGroup, SwitchRow } from '../kit';
+import { useServerAction } from '../shell/useServerAction';
+
+export function Notifications() {
+  const { t } = useText();
+  const account = useAccount();
+  const { pushToken } = useDirectory().teacher;
+  const [denied, setDenied] = useState(false);
+  const register = useServerAction((api, token: string | null) => api.setPushToken({ token }));
+  const { data: on = pushToken !== null, refetch } = useQuery({
+    queryKey: ['notifications', pushToken],
+    queryFn: () => notificationsAreOn(account),
+    gcTime: 0,
+  });
+
+  async function change(wanted: boolean) {
+    const refused = wanted && !(await askPermission());
+    setDenied(refused);
+    if (!refused) register.mutate(wanted ? LOCAL_PUSH_TOKEN : null, () => void refetch());
+  }
+
+  return (
+    <Column>
+      <RowGroup>
+        <SwitchRow
+          icon="bell"
+          title={t('chat.notifications')}
+          detail={t('chat.notificationsLine')}
+          value={register.pending ? register.pending.input !== null : on}
+          onChange={(wanted) => void change(wanted)}
+        />
+      </RowGroup>
+      {denied && <Notice tone="warn" text={t('chat.permissionDenied')} />}
+    </Column>
+  );
+}

@@ -1,0 +1,134 @@
+import type { Circle, Statistics } from '@tasmee/contract';
+import { seesStudents, showsQuality, showsQuantity, stampDay, type Day } from '@tasmee/rules';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useStatistics, type Window } from '@/hooks/data/useStatistics';
+import { useToday } from '@/hooks/data/useToday';
+import { useRecordText } from '@/hooks/useRecordText';
+import { useText } from '@/hooks/useText';
+import { percent, plainNumber } from '@/services/i18n/format';
+import { circleGender } from '@/services/records/people';
+import type { StudentFile } from '@/services/records/students';
+import {
+  Card,
+  Column,
+  DateField,
+  FailureNotice,
+  Inline,
+  Notice,
+  Page,
+  Row,
+  RowGroup,
+  Section,
+  Segments,
+  Text,
+  Vacancy,
+  Waiting,
+} from '../kit';
+import { WithCircle } from '../shell/Subjects';
+import { PlanChart } from './PlanChart';
+
+interface Props {
+  circle: Circle;
+  students: StudentFile[];
+}
+
+function Figure({ label, value }: { label: string; value: string | null }) {
+  return (
+    <Column role="group" aria-label={label} gap={0} style={{ flexGrow: 1 }}>
+      <Text variant="figure">{value ?? '—'}</Text>
+      <Text variant="detail" colour="leadQuiet">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+function Behind({ circle, students, behind }: Props & Pick<Statistics, 'behind'>) {
+  const { t } = useText();
+  const words = useRecordText();
+  const about = circleGender(circle, useDirectory().facility, students);
+  // Figures kept from earlier may name a student who has since left.
+  const rows = behind.flatMap(({ studentId, shortfallPages }) => {
+    const student = students.find(({ id }) => id === studentId);
+    if (!student) return [];
+    const detail = t('statistics.shortBy', { amount: words.pages(shortfallPages, student.course) });
+    return (
+      <Row key={studentId} title={student.name} detail={detail} onPress={() => router.push(`/student/${studentId}`)} />
+    );
+  });
+  return (
+    <Section title={t('statistics.behind', { about })}>
+      {rows.length > 0 ? (
+        <RowGroup>{rows}</RowGroup>
+      ) : (
+        <Notice tone="good" text={t('statistics.noneBehind', { about })} />
+      )}
+    </Section>
+  );
+}
+
+function Figures({ figures, ...roster }: Props & { figures: Statistics }) {
+  const { t, format } = useText();
+  const { gradingMode } = useDirectory().facility;
+  const { attendanceRate, averageGrade, from, to, behind } = figures;
+  const recorded = attendanceRate !== null;
+  return (
+    <>
+      <Card kind="lead">
+        <Text variant="small" colour="leadQuiet">
+          {t('statistics.period', { from: format.dayAndMonth(from), to: format.date(to) })}
+        </Text>
+        <Inline wraps>
+          <Figure label={t('statistics.attendanceRate')} value={recorded ? percent(attendanceRate) : null} />
+          {showsQuality(gradingMode) && (
+            <Figure
+              label={t('statistics.averageGrade')}
+              value={averageGrade === null ? null : plainNumber(averageGrade)}
+            />
+          )}
+        </Inline>
+      </Card>
+      {!recorded && <Vacancy icon="bar-chart-2" text={t('statistics.empty')} />}
+      {recorded && showsQuantity(gradingMode) && (
+        <Section title={t('statistics.quantity')}>
+          <PlanChart figures={figures} />
+        </Section>
+      )}
+      {recorded && seesStudents(roster.circle.access) && <Behind {...roster} behind={behind} />}
+    </>
+  );
+}
+
+function CircleStatistics({ circle, students }: Props) {
+  const { t, format } = useText();
+  const today = useToday();
+  const [days, setDays] = useState<Window>('7');
+  const [chosenDay, setChosenDay] = useState<Day | null>(null);
+  const to = chosenDay ?? today;
+  const { reading, error, retry, unsynced } = useStatistics(circle.id, days, to);
+  const windows = (['7', '30'] as const).map((value) => ({ value, label: t(`statistics.days${value}`) }));
+  return (
+    <Page title={t('statistics.title')} subtitle={circle.name}>
+      <Column>
+        <Segments label={t('statistics.window')} options={windows} value={days} onChange={setDays} />
+        <DateField label={t('statistics.lastDay')} value={to} max={today} onChange={setChosenDay} />
+        <FailureNotice error={error} onRetry={retry} />
+        {reading?.stale && (
+          <Notice
+            icon="clock"
+            text={t('statistics.asOf', {
+              day: format.dayAndMonth(stampDay(reading.at)),
+              time: reading.at.slice(11, 16),
+            })}
+          />
+        )}
+        {unsynced > 0 && <Notice tone="warn" text={t('statistics.unsynced', { count: unsynced })} />}
+      </Column>
+      {reading ? <Figures circle={circle} students={students} figures={reading.figures} /> : !error && <Waiting />}
+    </Page>
+  );
+}
+
+export const StatisticsScreen = () => <WithCircle screen={CircleStatistics} />;
