@@ -1,11 +1,9 @@
 export const common = {
   appName: 'تسميع',
   save: 'حفظ',
-  saved: 'تم الحفظ',
   cancel: 'إلغاء',
   close: 'إغلاق',
   back: 'رجوع',
-  edit: 'تعديل',
   delete: 'حذف',
   retry: 'إعادة المحاولة',
   undo: 'تراجع',

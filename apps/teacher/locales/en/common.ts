@@ -1,11 +1,9 @@
 export const common = {
   appName: 'Tasmee',
   save: 'Save',
-  saved: 'Saved',
   cancel: 'Cancel',
   close: 'Close',
   back: 'Back',
-  edit: 'Edit',
   delete: 'Delete',
   retry: 'Try again',
   undo: 'Undo',

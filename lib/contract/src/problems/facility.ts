@@ -14,7 +14,7 @@ export const facilityProblems = {
   ),
   only_teacher: refusal(
     'You are the only teacher, so nobody could open the students’ records again. First invite another teacher and make them an admin, or archive and erase the students.',
-    '[أنت المعلم الوحيد|أنتِ المعلمة الوحيدة]، ولن يصل أحد إلى سجلات الطلاب [بعدك|بعدكِ]. [ادعُ معلمًا آخر وأسند إليه|ادعي معلمة أخرى وأسندي إليها] الإشراف، أو [أرشف الطلاب واحذفهم|أرشفي الطلاب واحذفيهم] نهائيًا.',
+    '[أنت المعلم الوحيد|أنتِ المعلمة الوحيدة]، ولن يصل أحد إلى سجلات الحلقات [بعدك|بعدكِ]. [ادعُ معلمًا آخر وأسند إليه|ادعي معلمة أخرى وأسندي إليها] الإشراف، أو [أرشف|أرشفي] كل من في الحلقات ثم [امحُ|امحي] السجلات نهائيًا.',
   ),
 
   women_only: refusal('A women’s centre is for female teachers only.', 'الدار النسائية للمعلمات فقط.'),
@@ -77,8 +77,8 @@ export const facilityProblems = {
     '“{branch}” keeps its former students’ records from male admins. A female admin must lift its women-only mark first.',
     'يحجب فرع «{branch}» سجلات طالباته السابقات عن المشرفين. يلزم أن ترفع مشرفةٌ صفة «نسائي» عنه أولًا.',
   ),
-  circle_in_use: refusal('Move or archive its students first.', '[انقل|انقلي] طلاب الحلقة أو [أرشفهم|أرشفيهم] أولًا.'),
-  level_in_use: refusal('Move students first', '[انقل|انقلي] الطلاب أولًا'),
+  circle_in_use: refusal('Move or archive its students first.', '[انقل|انقلي] أو [أرشف|أرشفي] كل من في الحلقة أولًا.'),
+  level_in_use: refusal('Move students first', '[انقل|انقلي] من في هذا المستوى أولًا'),
   levels_changed: refusal(
     'The list must name each level once. Reload the levels and try again.',
     'يجب أن تضم القائمة كل مستوى مرة واحدة. [حدّث|حدّثي] المستويات ثم [أعد|أعيدي] المحاولة.',

@@ -12,9 +12,9 @@ const listProblems = {
   ),
   roster_too_long: tooLarge(
     'A sheet here has over 10,000 rows, and a class list has at most 500 students. Copy the list into a new file.',
-    'في الملف أكثر من 10000 صف، والقائمة لا تزيد على 500 طالب. [انسخ|انسخي] القائمة إلى ملف جديد.',
+    'في الملف أكثر من 10000 صف، والقائمة لا تزيد على 500 اسم. [انسخ|انسخي] القائمة إلى ملف جديد.',
   ),
-  roster_too_many: tooLarge('A class list has at most 500 students.', 'لا تزيد القائمة على 500 طالب.'),
+  roster_too_many: tooLarge('A class list has at most 500 students.', 'لا تزيد القائمة على 500 اسم.'),
   roster_old_excel: invalid(
     'This is an old Office file (.xls), or one with a password. Save it as .xlsx or CSV, with no password.',
     'هذا ملف أوفيس قديم (xls) أو محمي بكلمة مرور. [احفظه|احفظيه] بصيغة xlsx أو CSV بلا كلمة مرور.',
@@ -41,7 +41,7 @@ const listProblems = {
 /** Why one row is skipped. */
 const rowProblems = {
   row_no_name: invalid('It has no name.', 'ليس فيه اسم.'),
-  row_not_a_name: invalid('“{value}” is not one student’s name.', '«{value}» ليس اسم طالب واحد.'),
+  row_not_a_name: invalid('“{value}” is not one student’s name.', '«{value}» ليس اسم شخص واحد.'),
   row_title: invalid('“{value}” is a heading.', '«{value}» عنوان.'),
   row_total: invalid('It is a total.', 'هذا صف مجموع.'),
   row_extra_cells: invalid(
