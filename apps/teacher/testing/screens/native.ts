@@ -28,6 +28,13 @@ jest.mock('expo-network', () => {
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
+// Android's dialogs. Each stays open unless a test answers for it.
+const mockDialog = () => ({ open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn() });
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => mockDialog());
+
 require('@shopify/flash-list/jestSetup');
 
 globalThis.WebSocket = require('ws');
