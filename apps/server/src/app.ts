@@ -20,7 +20,7 @@ import { statisticsHandlers } from './statistics/handlers';
 import { studentHandlers } from './students/handlers';
 import { webApp } from './web';
 
-const handlers: Handlers = {
+const handlers: Required<Handlers> = {
   async health({ database, options }) {
     await database.query('select 1');
     return { status: 'ok', mail: Boolean(options.smtpUrl), demo: options.demo ?? null };

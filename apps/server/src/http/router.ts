@@ -49,11 +49,10 @@ function logWhenAnswered({ logger }: Services, response: Response) {
 }
 
 /** Serves the contract's routes: each is checked for caller, then input, before its handler sees it. */
-export function apiRouter(services: Services, handlers: Handlers): Router {
+export function apiRouter(services: Services, handlers: Required<Handlers>): Router {
   const router = Router();
   for (const [name, route] of Object.entries<Route>(routes)) {
-    const handler = handlers[name as RouteName] as ((call: object) => Promise<unknown>) | undefined;
-    if (!handler) continue;
+    const handler = handlers[name as RouteName] as (call: object) => Promise<unknown>;
     router[route.method](route.path, async (request, response) => {
       logWhenAnswered(services, response);
       response.locals.route = name;
