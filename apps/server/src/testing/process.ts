@@ -33,6 +33,8 @@ export async function runCommand(launch: Launch): Promise<{ code: number; output
 
 export interface ServerProcess {
   url: string;
+  /** Of the process now running. */
+  pid(): number;
   /** Starts it again on the same port and data. Does nothing while it runs. */
   start(): Promise<void>;
   /** Gives the exit code. */
@@ -50,6 +52,7 @@ export async function launchServer(launch: Launch): Promise<ServerProcess> {
 
   const server: ServerProcess = {
     url,
+    pid: () => running!.pid!,
     async start() {
       if (running) return;
       const { child, printed } = spawnCommand({ ...launch, env });
