@@ -2,14 +2,16 @@ import type { Session } from '@tasmee/db';
 import { addDays, baselineBefore, dayFromNumber, dayNumber, LIMITS, type Baseline, type Day } from '@tasmee/rules';
 import { baselineFor, openingOf, readHistories, type Origin } from './histories';
 
-// A student keeps two baselines. The recent one spares reads and writes all but a fortnight of history. The settled one
+// A student keeps two baselines. The recent one spares reads and writes all but a week of history. The settled one
 // goes to phones, and leaves out every day that can still be recorded. Its date never moves back, as phones hold no more.
 
-const STEP_DAYS = 14;
+const roundDown = (day: Day, step: number) => dayFromNumber(Math.floor(dayNumber(day) / step) * step);
 
 /** Two days' grace, so that yesterday's record, in any time zone, leaves the recent baseline alone. */
-const recentDateFor = (day: Day) => dayFromNumber(Math.floor((dayNumber(day) - 2) / STEP_DAYS) * STEP_DAYS);
+const recentDateFor = (day: Day) => roundDown(addDays(day, -2), 7);
+const settledDateFor = (day: Day) => roundDown(addDays(day, -2 - LIMITS.recordDays), 14);
 
+const earlierOf = (a: Day, b: Day) => (a < b ? a : b);
 const laterOf = (a: Day, b: Day) => (a > b ? a : b);
 
 export const settledBaseline = (student: Origin): Baseline => student.baselines[0] ?? openingOf(student);
@@ -28,28 +30,32 @@ export async function keepBaselines(
   written: readonly Written[],
   today: Day,
 ): Promise<void> {
-  const stale = written.flatMap(({ student, date, version }) => {
-    const wanted = recentDateFor(date < today ? date : today);
+  const stale = written.filter(({ student, date }) => {
     const current = baselineFor(student).before;
-    if (wanted <= current && current <= date) return [];
-    const settled = laterOf(settledBaseline(student).before, addDays(wanted, -LIMITS.recordDays));
-    const baseline = baselineFor(student, date < settled ? date : settled);
-    return [{ id: student.id, version, baseline, settled, recent: laterOf(wanted, settled) }];
+    return current > date || current < recentDateFor(earlierOf(date, today));
   });
   if (stale.length === 0) return;
 
-  const histories = await readHistories(tx, facilityId, stale);
-  const baselines = stale.map(({ settled, recent }, index) => {
-    const history = histories[index]!;
-    const hasOlder = [history.days[0], history.adjustments[0]].some((first) => first && first.date < settled);
-    return JSON.stringify([
-      hasOlder ? baselineBefore(history, settled) : history.baseline,
-      baselineBefore(history, recent),
-    ]);
+  // Each moves on from the nearest one that still holds, so the two months between them are not read.
+  const spans = stale.flatMap(({ student, date }) => {
+    const day = earlierOf(date, today);
+    const settled = laterOf(settledBaseline(student).before, settledDateFor(day));
+    return [settled, laterOf(settled, recentDateFor(day))].map((before) => ({
+      id: student.id,
+      baseline: baselineFor(student, earlierOf(date, before)),
+      before,
+    }));
+  });
+  const histories = await readHistories(tx, facilityId, spans);
+  const moved = spans.map(({ before }, index) => baselineBefore(histories[index]!, before));
+  const baselines = stale.map((_, index) => {
+    const { baseline, days, adjustments } = histories[2 * index]!;
+    const [settled, recent] = moved.slice(2 * index, 2 * index + 2);
+    return JSON.stringify([days.length + adjustments.length > 0 ? settled : baseline, recent]);
   });
   await tx.query(
     `update students s set baselines = n.baselines::jsonb, version = n.version
     from unnest($1::uuid[], $2::text[], $3::int8[]) as n (id, baselines, version) where s.id = n.id`,
-    [stale.map(({ id }) => id), baselines, stale.map(({ version }) => version)],
+    [stale.map(({ student }) => student.id), baselines, stale.map(({ version }) => version)],
   );
 }

@@ -1,5 +1,5 @@
 import { students, type Session } from '@tasmee/db';
-import { rangesByDay, type AyahRange, type Day } from '@tasmee/rules';
+import { addDays, rangesByDay, type AyahRange, type Day } from '@tasmee/rules';
 import { eq } from 'drizzle-orm';
 import { reachStudentsCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
@@ -28,8 +28,8 @@ export async function deriveRanges(
   if (lacking.length === 0) return new Map();
   const dates = lacking.map(({ date }) => date).sort();
   const [student] = await session.orm.select().from(students).where(eq(students.id, lacking[0]!.studentId));
-  const start = { id: student!.id, baseline: baselineFor(student!, dates[0]) };
-  const [history] = await readHistories(session, facilityId, [start], dates.at(-1));
+  const start = { id: student!.id, baseline: baselineFor(student!, dates[0]), before: addDays(dates.at(-1)!, 1) };
+  const [history] = await readHistories(session, facilityId, [start]);
   return rangesByDay(history!);
 }
 

@@ -1,6 +1,7 @@
 import type { Circle } from '@tasmee/contract';
 import { studentDays, students, type Session } from '@tasmee/db';
 import {
+  addDays,
   attendanceOn,
   rangesByDay,
   type AyahRange,
@@ -51,8 +52,8 @@ export async function readRegister(tx: Session, circle: Circle, { from, to }: Pe
   const register: RegisterStudent[] = [];
   for (let first = 0; first < rows.length; first += STUDENTS_AT_ONCE) {
     const some = rows.slice(first, first + STUDENTS_AT_ONCE);
-    const starts = some.map((row) => ({ id: row.id, baseline: baselineFor(row, from) }));
-    const histories = await readHistories(tx, facilityId, starts, to);
+    const starts = some.map((row) => ({ id: row.id, baseline: baselineFor(row, from), before: addDays(to, 1) }));
+    const histories = await readHistories(tx, facilityId, starts);
     some.forEach(({ id, name, gender, status, circleId }, index) => {
       const history = histories[index]!;
       const days = history.days.filter((day) => datesOf.get(id)!.has(day.date) && attendanceOn(day));

@@ -1,7 +1,6 @@
 import type { AdjustmentEntry, StudentProfile } from '@tasmee/contract';
-import { levels, type adjustments, type Session, type students } from '@tasmee/db';
+import type { adjustments, Session, students } from '@tasmee/db';
 import { courseOf, toPages, type Course, type Direction } from '@tasmee/rules';
-import { asc, eq } from 'drizzle-orm';
 
 export type StudentRow = typeof students.$inferSelect;
 
@@ -29,8 +28,11 @@ export interface Rung {
 }
 
 /** A facility's levels by id and in order, with the deleted ones that archived students still stand on. */
-export async function readLadder({ orm }: Session, facilityId: string): Promise<Map<string, Rung>> {
-  const rows = await orm.select().from(levels).where(eq(levels.facilityId, facilityId)).orderBy(asc(levels.order));
+export async function readLadder(session: Session, facilityId: string): Promise<Map<string, Rung>> {
+  const rows = await session.query<Pick<Rung, 'id' | 'name' | 'removed'> & { sizeUnits: number }>(
+    'select id, name, size_units as "sizeUnits", removed from levels where facility_id = $1 order by sort_order',
+    [facilityId],
+  );
   const rungs = rows.map(({ id, name, sizeUnits, removed }): Rung => ({
     id,
     name,
