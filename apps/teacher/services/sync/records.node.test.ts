@@ -112,19 +112,23 @@ describe('a save', () => {
   });
 });
 
-it('splits a queue that is over the batch limit', async () => {
-  const { phone, student, enrol } = await world.centre();
+it('sends a month of daily work for 30 students, which is several batches', async () => {
+  const { phone, circle, student, enrol } = await world.centre();
   const students = [student];
-  while (students.length < 10) students.push(await enrol());
+  while (students.length < 30) students.push(await enrol());
   await phone.sync();
-  const dates = Array.from({ length: 55 }, (_, back) => addDays(phone.today, -back));
-  await saveMarks(
-    phone.account,
-    dates.flatMap((date) => students.map(({ id }) => ({ studentId: id, date, status: 'late' }))),
-  );
+  for (let day = 0; day < 30; day++) {
+    world.pass(DAY);
+    const sheet = students.map(({ id }) => ({ studentId: id, date: phone.today, status: 'late' }));
+    await saveMarks(phone.account, sheet);
+    for (const each of students) await phone.recite(each, { achievedPages: 0.5 });
+  }
+  expect([phone.unsent.length, countSaves(phone.unsent)]).toEqual([1800, 930]);
   await phone.sync();
   expect(phone.unsent).toEqual([]);
-  for (const each of students) expect(await world.daysOf(phone, each)).toHaveLength(55);
+  const stored = await phone.account.send({ url: `/circles/${circle.id}/students` });
+  expect(stored.map(({ positionPages }) => positionPages)).toEqual(students.map(() => 15));
+  expect((await world.daysOf(phone, student)).map(({ mark }) => mark.status)).toEqual(Array(30).fill('late'));
 });
 
 it('tells whose version won, and shows that version', async () => {
