@@ -1,16 +1,17 @@
 import type { Level } from '@tasmee/contract';
 import type { Direction } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
-import { Button, Page, RowGroup, Section, Vacancy } from '../kit';
+import { Button, Page, RowGroup, Section, Vacancy, Waiting } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
 import { useServerAction } from '../shell/useServerAction';
 import { GradingRow } from './Grading';
 import { InviteCard } from './InviteCard';
-import { LevelList } from './LevelList';
 import { LevelSheet } from './LevelSheet';
+
+const LevelList = lazy(() => import('../shell/gestured').then(({ LevelList }) => ({ default: LevelList })));
 
 function JuzStart() {
   const { t } = useText();
@@ -56,7 +57,9 @@ function LevelSetup() {
     <Page title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
       <Section title={t('admin.levels')} action={add}>
         {levels.length > 0 ? (
-          <LevelList levels={levels} onEdit={(level) => setEditing({ level })} onMove={move} />
+          <Suspense fallback={<Waiting />}>
+            <LevelList levels={levels} onEdit={(level) => setEditing({ level })} onMove={move} />
+          </Suspense>
         ) : (
           <JuzStart />
         )}

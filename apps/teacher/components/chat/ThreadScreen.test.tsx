@@ -12,7 +12,7 @@ test('a draft waits out a lost connection, and is then sent once', async () => {
   await press(/Everyone in the circle/);
   await screen.findByText(/^No messages yet/);
   // gifted-chat draws nothing until it has been measured.
-  await fireEvent(screen.getByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout: { height: 600 } } });
+  await fireEvent(await screen.findByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout: { height: 600 } } });
   await type('Message', 'السلام عليكم');
 
   await act(() => mockChat.setOnline(false));
