@@ -46,7 +46,7 @@ const tasks = {
   build: ([part]) => (part === 'server' ? buildServer() : build()),
   prepare: () => build(),
   simulate: (args) => run(['tsx', 'apps/teacher/testing/simulation/main.ts', ...args]),
-  bench: (args) => buildServer().then(() => run(['tsx', 'bench/main.ts', ...args])),
+  bench: (args) => build().then(() => run(['tsx', 'bench/main.ts', ...args])),
   lint: (names) => runStages(linters, names),
   typecheck: (names) => runStages(typeChecks, names),
   async test(names) {

@@ -19,7 +19,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    // The screens are small, and a chunk for each would put a wait in the start and in first taps.
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     [
       'expo-splash-screen',

@@ -1,5 +1,6 @@
 import type { Level } from '@tasmee/contract';
 import { parseNumber } from '@tasmee/rules';
+import { useDirectory } from '@/contexts/SessionContext';
 import { useNewId } from '@/hooks/useNewId';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
@@ -9,6 +10,7 @@ import { DeleteButton } from './DeleteButton';
 
 export function LevelSheet({ level, onClose }: { level?: Level; onClose: () => void }) {
   const { t } = useText();
+  const { facility, levels } = useDirectory();
   const id = useNewId();
   const shownSize = level ? plainNumber(level.sizePages) : '';
   const form = useServerForm({
@@ -30,6 +32,7 @@ export function LevelSheet({ level, onClose }: { level?: Level; onClose: () => v
         <DeleteButton
           label={t('admin.deleteLevel')}
           question={t('admin.deleteNamed', { name: level.name })}
+          consequence={facility.levelsFollow && level.id !== levels.at(-1)?.id ? t('admin.unfollowText') : undefined}
           write={(api) => api.deleteLevel(level.id)}
           onDone={onClose}
         />

@@ -1,17 +1,16 @@
 import type { Level } from '@tasmee/contract';
 import type { Direction } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
-import { Button, Page, RowGroup, Section, Vacancy, Waiting } from '../kit';
+import { Button, confirm, Page, RowGroup, Section, Vacancy } from '../kit';
+import { Deferred } from '../shell/Deferred';
 import { AdminOnly } from '../shell/Subjects';
 import { useServerAction } from '../shell/useServerAction';
 import { GradingRow } from './Grading';
 import { InviteCard } from './InviteCard';
 import { LevelSheet } from './LevelSheet';
-
-const LevelList = lazy(() => import('../shell/gestured').then(({ LevelList }) => ({ default: LevelList })));
 
 function JuzStart() {
   const { t } = useText();
@@ -40,7 +39,12 @@ function LevelSetup() {
   const reorder = useServerAction((api, order: Level[]) => api.orderLevels({ ids: order.map(({ id }) => id) }));
   const levels = reorder.pending?.input ?? stored;
 
-  function move(from: number, to: number) {
+  async function move(from: number, to: number) {
+    if (
+      facility.levelsFollow &&
+      !(await confirm(t('admin.unfollowTitle'), t('admin.unfollowText'), t('common.continue')))
+    )
+      return;
     const order = [...levels];
     order.splice(to, 0, ...order.splice(from, 1));
     reorder.mutate(order);
@@ -57,9 +61,15 @@ function LevelSetup() {
     <Page title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
       <Section title={t('admin.levels')} action={add}>
         {levels.length > 0 ? (
-          <Suspense fallback={<Waiting />}>
-            <LevelList levels={levels} onEdit={(level) => setEditing({ level })} onMove={move} />
-          </Suspense>
+          <Deferred>
+            {({ LevelList }) => (
+              <LevelList
+                levels={levels}
+                onEdit={(level) => setEditing({ level })}
+                onMove={(from, to) => void move(from, to)}
+              />
+            )}
+          </Deferred>
         ) : (
           <JuzStart />
         )}

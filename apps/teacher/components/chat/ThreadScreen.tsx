@@ -1,36 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { SIDE } from '@/constants/metrics';
-import { usePhone } from '@/contexts/SessionContext';
 import { useLinks } from '@/hooks/data/useConversations';
 import { useCircle } from '@/hooks/data/useStudents';
 import { useThread } from '@/hooks/data/useThread';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { Button, Column, Inline, Input, Notice, Page, RoundButton, toast, Vacancy, Waiting } from '../kit';
+import { Deferred } from '../shell/Deferred';
 import { Missing } from '../shell/Missing';
 import { WithStudent } from '../shell/Subjects';
 import { LinkSheet } from './LinkSheet';
 import type { MessageList } from './Messages';
 
-const Messages = lazy(() => import('../shell/gestured').then(({ Messages }) => ({ default: Messages })));
-
 interface Props {
   id: string;
   title: string;
   subtitle: string;
-  /** Shown until the family has written something since the screen opened. */
   notice?: ReactNode;
 }
 
 function Thread({ id, title, subtitle, notice }: Props) {
   const { t, failure } = useText();
   const { thread, state } = useThread(id, (error) => toast(failure(error), { failed: true }));
-  const { clock } = usePhone();
   const list = useRef<MessageList>(null!);
   const { status, messages, draft, refusal } = state;
-  const [openedAt] = useState(() => new Date(clock.now()).toISOString());
-  const answered = messages.some(({ senderRole, sentAt }) => senderRole !== 'teacher' && sentAt > openedAt);
   if (status === 'barred') return <Missing />;
   const live = status === 'live';
 
@@ -66,21 +60,23 @@ function Thread({ id, title, subtitle, notice }: Props) {
   return (
     <Page isList title={title} subtitle={subtitle} footer={composer}>
       <Column style={{ paddingHorizontal: SIDE }}>
-        {!answered && notice}
+        {notice}
         {messages.length === 0 && status === 'connecting' && <Waiting />}
         {messages.length === 0 && status !== 'connecting' && (
           <Vacancy icon="message-circle" text={t(live ? 'chat.empty' : 'chat.emptyOffline')} />
         )}
       </Column>
-      <Suspense fallback={messages.length > 0 && <Waiting />}>
-        <Messages
-          messages={messages}
-          more={live && state.more}
-          loadingEarlier={state.loadingEarlier}
-          onEarlier={() => thread.loadEarlier()}
-          listRef={list}
-        />
-      </Suspense>
+      <Deferred>
+        {({ Messages }) => (
+          <Messages
+            messages={messages}
+            more={live && state.more}
+            loadingEarlier={state.loadingEarlier}
+            onEarlier={() => thread.loadEarlier()}
+            listRef={list}
+          />
+        )}
+      </Deferred>
     </Page>
   );
 }

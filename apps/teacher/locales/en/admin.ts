@@ -57,4 +57,7 @@ export const admin = {
   erase: 'Erase for good',
   eraseText: 'Their name, attendance, recitations and parent chat are erased. This cannot be undone.',
   refresh: 'Refresh',
+  unfollowTitle: 'Change the order of the juz?',
+  unfollowText:
+    'The levels will no longer follow the mushaf: a start position will not place a student, and verses will count ten to a page.',
 };

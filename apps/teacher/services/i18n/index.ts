@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './plural-rules';
 import type { Locale } from '@tasmee/rules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
