@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { SIDE } from '@/constants/metrics';
+import { usePhone } from '@/contexts/SessionContext';
 import { useLinks } from '@/hooks/data/useConversations';
 import { useCircle } from '@/hooks/data/useStudents';
 import { useThread } from '@/hooks/data/useThread';
@@ -17,14 +18,18 @@ interface Props {
   id: string;
   title: string;
   subtitle: string;
+  /** Shown until the family has written something since the screen opened. */
   notice?: ReactNode;
 }
 
 function Thread({ id, title, subtitle, notice }: Props) {
   const { t, failure } = useText();
   const { thread, state } = useThread(id, (error) => toast(failure(error), { failed: true }));
+  const { clock } = usePhone();
   const list = useRef<MessageList>(null!);
   const { status, messages, draft, refusal } = state;
+  const [openedAt] = useState(() => new Date(clock.now()).toISOString());
+  const answered = messages.some(({ senderRole, sentAt }) => senderRole !== 'teacher' && sentAt > openedAt);
   if (status === 'barred') return <Missing />;
   const live = status === 'live';
 
@@ -60,7 +65,7 @@ function Thread({ id, title, subtitle, notice }: Props) {
   return (
     <Page isList title={title} subtitle={subtitle} footer={composer}>
       <Column style={{ paddingHorizontal: SIDE }}>
-        {notice}
+        {!answered && notice}
         {messages.length === 0 && status === 'connecting' && <Waiting />}
         {messages.length === 0 && status !== 'connecting' && (
           <Vacancy icon="message-circle" text={t(live ? 'chat.empty' : 'chat.emptyOffline')} />
