@@ -43,6 +43,7 @@ test('a teacher shares a link, talks with the parent in Arabic, and revokes it',
   await sees(parent, 'السلام عليكم ورحمة الله');
   await say(parent, 'وعليكم السلام، جزاكم الله خيرًا', ['الرسالة', 'إرسال']);
   await sees(page, 'وعليكم السلام، جزاكم الله خيرًا');
+  await expect(text(page, 'وعليكم السلام')).toHaveCSS('direction', 'rtl');
   await expect(text(page, 'Parent not connected')).toBeHidden();
 
   const markup = '<img src="data:," onerror="document.title=1"><b>أحسنت</b>';

@@ -47,7 +47,7 @@ export function LinkSheet({ student, member, onClose }: Props) {
       {url ? (
         <>
           <Card kind="tinted">
-            <Text selectable variant="detail" {...{ dir: 'ltr' }}>
+            <Text selectable variant="detail" style={{ writingDirection: 'ltr' }} {...{ dir: 'ltr' }}>
               {url}
             </Text>
           </Card>

@@ -6,6 +6,7 @@ import { RADIUS, SIDE } from '@/constants/metrics';
 import { useDirectory } from '@/contexts/SessionContext';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
+import { hasArabic } from '@/services/i18n/bidi';
 import { Button, Text } from '../kit';
 import { useMoments } from './useMoments';
 
@@ -23,7 +24,10 @@ const shown = (message: ChatMessage): Shown => ({
 });
 
 /** A message runs in the direction of its own first letter, whatever the app's language. */
-const ownDirection = Platform.OS === 'web' ? { dir: 'auto' } : { style: { writingDirection: 'auto' } as const };
+function directionOf(text: string) {
+  const direction = hasArabic(/\p{L}/u.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
+  return { style: { writingDirection: direction }, ...(Platform.OS === 'web' && { dir: direction }) } as const;
+}
 
 function Bubble({ message: { senderId, senderRole, senderName, text, sentAt } }: { message: ChatMessage }) {
   const styles = useStyles();
@@ -38,7 +42,7 @@ function Bubble({ message: { senderId, senderRole, senderName, text, sentAt } }:
           {sender || t('common.formerTeacher')}
         </Text>
       )}
-      <Text selectable colour={own ? 'page' : 'ink'} {...ownDirection}>
+      <Text selectable colour={own ? 'page' : 'ink'} {...directionOf(text)}>
         {text}
       </Text>
       <Text variant="detail" colour={own ? 'border' : 'quiet'}>
