@@ -1,3 +1,4 @@
+import { isProblemKey } from '@tasmee/contract/problems';
 import { blankDay, stampDay, stampTime } from '@tasmee/rules';
 import { useAccount, usePhone } from '@/contexts/SessionContext';
 import { useWatched } from '@/hooks/data/useWatched';
@@ -9,7 +10,7 @@ import type { Unsent } from '@/services/store/unsent';
 
 /** Unsent saves in words, from the entries alone: their students may be out of reach. */
 export function useSaveText() {
-  const { t, format, locale } = useText();
+  const { t, format, locale, problem } = useText();
   const words = useRecordText();
   const { clock } = usePhone();
   const { store } = useAccount();
@@ -36,8 +37,11 @@ export function useSaveText() {
   function reason({ delivery, student, resent }: Unsent): string {
     if (delivery.state === 'pending') return '';
     if (delivery.state === 'refused') {
-      if (delivery.code !== 'not_found') return delivery.message;
-      return t(resent ? 'sync.lostInRestore' : 'sync.outOfReach', { about: student.gender });
+      const { code, message } = delivery;
+      const about = student.gender;
+      if (code === 'not_found') return t(resent ? 'sync.lostInRestore' : 'sync.outOfReach', { about });
+      // A rule's refusal is worded again, as the language may have changed since.
+      return code !== 'invalid' && isProblemKey(code) ? problem(code, { about }) : isolate(message, locale);
     }
     const { teacherId, editedAt } = delivery.winner;
     const local = clock.stamp(stampTime(editedAt));

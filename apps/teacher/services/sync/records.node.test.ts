@@ -1,5 +1,6 @@
 import { ok } from '@tasmee/server/testing';
 import { addDays } from '@tasmee/rules';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it } from 'vitest';
 import { at, deliver, losesReply, offline } from '../../testing/sync/network';
 import { statesOf, shareServer } from '../../testing/sync/scene';
@@ -122,6 +123,8 @@ it('sends a month of daily work for 30 students, which is several batches', asyn
     const sheet = students.map(({ id }) => ({ studentId: id, date: phone.today, status: 'late' }));
     await saveMarks(phone.account, sheet);
     for (const each of students) await phone.recite(each, { achievedPages: 0.5 });
+    // The server shares this process, and would otherwise close an idle connection just as the sync takes it.
+    await setImmediate();
   }
   expect([phone.unsent.length, countSaves(phone.unsent)]).toEqual([1800, 930]);
   await phone.sync();
