@@ -58,9 +58,9 @@ export const searchSurahs = (query: string): number[] => matchesOf(query).map((m
 
 /** The one surah that a name or number means, or null where it could be none or several. */
 export function findSurah(query: string): number | null {
-  const spelt = looseText(query);
-  const exact = names.findIndex(({ ar, en }) => looseText(ar) === spelt || looseText(en) === spelt);
-  if (exact >= 0) return exact + 1;
-  const [best, next] = matchesOf(query);
-  return best && (best.rank === 0 ? next?.rank !== 0 : best.rank === 1 && !next) ? best.surah : null;
+  const matches = matchesOf(query).filter(({ rank }) => rank < 2);
+  const best = matches.filter(({ rank }) => rank === matches[0]!.rank).map(({ surah }) => surah);
+  const isSpeltSo = (surah: number) =>
+    LOCALES.some((locale) => looseText(surahName(surah, locale)) === looseText(query));
+  return best.length === 1 ? best[0]! : (best.find(isSpeltSo) ?? null);
 }
