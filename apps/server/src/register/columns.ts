@@ -105,10 +105,10 @@ export function dayColumns({ locale, gradingMode, say }: Style): Column<Entry>[]
 
   return [
     column<Entry>('attendance', 11, ({ student, day }) => say(attendanceOn(day)!.status, {}, student.gender)),
-    ofHeard('lesson', 24, lesson),
-    ofHeard('pages', 8, (_, { day }) => rounded(creditedPages(day))),
+    ofHeard('lesson', 26, lesson),
+    ofHeard('pages', 9, (_, { day }) => rounded(creditedPages(day))),
     ...(showsQuantity(gradingMode) ? [ofHeard('quantity', 8, (heard) => rounded(lessonQuantity(heard)))] : []),
     ...(showsQuality(gradingMode) ? [ofHeard('grade', 7, lessonGrade)] : []),
-    ofHeard('review', 22, (heard) => heard.reviews.map((each) => review(each, heard)).join('\n') || null),
+    ofHeard('review', 24, (heard) => heard.reviews.map((each) => review(each, heard)).join('\n') || null),
   ];
 }

@@ -74,7 +74,7 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
   return {
     name: say('register'),
     title: [facility.name, circle.name, say('period', { from: slashed(period.from), to: slashed(period.to) })].join(
-      ' · ',
+      ' - ',
     ),
     rightToLeft: locale === 'ar',
     groups: [

@@ -27,12 +27,22 @@ function styleOf(isName: boolean, isStrong: boolean, rightToLeft: boolean): Part
   };
 }
 
+const LINE_POINTS = 15;
+
+const linesIn = (cell: Cell, width: number) =>
+  typeof cell === 'string' ? cell.split('\n').reduce((lines, line) => lines + Math.ceil(line.length / width), 0) : 1;
+
+/** LibreOffice does not grow these rows to fit their wrapped text. */
+const heightOf = (cells: Cell[], widths: number[]) =>
+  4 + LINE_POINTS * Math.max(1, ...cells.map((cell, index) => linesIn(cell, widths[index]!)));
+
 /** Cells share their style objects, which is what lets ExcelJS write each only once. */
-function rowAdder(sheet: Worksheet, rightToLeft: boolean) {
+function rowAdder(sheet: Worksheet, widths: number[], rightToLeft: boolean) {
   const stylesOf = (isStrong: boolean) => [true, false].map((isName) => styleOf(isName, isStrong, rightToLeft));
   const [plain, strong] = [stylesOf(false), stylesOf(true)];
   return (cells: Cell[], isStrong: boolean) => {
     const row = sheet.addRow(cells);
+    row.height = heightOf(cells, widths);
     cells.forEach((_, index) => (row.getCell(index + 1).style = (isStrong ? strong : plain)[Math.min(index, 1)]!));
     return row;
   };
@@ -50,16 +60,27 @@ export async function write({ name, title, rightToLeft, groups, rows }: Table): 
   });
   const columns = groups.flatMap((group) => group.columns);
   sheet.columns = columns.map(({ width }) => ({ width }));
-  const addRow = rowAdder(sheet, rightToLeft);
-
-  sheet.addRow([title]).getCell(1).style = {
-    font: { name: 'Arial', size: 14, bold: true },
-    alignment: { readingOrder: rightToLeft ? 'rtl' : 'ltr' },
-  };
-  addRow(
-    groups.flatMap((group) => group.columns.map((_, index) => (index === 0 && group.heading) || null)),
-    true,
+  const addRow = rowAdder(
+    sheet,
+    columns.map(({ width }) => width),
+    rightToLeft,
   );
+  // Names and headings repeat on each printed page. The streaming writer has no option for it.
+  const printTitles = { name: '_xlnm.Print_Titles', localSheetId: 0, ranges: [`'${name}'!$A:$A`, `'${name}'!$2:$3`] };
+  Object.defineProperty(workbook.definedNames, 'model', { value: [printTitles] });
+
+  const titleRow = sheet.addRow([null, title]);
+  titleRow.height = 2 * LINE_POINTS;
+  titleRow.getCell(2).style = {
+    ...styleOf(true, false, rightToLeft),
+    font: { name: 'Arial', size: 13, bold: true },
+    border: {},
+  };
+  sheet.mergeCells(1, 2, 1, 1 + groups[1]!.columns.length);
+  const groupHeadings = groups.flatMap((group) =>
+    group.columns.map((_, index) => (index === 0 && group.heading) || null),
+  );
+  addRow(groupHeadings, true).height = LINE_POINTS + 4;
   let last = 0;
   for (const {
     columns: { length },
