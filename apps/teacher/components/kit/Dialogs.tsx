@@ -1,5 +1,5 @@
-import { useEffect, useId } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SCRIM, SIDE } from '@/constants/metrics';
 import { useWatched } from '@/hooks/data/useWatched';
 import { themed } from '@/hooks/useLook';
@@ -20,6 +20,8 @@ const asked = watched<(Question & { settle: (index: number | null) => void }) | 
 /** Resolves to the index of the answer chosen, or null for Cancel. */
 export function ask(question: Question): Promise<number | null> {
   asked.get()?.settle(null);
+  // In a browser this would lose the focus that the dialog gives back.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise((resolve) =>
     asked.set({
       ...question,
@@ -38,30 +40,28 @@ export const confirm = async (
   kind?: ButtonKind,
 ): Promise<boolean> => (await ask({ title, text, answers: [{ label, kind }] })) === 0;
 
-// iOS shows a modal only from the topmost one, so each sheet has a host and the last one mounted asks.
-const hosts = watched<string[]>([]);
+function Layer({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+  // iOS leaves a sheet stuck on the screen if it closes while a modal over it is still going, as after "Discard".
+  return Platform.OS === 'ios' ? (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  ) : (
+    <Modal aria-label={title} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
 
 export function Dialogs() {
   const styles = useStyles();
   const { t } = useText();
-  const id = useId();
-  useEffect(() => {
-    hosts.set([...hosts.get(), id]);
-    return () => hosts.set(hosts.get().filter((host) => host !== id));
-  }, [id]);
   const question = useWatched(asked);
-  const isTopmost = useWatched(hosts).at(-1) === id;
-  if (!question || !isTopmost) return null;
+  if (!question) return null;
 
   const { title, text, answers, settle } = question;
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => settle(null)}
-    >
+    <Layer title={title} onClose={() => settle(null)}>
       <Directed style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre}>
           <Column gap={10} style={styles.dialog}>
@@ -80,7 +80,7 @@ export function Dialogs() {
           </Column>
         </ScrollView>
       </Directed>
-    </Modal>
+    </Layer>
   );
 }
 

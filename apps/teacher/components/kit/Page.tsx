@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
-import { AboveKeyboard } from './keyboard';
+import { AboveKeyboard, Scrolling } from './keyboard';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
 
@@ -33,8 +33,10 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
   const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const Ground = isList ? AboveKeyboard : View;
+  const pinned = !!footer && <View style={styles.footer}>{footer}</View>;
   return (
-    <AboveKeyboard style={styles.page}>
+    <Ground style={styles.page}>
       <View style={[styles.column, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
         {title !== undefined && (
           <Inline style={styles.header}>
@@ -54,15 +56,17 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
         )}
         {banner}
         {isList ? (
-          <View style={styles.fills}>{children}</View>
+          <>
+            <View style={styles.fills}>{children}</View>
+            {pinned}
+          </>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.padding, styles.sections]}>
+          <Scrolling contentStyle={[styles.padding, styles.sections]} footer={pinned}>
             {children}
-          </ScrollView>
+          </Scrolling>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </AboveKeyboard>
+    </Ground>
   );
 }
 
@@ -85,5 +89,12 @@ const useStyles = themed((palette) => ({
   corner: { minWidth: TOUCH },
   padding: { paddingHorizontal: SIDE, paddingTop: 8, paddingBottom: SECTION_GAP },
   sections: { flexGrow: 1, gap: SECTION_GAP - 4 },
-  footer: { gap: 8, paddingHorizontal: SIDE, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.border },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SIDE,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.page,
+  },
 }));

@@ -1,8 +1,8 @@
 import { Modal } from 'react-native';
 import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
-import { Dialogs } from './Dialogs';
 import { Directed } from './Layout';
+import { Overlays } from './Overlays';
 import { Frame, type FrameProps } from './Page';
 
 /** A page over the current one, for a picker or a short form. It is open for as long as it is rendered. */
@@ -19,7 +19,7 @@ export function Sheet({ onClose, ...frame }: FrameProps & { title: string; onClo
     >
       <Directed>
         <Frame {...frame} leading={<RoundButton kind="bare" icon="x" label={t('common.close')} onPress={onClose} />} />
-        <Dialogs />
+        <Overlays />
       </Directed>
     </Modal>
   );

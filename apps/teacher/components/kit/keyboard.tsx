@@ -1,14 +1,46 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScrollingProps } from './ScrollingProps';
 
 export { KeyboardProvider };
 
-/** Shrinks above the keyboard, so that a pinned footer and the field being typed in both stay in view. */
-export function AboveKeyboard({ style, children }: { style: ViewProps['style']; children: ReactNode }) {
+/** Leaves room under the field being typed in for its hint or error. */
+const CLEARANCE = 44;
+
+/** Shrinks above the keyboard, for content that scrolls by itself. */
+export function AboveKeyboard(props: Pick<ViewProps, 'style' | 'children'>) {
+  // The keyboard covers the home bar, so the room kept for that is given back.
+  return <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-useSafeAreaInsets().bottom} />;
+}
+
+/** Scrolls the field being typed in into view, over a footer that rides on the keyboard. */
+export function Scrolling({ contentStyle, footer, children }: ScrollingProps) {
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={style}>
-      {children}
-    </KeyboardAvoidingView>
+    <>
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        // A number pad on iOS has no key that closes it.
+        keyboardDismissMode="interactive"
+        bottomOffset={footerHeight + CLEARANCE}
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
   );
 }

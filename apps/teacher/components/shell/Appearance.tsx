@@ -8,9 +8,8 @@ import { PALETTES } from '@/constants/palette';
 import { LookContext } from '@/hooks/useLook';
 import { TextContext, textFor } from '@/hooks/useText';
 import { i18n } from '@/services/i18n';
-import { Dialogs } from '../kit/Dialogs';
 import { Directed } from '../kit/Layout';
-import { Toasts } from '../kit/Toasts';
+import { Overlays } from '../kit/Overlays';
 
 /** Theme, language and direction, with the dialogs and toasts that float over every screen. */
 export function Appearance({ gender = 'male', children }: { gender?: Gender; children: ReactNode }) {
@@ -31,8 +30,7 @@ export function Appearance({ gender = 'male', children }: { gender?: Gender; chi
             <Directed>
               <StatusBar style="auto" />
               {children}
-              <Toasts />
-              <Dialogs />
+              <Overlays />
             </Directed>
           </LocaleProvider>
         </ThemeProvider>

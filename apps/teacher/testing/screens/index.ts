@@ -16,10 +16,14 @@ const opening = jest.spyOn(Phone, 'open');
 
 afterEach(async () => {
   const phone = await opening.mock.results[0]?.value;
+  if (!phone) return;
+  const sending = jest.spyOn(phone, 'send');
   await act(async () => {
-    await phone?.signOut();
+    await phone.signOut();
     await setLanguage('en');
   });
+  // Signing out does not wait for the server, and no call may outlive the test.
+  await Promise.allSettled(sending.mock.results.map(({ value }) => value));
 });
 
 /** Starts the app on its real routes, with nobody signed in. */
