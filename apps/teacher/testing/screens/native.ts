@@ -38,3 +38,9 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 require('@shopify/flash-list/jestSetup');
 
 globalThis.WebSocket = require('ws');
+
+// Loading the app blocks Node for seconds, in which the server closes idle connections unseen. So none is kept open.
+const http = require('node:http');
+http.globalAgent.keepAlive = false;
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, init) => nodeFetch(url, { ...init, headers: { ...init?.headers, Connection: 'close' } });
