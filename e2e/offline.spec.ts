@@ -191,7 +191,7 @@ test('refused recitations are shown with the reason, to be fixed or discarded', 
   await button(page, 'Arrived late').first().click();
   await expect(reasons).toHaveCount(2);
   await button(page, 'Fix').first().click();
-  await expect(button(page, 'Mistakes: add one. Now 1')).toBeVisible();
+  await expect(button(page, /^Mistakes: add one. Now 1/)).toBeVisible();
   await button(page, 'Mark present').click();
   await button(page, /^Mistakes: add one/).click();
   await button(page, 'Save').click();

@@ -40,6 +40,7 @@ export function useRecordText() {
 
   function pagesOf(ayahs: AyahRange) {
     const { first, last } = rangePages(ayahs);
+    if (last < first) return t('recitation.fromPage', { first });
     return first === last ? t('recitation.page', { first }) : t('recitation.pageSpan', { first, last });
   }
 

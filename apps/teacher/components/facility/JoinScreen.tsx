@@ -8,7 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
 import { useText } from '@/hooks/useText';
 import type { CreateFacilityBody, JoinFacilityBody } from '@/services/api/client.generated';
-import { Field, Page, RowGroup, Segments, Submit, Text } from '../kit';
+import { Column, Field, Page, RowGroup, Segments, Submit, Text } from '../kit';
 import { DeleteAccountRow } from '../settings/DeleteAccount';
 import { SignOutRow } from '../settings/SignOut';
 import { FacilityTypeField, GradingModeField } from './fields';
@@ -51,6 +51,7 @@ export function JoinScreen() {
             onSubmitEditing={joining.submit}
             {...joining.bind('inviteCode')}
           />
+          <Column fills />
           <RowGroup>
             <SignOutRow />
             <DeleteAccountRow />

@@ -1,6 +1,7 @@
 import type { Circle } from '@tasmee/contract';
 import { holidayOn, meetsOn, scheduleOf, type Day } from '@tasmee/rules';
 import { router, type Href } from 'expo-router';
+import { RADIUS } from '@/constants/metrics';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useCircleStudents } from '@/hooks/data/useStudents';
 import { useText } from '@/hooks/useText';
@@ -34,29 +35,34 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
   return (
     <Section title={t(meets ? 'home.todaysCircle' : 'home.yourCircle')}>
       <Card kind="lead">
-        <Press role="button" label={t('home.open', { name: circle.name })} onPress={() => router.push(page)}>
-          <Column gap={10}>
-            <Inline wraps gap={6}>
-              <Chip label={t('units.students', { count: size, about })} />
-              {branches.map(({ id, name }) => id === circle.branchId && <Chip key={id} icon="map-pin" label={name} />)}
-              {circle.access === 'cover' && <Chip label={t('home.covering')} />}
-              {!meets && <Chip label={holiday ? t('home.holiday', { name: holiday.name }) : t('home.notToday')} />}
-            </Inline>
-            <Inline>
-              <Text variant="lead" fills>
-                {circle.name}
-              </Text>
-              <Icon name="chevron-right" size={22} />
-            </Inline>
-            <Text colour="leadQuiet">
-              {format.line(
-                t('home.attendanceCount', { marked, students: size }),
-                attending > 0 && t('home.heardCount', { heard, attending }),
-              )}
+        <Column gap={10}>
+          <Inline wraps gap={6}>
+            <Chip label={t('units.students', { count: size, about })} />
+            {branches.map(({ id, name }) => id === circle.branchId && <Chip key={id} icon="map-pin" label={name} />)}
+            {circle.access === 'cover' && <Chip label={t('home.covering')} />}
+            {!meets && <Chip label={holiday ? t('home.holiday', { name: holiday.name }) : t('home.notToday')} />}
+          </Inline>
+          <Inline>
+            <Text variant="lead" fills>
+              {circle.name}
             </Text>
-            <Rail value={size && (100 * marked) / size} />
-          </Column>
-        </Press>
+            <Icon name="chevron-right" size={22} />
+          </Inline>
+          <Text colour="leadQuiet">
+            {format.line(
+              t('home.attendanceCount', { marked, students: size }),
+              attending > 0 && t('home.heardCount', { heard, attending }),
+            )}
+          </Text>
+          <Rail value={size && (100 * marked) / size} />
+        </Column>
+        <Press
+          covers
+          role="button"
+          label={t('home.open', { name: circle.name })}
+          onPress={() => router.push(page)}
+          style={{ borderRadius: RADIUS.lead }}
+        />
         <Button label={step} onPress={() => router.push(href)} />
         <MeetingButton circle={circle} />
       </Card>

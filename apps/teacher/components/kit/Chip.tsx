@@ -52,6 +52,6 @@ const pill = { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.
 
 const useStyles = themed((palette) => ({
   chip: { ...pill, gap: 5, minHeight: 26, paddingHorizontal: 10, backgroundColor: palette.veil },
-  toggle: { ...pill, gap: 6, paddingHorizontal: 14, backgroundColor: palette.band },
+  toggle: { ...pill, flexGrow: 1, gap: 6, paddingHorizontal: 4, backgroundColor: palette.band },
   on: { backgroundColor: palette.ink },
 }));

@@ -133,7 +133,7 @@ export function WeekdayPicker({ value, onChange, offered = WEEKDAYS, ...labellin
     onChange(value.includes(day) ? value.filter((each) => each !== day) : [...value, day]);
   return (
     <Labelled {...labelling}>
-      <Inline wraps role="group" aria-label={labelling.label}>
+      <Inline wraps gap={4} role="group" aria-label={labelling.label}>
         {offered.map((day) => (
           <ToggleChip
             key={day}

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/hooks/useLook';
+import { useText } from '@/hooks/useText';
 import type { DateFieldProps } from './DateFieldProps';
 import { Labelled, useInputBox } from './Field';
 
 export function DateField({ value, onChange, min = '2000-01-01', max = '2069-12-31', ...labelling }: DateFieldProps) {
   const { palette } = useLook();
+  const { format } = useText();
   const box = useInputBox();
   // A date passes through impossible ones while it is typed; leaving the field returns it to the last good one.
   const [typed, setTyped] = useState<string | null>(null);
   return (
-    <Labelled {...labelling}>
+    // The browser writes the date in its own order of day and month, so it is spelt out underneath.
+    <Labelled {...labelling} hint={format.line(format.dayName(value), labelling.hint)}>
       <View style={box}>
         <input
           type="date"

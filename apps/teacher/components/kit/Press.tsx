@@ -9,11 +9,13 @@ interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 
   label: string | null;
   onPress: () => void;
   style?: ViewProps['style'];
-  children: ReactNode;
+  /** Lies over its parent, so that a whole card is one button with a short name. */
+  covers?: boolean;
+  children?: ReactNode;
 }
 
 /** Under everything that can be tapped: a thumb's size, a role, a label, and an answer to the touch. */
-export function Press({ label, onPress, style, disabled, ...rest }: Props) {
+export function Press({ label, onPress, style, disabled, covers, ...rest }: Props) {
   return (
     <Pressable
       {...rest}
@@ -23,13 +25,20 @@ export function Press({ label, onPress, style, disabled, ...rest }: Props) {
         haptics.tap();
         onPress();
       }}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        covers && StyleSheet.absoluteFill,
+        style,
+        pressed && (covers ? styles.shaded : styles.pressed),
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  shaded: { backgroundColor: 'rgba(128, 112, 90, 0.2)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

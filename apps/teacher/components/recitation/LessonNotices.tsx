@@ -1,4 +1,4 @@
-import type { Day, Mark, Recitation, StudentDay } from '@tasmee/rules';
+import { rangesByDay, type Day, type Mark, type Recitation, type StudentDay } from '@tasmee/rules';
 import type { ReactNode } from 'react';
 import { useSaveMarks } from '@/hooks/data/useSaves';
 import { useRecordText } from '@/hooks/useRecordText';
@@ -45,7 +45,12 @@ interface SavedProps {
 
 export function SavedNotice({ student, day, saved, children }: SavedProps) {
   const { t, format } = useText();
-  const { title, detail, reviews } = useRecordText().result(saved, day, student);
+  const { title, detail, reviews } = useRecordText().result(
+    saved,
+    day,
+    student,
+    rangesByDay(student.history).get(day.date),
+  );
   const waiting = student.unsent.some(
     (entry) => entry.kind === 'recitation' && entry.date === day.date && isPending(entry),
   );

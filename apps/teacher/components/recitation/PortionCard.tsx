@@ -46,7 +46,8 @@ export function PortionCard({ student, lesson, draft, onChange }: Props) {
         <Text role="heading" aria-level={2} variant="section" colour="leadQuiet">
           {student.name}
         </Text>
-        <Text variant="lead">{title}</Text>
+        {/* A range across two surahs breaks between them, and not before its last number. */}
+        <Text variant="lead">{title.length > 24 ? title.replace(' – ', ' –\n') : title}</Text>
         <Text variant="detail" colour="leadQuiet">
           {detail}
         </Text>

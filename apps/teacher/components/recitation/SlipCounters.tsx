@@ -19,7 +19,7 @@ function Counter({ label, spoken: name, value, onChange }: CounterProps) {
     <View style={styles.counter}>
       <Press
         role="button"
-        label={t('recitation.addOne', { name, value })}
+        label={t('recitation.addOne', { name, value, label })}
         onPress={() => onChange(Math.min(LIMITS.slips, value + 1))}
         style={styles.add}
       >

@@ -6,13 +6,14 @@ import { useNewId } from '@/hooks/useNewId';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
+import type { StudentFile } from '@/services/records/students';
 import { LeaveGuard, Page, Submit, useLeaving } from '../kit';
 import { AyahField, DirectionField } from '../mushaf/PositionFields';
 import { WithCircle } from '../shell/Subjects';
 import { IdentityFields, LevelFields, ParentFields, PlanFields } from './StudentFields';
 import { newStudentValues, openingPages, startingAt } from './studentValues';
 
-function Enrolment({ circle }: { circle: Circle }) {
+function Enrolment({ circle, students }: { circle: Circle; students: StudentFile[] }) {
   const { t } = useText();
   const directory = useDirectory();
   const id = useNewId();
@@ -31,7 +32,7 @@ function Enrolment({ circle }: { circle: Circle }) {
     write: (api, body) => api.createStudent(body),
     onDone: leaving.leave,
   });
-  const about = form.values.gender ?? circleGender(circle, directory.facility);
+  const about = form.values.gender ?? circleGender(circle, directory.facility, students);
   return (
     <Page title={t('circle.addStudent', { about })} subtitle={circle.name} footer={<Submit form={form} />}>
       <LeaveGuard dirty={form.dirty} leaving={leaving} />

@@ -1,5 +1,5 @@
 export const facility = {
-  joinTitle: 'الانضمام إلى جهة أو إنشاؤها',
+  joinTitle: 'الانضمام أو الإنشاء',
   welcome: '[أهلًا بكَ|أهلًا بكِ] يا {name}',
   join: 'انضمام',
   create: 'إنشاء',

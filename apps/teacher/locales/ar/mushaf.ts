@@ -5,7 +5,7 @@ export const mushaf = {
   surahLine: '{verses} · الجزء {juz}',
   changeSurah: 'سورة أخرى',
   ayah: 'الآية {ayah}',
-  edition: 'وفق مصحف المدينة ذي 604 صفحات (حفص)',
+  edition: 'مصحف المدينة، حفص، 604 صفحات',
   direction: 'الاتجاه',
   forward: 'نحو الناس',
   backward: 'نحو البقرة',

@@ -13,7 +13,7 @@ export const recitation = {
   lastAyah: 'آية النهاية',
   mistakes: 'الأخطاء',
   hesitations: 'التردد',
-  addOne: '{name}: زيادة واحد. العدد {value}',
+  addOne: '{name}: زيادة واحد. الآن {value} {label}',
   removeOne: '{name}: إنقاص واحد',
   grade: 'الدرجة',
   quantity: 'الكم',
@@ -51,4 +51,5 @@ export const recitation = {
   nothingEntered: '[أدخل|أدخلي] حفظًا أو مراجعة، أو [اختر|اختاري] «<لم يحفظ|لم تحفظ>».',
   heardBy: 'استماع: {name}',
   reviewAmount: '[اكتب|اكتبي] عدد صفحات المراجعة، حتى 604.',
+  fromPage: 'من صفحة {first}',
 };

@@ -45,4 +45,6 @@ export const units = {
   pagesName: 'صفحات',
   linesName: 'أسطر',
   versesName: 'آيات',
+  halfPage: 'نصف صفحة',
+  quarterPage: 'ربع صفحة',
 };

@@ -13,7 +13,7 @@ export const recitation = {
   lastAyah: 'Last ayah',
   mistakes: 'Mistakes',
   hesitations: 'Hesitations',
-  addOne: '{name}: add one. Now {value}',
+  addOne: '{name}: add one. Now {value} {label}',
   removeOne: '{name}: take one off',
   grade: 'Grade',
   quantity: 'Quantity',
@@ -51,4 +51,5 @@ export const recitation = {
   nothingEntered: 'Enter a lesson or a review, or tap “Not prepared”.',
   heardBy: 'Heard by {name}',
   reviewAmount: 'Enter the pages reviewed, up to 604.',
+  fromPage: 'from page {first}',
 };

@@ -17,4 +17,6 @@ export const units = {
   pagesName: 'Pages',
   linesName: 'Lines',
   versesName: 'Verses',
+  halfPage: '0.5 pages',
+  quarterPage: '0.25 pages',
 };

@@ -31,7 +31,11 @@ export function formatsFor(t: Translate, locale: Locale) {
       const date = toHijri(day, offset);
       return t('calendar.hijriDate', { day: date.day, month: hijriMonth(date.month), year: date.year });
     },
-    amount: (unit: PlanType, amount: number) => t(`units.${unit}`, { count: Number(plainNumber(amount)) }),
+    amount(unit: PlanType, amount: number) {
+      const count = Number(plainNumber(amount));
+      if (unit === 'pages' && count === 0.5) return t('units.halfPage');
+      return unit === 'pages' && count === 0.25 ? t('units.quarterPage') : t(`units.${unit}`, { count });
+    },
     list: (items: readonly string[]) => items.map((item) => isolate(item, locale)).join(comma),
     /** The parts of a line of detail, leaving out the empty ones. */
     line: (...parts: (string | false | null | undefined)[]) =>
