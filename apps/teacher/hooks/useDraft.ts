@@ -14,7 +14,7 @@ export function useDraft<Draft>(key: string, onFailure: (error: unknown) => void
   const unwritten = useRef<Draft>(undefined);
 
   const write = useEffectEvent(() => {
-    if (unwritten.current !== undefined) values.set(key, unwritten.current).catch(onFailure);
+    if (unwritten.current !== undefined) values.jot(key, unwritten.current).catch(onFailure);
     unwritten.current = undefined;
   });
 

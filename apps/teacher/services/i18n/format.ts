@@ -42,5 +42,3 @@ export function formatsFor(t: Translate, locale: Locale) {
       parts.flatMap((part) => (part ? isolate(part, locale) : [])).join(' · '),
   };
 }
-
-export type Formats = ReturnType<typeof formatsFor>;

@@ -24,6 +24,12 @@ export class KeyValues {
     return this.database.write((tx) => this.setIn(tx, key, value));
   }
 
+  /** Readable at once, before the disk has it: for a draft, whose screen may be reopened in that moment. */
+  jot(key: string, value: unknown): Promise<void> {
+    this.values.set(key, value);
+    return this.set(key, value);
+  }
+
   async setIn(tx: Transaction, key: string, value: unknown): Promise<void> {
     if (value === undefined) await tx.run('delete from key_values where owner = ? and key = ?', this.owner, key);
     else await tx.run('replace into key_values values (?, ?, ?)', this.owner, key, JSON.stringify(value));

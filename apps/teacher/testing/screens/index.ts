@@ -5,7 +5,7 @@ import { Phone } from '@/services/session/phone';
 
 export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 export { router } from 'expo-router';
-export { seedCircle, seedTeacher } from '../../../../e2e/support/seed';
+export { seedCircle } from '../../../../e2e/support/seed';
 
 export const server = { url: process.env.TASMEE_API_URL };
 
