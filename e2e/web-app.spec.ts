@@ -61,7 +61,7 @@ test('a new release spares an open page, takes over at the next start and keeps 
   try {
     const { teacher, api, students } = await seedCircle(server);
     await signIn(page, teacher, server.url);
-    await page.getByText('Fajr Circle').first().click();
+    await page.getByRole('button', { name: 'Open Fajr Circle' }).click();
     await page.getByRole('button', { name: 'Take attendance' }).click();
     await page.getByRole('button', { name: 'All present' }).click();
     await goOffline(page);

@@ -1,5 +1,5 @@
 import { KeyboardProvider } from '@/components/kit/keyboard';
-import { Screens } from '@/components/shell/Gates';
+import { Screens } from '@/components/shell/Screens';
 import { Session } from '@/components/shell/Session';
 
 export { Breakdown as ErrorBoundary } from '@/components/shell/Breakdown';

@@ -8,7 +8,7 @@ import {
   showsQuantity,
   type Day,
 } from '@tasmee/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useDraft } from '@/hooks/useDraft';
 import { useText } from '@/hooks/useText';
@@ -52,13 +52,16 @@ interface Props {
   heading: Omit<PageProps, 'children'>;
   /** Moves on to whoever is next. */
   onNext: () => void;
+  /** Keeps the form as it is while a save is written. It is let go by moving on, or here if the save fails. */
+  onHold: (held: boolean) => void;
 }
 
-export function LessonForm({ student, date, lesson, heading, onNext }: Props) {
+export function LessonForm({ student, date, lesson, heading, onNext, onHold }: Props) {
   const { t, format, problem, failure } = useText();
   const { gradingMode } = useDirectory().facility;
   const [stopped, setStopped] = useState<string | null>(null);
   const kept = useDraft<Draft>(draftKey(student.id, date), (error) => setStopped(failure(error)));
+  const saving = useRef(false);
   const record = useLessonSave(student, date, lesson);
 
   const day = dayIn(student.history.days, date);
@@ -76,12 +79,19 @@ export function LessonForm({ student, date, lesson, heading, onNext }: Props) {
     kept.change(next);
   }
 
-  const finish = (work: () => Promise<void>, then: () => void) =>
-    kept.settle(work).then(then, (error: unknown) => setStopped(failure(error)));
+  async function finish(work: () => Promise<void>, then: () => void) {
+    if (saving.current) return;
+    saving.current = true;
+    onHold(true);
+    await kept.settle(work).then(then, (error: unknown) => {
+      saving.current = false;
+      onHold(false);
+      setStopped(failure(error));
+    });
+  }
 
   async function save(entered: Draft, then: () => void) {
     const { pages, reviews } = entered;
-    if (record.busy) return;
     if (pages === null || noteProblem || reviews.some((review) => reviewPages(review) === null)) {
       return setStopped(noteProblem ?? t('common.checkFields'));
     }

@@ -22,13 +22,15 @@ function Hearing({ circle, student: first }: { circle: Circle; student: StudentF
   const today = useToday();
   const students = useCircleStudents(circle.id) ?? [];
   const [currentId, setCurrentId] = useState(first.id);
-  const student = students.find(({ id }) => id === currentId) ?? first;
+  const [held, setHeld] = useState<StudentFile | null>(null);
+  const student = held ?? students.find(({ id }) => id === currentId) ?? first;
   const lesson = lessonOf(student, date, facility);
 
   function next() {
     const following = nextToRecite(students, date, student.id);
-    if (following) setCurrentId(following.id);
-    else goBack();
+    if (!following) return goBack();
+    setCurrentId(following.id);
+    setHeld(null);
   }
 
   const openDetails = () => router.push(`/student/${student.id}`);
@@ -40,7 +42,15 @@ function Hearing({ circle, student: first }: { circle: Circle; student: StudentF
 
   if (!lesson.saved || lesson.saved.enteredOn === today) {
     return (
-      <LessonForm key={student.id} student={student} date={date} lesson={lesson} heading={heading} onNext={next} />
+      <LessonForm
+        key={student.id}
+        student={student}
+        date={date}
+        lesson={lesson}
+        heading={heading}
+        onNext={next}
+        onHold={(hold) => setHeld(hold ? student : null)}
+      />
     );
   }
   return (

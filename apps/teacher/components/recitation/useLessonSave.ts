@@ -6,7 +6,7 @@ import { useText } from '@/hooks/useText';
 import { notificationsAreOn } from '@/services/push';
 import type { Draft, Lesson } from '@/services/records/lesson';
 import { reviewsOf } from '@/services/records/review';
-import { saveRecitation, type RecitationChange } from '@/services/records/save';
+import type { RecitationChange } from '@/services/records/save';
 import { readStudent, type StudentFile } from '@/services/records/students';
 import { toast } from '../kit';
 
@@ -15,15 +15,15 @@ export function useLessonSave(student: StudentFile, date: Day, lesson: Lesson) {
   const { t, failure } = useText();
   const words = useRecordText();
   const account = useAccount();
-  const { mutateAsync, isPending } = useSaveRecitation();
+  const store = useSaveRecitation();
   const { saved, planType, weighed, plannedPages, mistakePenalty, hesitationPenalty } = lesson;
   const { id: studentId, name } = student;
 
   async function put(change: RecitationChange, report: () => Promise<string> | string) {
-    await mutateAsync(change);
+    await store(change);
     const before = saved ? { ...saved, studentId, date } : { ...change, deleted: true };
     const undo = () =>
-      void saveRecitation(account, before).then(
+      void store(before).then(
         () => toast(t('recitation.undone', { name })),
         (error: unknown) => toast(failure(error), { failed: true }),
       );
@@ -38,7 +38,6 @@ export function useLessonSave(student: StudentFile, date: Day, lesson: Lesson) {
   }
 
   return {
-    busy: isPending,
     save(draft: Draft, achievedPages: number) {
       const { mistakes, hesitations, note, praise, repeat, unprepared, range } = draft;
       const seen = { planType, weighed, plannedPages, mistakePenalty, hesitationPenalty };

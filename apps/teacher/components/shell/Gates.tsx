@@ -1,12 +1,11 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { use } from 'react';
 import { AccountContext, DirectoryContext, useAccount } from '@/contexts/SessionContext';
 import { useSyncStatus } from '@/hooks/data/useSync';
 import { useWatched } from '@/hooks/data/useWatched';
 import { Emblem, FailureNotice, Page, Waiting } from '../kit';
 import { SignOutButton } from '../settings/SignOut';
-
-export const Screens = () => <Stack screenOptions={{ headerShown: false }} />;
+import { Screens } from './Screens';
 
 export const SignedOutScreens = () => (use(AccountContext) ? <Redirect href="/" /> : <Screens />);
 

@@ -14,7 +14,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-export const rereadLocal = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [LOCAL] });
+const rereadLocal = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [LOCAL] });
+
+/** Waits for the reads that a change of the store has set off. */
+export const localIsFresh = (): Promise<void> =>
+  queryClient.refetchQueries({ queryKey: [LOCAL], fetchStatus: 'fetching' }, { cancelRefetch: false });
 
 /** Keeps the queries in step with a teacher's store, and forgets all of them when stopped. */
 export function followStore({ replica, outbox, directory }: Store): () => void {

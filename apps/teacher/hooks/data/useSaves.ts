@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/SessionContext';
 import { saveMarks, saveRecitation, type MarkChange, type RecitationChange } from '@/services/records/save';
-import { rereadLocal } from './queryClient';
+import { localIsFresh } from './queryClient';
 
 // Both save on the phone alone, and succeed once the screens' queries hold the change.
 
@@ -9,14 +9,11 @@ export function useSaveMarks() {
   const account = useAccount();
   return useMutation({
     mutationFn: (changes: readonly MarkChange[]) => saveMarks(account, changes),
-    onSuccess: rereadLocal,
+    onSuccess: localIsFresh,
   });
 }
 
-export function useSaveRecitation() {
+export function useSaveRecitation(): (change: RecitationChange) => Promise<void> {
   const account = useAccount();
-  return useMutation({
-    mutationFn: (change: RecitationChange) => saveRecitation(account, change),
-    onSuccess: rereadLocal,
-  });
+  return (change) => saveRecitation(account, change).then(localIsFresh);
 }

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/SessionContext';
 import { api } from '@/services/api';
 import { isPending } from '@/services/store/unsent';
-import { queryClient, rereadLocal } from './queryClient';
+import { queryClient, localIsFresh } from './queryClient';
 
 export type Api = typeof api;
 
@@ -29,7 +29,7 @@ export function useServerWrite<Input = void, Reply = unknown>(
       if (failure) throw failure;
       const reply = await write(api, input);
       await syncer.sync();
-      await Promise.all([rereadLocal(), queryClient.invalidateQueries({ queryKey: [SERVER] })]);
+      await Promise.all([localIsFresh(), queryClient.invalidateQueries({ queryKey: [SERVER] })]);
       return reply;
     },
   });

@@ -11,6 +11,12 @@ export interface StoredStudent {
   days: readonly StudentDay[];
 }
 
+interface StudentOnDay {
+  id: string;
+  circleId: string;
+  days: StudentDay[];
+}
+
 const LISTED = '(select value from json_each(?2))';
 
 /** The phone's copy of what the server holds. Students stay in memory once read, so a tap never parses history. */
@@ -19,6 +25,7 @@ export class Replica {
   readonly revision = watched(0);
   private readonly loaded = new Map<string, StoredStudent>();
   private readonly members = new Map<string, string[]>();
+  private oneDay: { date: Day; students: StudentOnDay[] } | null = null;
 
   constructor(private readonly owner: string) {}
 
@@ -52,14 +59,19 @@ export class Replica {
   }
 
   /** Every student's record of one day, without reading their histories. */
-  async everyoneOn({ all }: Reading, date: Day): Promise<{ id: string; circleId: string; days: StudentDay[] }[]> {
+  async everyoneOn({ all }: Reading, date: Day): Promise<StudentOnDay[]> {
+    if (this.oneDay?.date === date) return this.oneDay.students;
     const rows = await all<{ id: string; circleId: string; day: string | null }>(
       `select id, circle_id as circleId, day from students s
       left join days d on d.owner = s.owner and d.student_id = s.id and d.date = ?2 where s.owner = ?1`,
       this.owner,
       date,
     );
-    return rows.map(({ day, ...student }) => ({ ...student, days: day ? [JSON.parse(day) as StudentDay] : [] }));
+    this.oneDay = {
+      date,
+      students: rows.map(({ day, ...student }) => ({ ...student, days: day ? [JSON.parse(day) as StudentDay] : [] })),
+    };
+    return this.oneDay.students;
   }
 
   async everyone(reading: Reading): Promise<StoredStudent[]> {
@@ -146,6 +158,7 @@ export class Replica {
   private afterCommit(tx: Transaction, effect: () => void) {
     tx.onCommit(() => {
       effect();
+      this.oneDay = null;
       this.revision.set(this.revision.get() + 1);
     });
   }
