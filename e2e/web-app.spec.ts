@@ -60,12 +60,18 @@ test('a new release spares an open page, takes over at the next start and keeps 
   });
   try {
     const { teacher, api, students } = await seedCircle(server);
+    // In the page, because Playwright's routes can miss requests while a new service worker takes over.
+    await context.addInitScript(() => {
+      const { open } = XMLHttpRequest.prototype;
+      XMLHttpRequest.prototype.open = function (method, url, ...rest) {
+        open.call(this, method, url.endsWith('/sync') && !localStorage.syncAllowed ? `${url}-held` : url, ...rest);
+      };
+    });
     await signIn(page, teacher, server.url);
     await page.getByRole('button', { name: 'Open Fajr Circle' }).click();
     await page.getByRole('button', { name: 'Take attendance' }).click();
     await page.getByRole('button', { name: 'All present' }).click();
     await goOffline(page);
-    await context.route('**/sync', (route) => route.abort());
     await page.getByRole('button', { name: /^Save/ }).click();
     const unsent = page.getByText('1 unsynced').filter({ visible: true }).first();
     await expect(unsent).toBeVisible();
@@ -84,7 +90,7 @@ test('a new release spares an open page, takes over at the next start and keeps 
     await page.reload({ waitUntil: 'commit' });
     await expect(page.locator(`script[src="${laterEntry}"]`)).toBeAttached();
     await expect(unsent).toBeVisible();
-    await context.unroute('**/sync');
+    await page.evaluate(() => (localStorage.syncAllowed = 'yes'));
     await page.reload();
     await expect
       .poll(() => api('GET', `/students/${students[0].id}/attendance`))
