@@ -18,7 +18,13 @@ for (const language of ['en', 'ar'] as const) {
       newDevice,
     }, info) => {
       const viewport = cramped ? { width: 320, height: 640 } : { width: 390, height: 844 };
-      const page = await newDevice({ locale: language, colorScheme, viewport, deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1, serviceWorkers: 'block' });
+      const page = await newDevice({
+        locale: language,
+        colorScheme,
+        viewport,
+        deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
+        serviceWorkers: 'block',
+      });
       const faults: string[] = [];
       async function look(screen: string) {
         if (process.env.SCREENSHOTS) await page.screenshot({ path: info.outputPath(`${screen}.png`) });
