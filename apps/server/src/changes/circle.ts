@@ -2,11 +2,12 @@ import type { Changes, StudentChange } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
 import type { StudentDay } from '@tasmee/rules';
 import { settledBaseline } from '../records/baselines';
+import { DAY_JSON } from '../records/histories';
 import { readActiveRows, readAdjustments } from '../students/read';
 import { profileOf } from '../students/rows';
 
 const CHANGED_DAYS = `
-  select (select coalesce(json_agg(json_build_object('date', d.date, 'mark', d.mark, 'recitation', d.recitation) order by d.date), '[]')
+  select (select coalesce(json_agg(${DAY_JSON} order by d.date), '[]')
     from student_days d
     where d.facility_id = $1 and d.student_id = s.id and d.date >= s.since and d.version > s.version) as days
   from unnest($2::uuid[], $3::date[], $4::int8[]) with ordinality as s (id, since, version, place)

@@ -1,9 +1,9 @@
 import type { Changes, Directory, Routes } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
 import { seesStudents } from '@tasmee/rules';
-import { createHash } from 'node:crypto';
 import { circlesInReach, type ReachedCircle } from '../access/reach';
 import { isMember, readCaller, type Caller } from '../accounts/caller';
+import { digestOf } from '../accounts/secrets';
 import { readBranches, readLevels } from '../facility/lists';
 import type { Call, Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
@@ -13,8 +13,7 @@ import { readCursor, writeCursor } from './cursor';
 /** A page ends with the circle that takes it past this many students and days. */
 const PAGE_ROWS = 1500;
 
-const digestOf = (value: unknown) =>
-  createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 16);
+const fingerprintOf = (value: unknown) => digestOf(JSON.stringify(value)).slice(0, 16);
 
 async function readDirectory(tx: Session, caller: Caller, circles: ReachedCircle[]): Promise<Directory> {
   const { teacher, facility } = caller;
@@ -35,7 +34,7 @@ async function readChanges(
   // Read again, so that the whole page shows one moment.
   const caller = await readCaller(tx, signInId);
   if (!caller) throw new Refusal('unauthorized');
-  const epoch = digestOf(await tx.query(`select value from settings where key = 'epoch'`));
+  const epoch = fingerprintOf(await tx.query(`select value from settings where key = 'epoch'`));
   const reached = isMember(caller) ? await circlesInReach(tx, caller, now()) : [];
 
   // A version from the future means that the database was put back by other means than our own restore.
@@ -69,7 +68,7 @@ async function readChanges(
   }
 
   const directory = await readDirectory(tx, caller, reached);
-  const digest = digestOf(directory);
+  const digest = fingerprintOf(directory);
   return {
     cursor: writeCursor({ epoch, directory: digest, versions }),
     more,

@@ -20,9 +20,12 @@ export const openingOf = ({ openingUnits, startSurah, startAyah, direction }: Or
 export const baselineFor = (student: Origin, date?: Day): Baseline =>
   student.baselines.findLast(({ before }) => !date || before <= date) ?? openingOf(student);
 
+/** Selects a `StudentDay` from `student_days` aliased `d`. */
+export const DAY_JSON = `json_build_object('date', d.date, 'mark', d.mark, 'recitation', d.recitation)`;
+
 const HISTORIES = `
   select
-    (select coalesce(json_agg(json_build_object('date', d.date, 'mark', d.mark, 'recitation', d.recitation) order by d.date), '[]')
+    (select coalesce(json_agg(${DAY_JSON} order by d.date), '[]')
       from student_days d
       where d.facility_id = $1 and d.student_id = s.id and d.date >= s.since and d.date < s.before) as days,
     (select coalesce(json_agg(json_build_object('date', a.date, 'pages', a.units / 300.0, 'restart', a.restart)

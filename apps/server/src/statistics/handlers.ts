@@ -4,6 +4,7 @@ import { figuresOf, utcDay, periodEnding, seesStudents, shortfallOf, type Studen
 import { reachCircle } from '../access/reach';
 import type { Handlers } from '../http/handlers';
 import { describeStudents, readActiveRows } from '../students/read';
+import { DAY_JSON } from '../records/histories';
 
 interface StudentDays {
   studentId: string;
@@ -13,7 +14,7 @@ interface StudentDays {
 // A day belongs to the circle in which it was recorded, so moving a student rewrites neither circle's past.
 const DAYS = `
   select s.id as "studentId",
-    json_agg(json_build_object('date', d.date, 'mark', d.mark, 'recitation', d.recitation)) as days
+    json_agg(${DAY_JSON}) as days
   from student_days d join students s on s.id = d.student_id
   where d.facility_id = $1 and d.circle_id = $2 and d.date between $3 and $4 and s.status = 'active'
   group by s.id`;

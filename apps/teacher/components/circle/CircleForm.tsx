@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useNewId } from '@/hooks/useNewId';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
-import { circleGender } from '@/services/records/people';
+import { circleGender, genderOfAll } from '@/services/records/people';
 import {
   Button,
   confirm,
@@ -67,7 +67,7 @@ function CircleForm({ circle }: { circle?: Circle }) {
   const hasTeacherFor = (place: { audience: Audience; branchId: string | null }) =>
     (teacher.isAdmin ? staff : [teacher]).some(({ gender }) => mayTeach(gender, place));
   const eligible = staff.filter(({ gender }) => mayTeach(gender));
-  const about = eligible.every(({ gender }) => gender === 'female') ? 'female' : 'male';
+  const about = genderOfAll(eligible);
   const people = eligible.map(({ id: value, name: label }) => ({ value, label }));
   const none = { value: null, label: t('common.none') };
 

@@ -3,6 +3,7 @@ import {
   bookmarkAt,
   heardOn,
   isAway,
+  isSameAyah,
   lessonOn,
   LIMITS,
   measureRange,
@@ -105,7 +106,7 @@ export function openingDraft(student: StudentFile, date: Day, lesson: Lesson, re
 }
 
 function bookmarkFor({ start }: Draft, { bookmark }: Lesson): Bookmark {
-  const moved = start && (start.surah !== bookmark.next?.surah || start.ayah !== bookmark.next.ayah);
+  const moved = start && !(bookmark.next && isSameAyah(start, bookmark.next));
   return moved ? bookmarkAt(start, bookmark.direction) : bookmark;
 }
 

@@ -2,7 +2,7 @@ import type { Circle, Directory, Facility } from '@tasmee/contract';
 import { defaultStudentGender, type Gender } from '@tasmee/rules';
 
 /** Arabic names a group in the feminine only when all of it is female. */
-const genderOfAll = (people: readonly { gender: Gender }[]): Gender =>
+export const genderOfAll = (people: readonly { gender: Gender }[]): Gender =>
   people.every(({ gender }) => gender === 'female') ? 'female' : 'male';
 
 export const staffGender = ({ staff }: Directory): Gender => genderOfAll(staff);
