@@ -55,3 +55,7 @@ export const seesStudents = (access: CircleAccess | null): boolean => access !==
 
 /** Enrolling, editing, archiving, promoting and correcting. */
 export const managesStudents = (access: CircleAccess | null): boolean => access === 'teacher' || access === 'admin';
+
+/** Arabic names a group in the feminine only when all of it is female. */
+export const genderOfAll = (people: readonly { gender: Gender }[]): Gender =>
+  people.length > 0 && people.every(({ gender }) => gender === 'female') ? 'female' : 'male';

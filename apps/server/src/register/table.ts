@@ -1,5 +1,5 @@
 import { phrase, type Circle, type Facility } from '@tasmee/contract';
-import { toHijri, weekdayOf, type Day, type Locale, type Period } from '@tasmee/rules';
+import { genderOfAll, toHijri, weekdayOf, type Day, type Locale, type Period } from '@tasmee/rules';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { dayColumns, reachedBy, summarise, totalColumns, type Cell, type Style } from './columns';
 import type { RegisterStudent } from './read';
@@ -23,7 +23,7 @@ interface Subject {
 }
 
 export function registerTable(students: RegisterStudent[], { circle, facility, period, locale }: Subject): Table {
-  const everyone = students.length > 0 && students.every(({ gender }) => gender === 'female') ? 'female' : 'male';
+  const everyone = genderOfAll(students);
   const say: Style['say'] = (word, values, about = everyone) =>
     phrase(WORDING[locale][word], { locale }, { about, values });
   const style = { locale, gradingMode: facility.gradingMode, say };

@@ -1,5 +1,5 @@
 import type { Circle } from '@tasmee/contract';
-import { addDays, allowedAudiences, meetingWeekdays, teachingBar, type Audience } from '@tasmee/rules';
+import { addDays, allowedAudiences, genderOfAll, meetingWeekdays, teachingBar, type Audience } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useCircle } from '@/hooks/data/useStudents';
@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useNewId } from '@/hooks/useNewId';
 import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
-import { circleGender, genderOfAll } from '@/services/records/people';
+import { circleGender } from '@/services/records/people';
 import {
   Button,
   confirm,

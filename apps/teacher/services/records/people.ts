@@ -1,9 +1,5 @@
 import type { Circle, Directory, Facility } from '@tasmee/contract';
-import { defaultStudentGender, type Gender } from '@tasmee/rules';
-
-/** Arabic names a group in the feminine only when all of it is female. */
-export const genderOfAll = (people: readonly { gender: Gender }[]): Gender =>
-  people.every(({ gender }) => gender === 'female') ? 'female' : 'male';
+import { defaultStudentGender, genderOfAll, type Gender } from '@tasmee/rules';
 
 export const staffGender = ({ staff }: Directory): Gender => genderOfAll(staff);
 
