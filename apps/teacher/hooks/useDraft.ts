@@ -10,18 +10,19 @@ const PAUSE_MS = 250;
  */
 export function useDraft<Draft>(key: string, onFailure: (error: unknown) => void) {
   const { values } = useAccount().store;
-  const [draft, setDraft] = useState(() => values.get<Draft>(key));
-  const unwritten = useRef<Draft>(undefined);
+  const [kept, setKept] = useState(() => ({ key, draft: values.get<Draft>(key) }));
+  if (kept.key !== key) setKept({ key, draft: values.get<Draft>(key) });
+  const unwritten = useRef<typeof kept>(undefined);
 
   const write = useEffectEvent(() => {
-    if (unwritten.current !== undefined) values.jot(key, unwritten.current).catch(onFailure);
+    if (unwritten.current) values.jot(unwritten.current.key, unwritten.current.draft).catch(onFailure);
     unwritten.current = undefined;
   });
 
   useEffect(() => {
     const timer = setTimeout(write, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [draft]);
+  }, [kept]);
 
   useEffect(() => {
     const leaving = AppState.addEventListener('change', write);
@@ -29,13 +30,13 @@ export function useDraft<Draft>(key: string, onFailure: (error: unknown) => void
       leaving.remove();
       write();
     };
-  }, []);
+  }, [key]);
 
   return {
-    draft,
-    change(next: Draft) {
-      unwritten.current = next;
-      setDraft(next);
+    draft: kept.draft,
+    change(draft: Draft) {
+      unwritten.current = { key, draft };
+      setKept(unwritten.current);
     },
     /** Runs the save that clears the stored draft. If it fails, the draft is still to be kept. */
     async settle(save: () => Promise<unknown>) {

@@ -3,7 +3,12 @@ import type { Session } from '@tasmee/db';
 import type { Day } from '@tasmee/rules';
 
 // Counts what `attendanceOn` and `heardOn` would give for each active student. A student who is away is not heard.
+// The day is read circle by circle, which touches far fewer index pages than student by student. It is then matched by
+// student, who may have moved since.
 const DAY = `
+  with days as materialized (
+    select student_id, mark->>'status' as status, recitation->>'deleted' = 'false' as heard from student_days
+    where facility_id = $1 and date = $2 and circle_id = any(array(select id from circles where facility_id = $1)))
   select c.id as "circleId", c.name, c.branch_id as "branchId", c.teacher_id as "teacherId",
     count(s.id) as students,
     count(*) filter (where d.status is not null or d.heard) as marked,
@@ -11,10 +16,7 @@ const DAY = `
     count(*) filter (where d.heard and coalesce(d.status in ('present', 'late'), true)) as heard
   from circles c
   left join students s on s.facility_id = $1 and s.circle_id = c.id and s.status = 'active'
-  left join lateral (
-    select mark->>'status' as status, recitation->>'deleted' = 'false' as heard
-    from student_days where facility_id = $1 and student_id = s.id and date = $2 limit 1
-  ) d on true
+  left join days d on d.student_id = s.id
   where c.facility_id = $1 and not c.closed
   group by c.id order by c.number`;
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Student } from '@tasmee/contract';
 import { managesStudents, mayEnrol } from '@tasmee/rules';
@@ -11,7 +10,7 @@ import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
 import { api } from '@/services/api';
 import { percent } from '@/services/i18n/format';
-import { FailureNotice, FormSheet, Hairline, Page, Row, Select, toast, useListPadding, Vacancy, Waiting } from '../kit';
+import { FailureNotice, FormSheet, List, Page, Row, Select, toast, Vacancy, Waiting } from '../kit';
 import { DeleteButton } from './DeleteButton';
 
 const PAGE_SIZE = 100;
@@ -60,7 +59,6 @@ function ArchivedSheet({ student, onClose }: { student: Student; onClose: () => 
 export function ArchiveScreen() {
   const { t, format } = useText();
   const { circles } = useDirectory();
-  const padding = useListPadding();
   const { circle: circleId } = useLocalSearchParams<{ circle?: string }>();
   const [open, setOpen] = useState<Student | null>(null);
   const archive = useInfiniteQuery({
@@ -72,11 +70,9 @@ export function ArchiveScreen() {
   const circleName = (id?: string) => circles.find((circle) => circle.id === id)?.name;
   return (
     <Page isList title={t('admin.archive')} subtitle={circleName(circleId)}>
-      <FlashList
+      <List
         data={archive.data?.pages.flat() ?? []}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
         onEndReached={() => archive.hasNextPage && !archive.isFetching && void archive.fetchNextPage()}
         ListEmptyComponent={archive.isSuccess ? <Vacancy icon="archive" text={t('admin.emptyArchive')} /> : null}
         ListFooterComponent={

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Directory } from '@tasmee/contract';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useServerWrite } from '@/hooks/data/useServer';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
-import { Button, FailureNotice, Hairline, Page, Row, Sheet, useListPadding } from '../kit';
+import { Button, FailureNotice, List, Page, Row, Sheet } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
 import { DeleteButton } from './DeleteButton';
 import { InviteCard } from './InviteCard';
@@ -47,7 +46,6 @@ function TeacherSheet({
 function Teachers() {
   const { t, format } = useText();
   const directory = useDirectory();
-  const padding = useListPadding();
   const [open, setOpen] = useState<Colleague | null>(null);
   const detailOf = ({ id, gender: about, isAdmin }: Colleague) =>
     format.line(
@@ -57,11 +55,9 @@ function Teachers() {
     );
   return (
     <Page isList title={t('admin.teachers', { about: staffGender(directory) })}>
-      <FlashList
+      <List
         data={directory.staff}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
         ListHeaderComponent={InviteCard}
         renderItem={({ item }) => <Row title={item.name} detail={detailOf(item)} onPress={() => setOpen(item)} />}
       />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Circle } from '@tasmee/contract';
 import { attendanceOn, heardOn, isAttending, type AttendanceStatus } from '@tasmee/rules';
 import { useState } from 'react';
@@ -16,25 +15,25 @@ import {
   Column,
   confirm,
   FailureNotice,
-  Hairline,
   Inline,
   LeaveGuard,
+  List,
   mayDiscard,
   Notice,
   Page,
   Text,
   toast,
   useLeaving,
-  useListPadding,
   Vacancy,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { DayBar } from './DayBar';
-import { MarkRow } from './MarkRow';
+import { MarkRow, SheetContext } from './MarkRow';
+
+const renderRow = ({ item }: { item: StudentFile }) => <MarkRow student={item} />;
 
 function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }) {
   const { t, format } = useText();
-  const padding = useListPadding();
   const about = circleGender(circle, useDirectory().facility, students);
   const [date, setDate] = useState(useFormDay());
   const [picked, setPicked] = useState<Record<string, AttendanceStatus>>({});
@@ -46,6 +45,7 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
     const day = dayIn(student.history.days, date);
     return { student, day, status: picked[student.id] ?? attendanceOn(day)?.status };
   });
+  const statuses = new Map(rows.map(({ student, status }) => [student.id, status]));
   const changes = rows.flatMap(({ student, day }) => {
     const status = picked[student.id];
     return status && status !== day.mark?.status ? [{ student, day, status }] : [];
@@ -120,24 +120,15 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
   return (
     <Page isList title={t('attendance.title')} subtitle={circle.name} footer={footer}>
       <LeaveGuard dirty={changes.length > 0} leaving={leaving} />
-      <FlashList
-        data={rows}
-        keyExtractor={({ student }) => student.id}
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<Vacancy icon="users" text={t('circle.empty', { about })} />}
-        renderItem={({ item: { student, status } }) => (
-          <MarkRow
-            id={student.id}
-            name={student.name}
-            gender={student.gender}
-            status={status}
-            onlyExcuse={isFuture}
-            onPick={pick}
-          />
-        )}
-      />
+      <SheetContext value={{ statuses, onlyExcuse: isFuture, onPick: pick }}>
+        <List
+          data={students}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={header}
+          ListEmptyComponent={<Vacancy icon="users" text={t('circle.empty', { about })} />}
+          renderItem={renderRow}
+        />
+      </SheetContext>
     </Page>
   );
 }

@@ -1,30 +1,33 @@
 import { ATTENDANCE_STATUSES, type AttendanceStatus, type Gender } from '@tasmee/rules';
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
-import { themed, useLook } from '@/hooks/useLook';
+import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
+import type { StudentFile } from '@/services/records/students';
 import { Icon, Press, Text } from '../kit';
 import { STATUS_LOOKS } from './statuses';
 
-interface Props {
-  id: string;
-  name: string;
-  gender: Gender;
-  status: AttendanceStatus | undefined;
+interface Marking {
+  statuses: Map<string, AttendanceStatus | undefined>;
   onlyExcuse: boolean;
   onPick: (studentId: string, status: AttendanceStatus) => void;
 }
 
-function Toggle({
-  value,
-  chosen,
-  id,
-  gender,
-  onlyExcuse,
-  onPick,
-}: Omit<Props, 'status' | 'name'> & { value: AttendanceStatus; chosen: boolean }) {
+/** Rows read their marks here, past the list, so that a tap redraws only the toggles that it changes. */
+export const SheetContext = createContext<Marking | null>(null);
+
+interface ToggleProps {
+  id: string;
+  gender: Gender;
+  value: AttendanceStatus;
+  chosen: boolean;
+  disabled: boolean;
+  onPick: Marking['onPick'];
+}
+
+const Toggle = memo(function Toggle({ id, gender, value, chosen, disabled, onPick }: ToggleProps) {
   const styles = useStyles();
-  const { palette } = useLook();
   const label = useText().t(`attendance.${value}`, { about: gender });
   const { icon, tone } = STATUS_LOOKS[value];
   const colour = chosen ? 'page' : 'quiet';
@@ -33,9 +36,9 @@ function Toggle({
       role="radio"
       label={label}
       aria-checked={chosen}
-      disabled={onlyExcuse && value !== 'excused'}
+      disabled={disabled}
       onPress={() => onPick(id, value)}
-      style={[styles.toggle, chosen && { backgroundColor: palette[tone] }]}
+      style={[styles.toggle, chosen && styles[tone]]}
     >
       <Icon name={icon} size={15} colour={colour} />
       <Text variant="small" colour={colour} centred>
@@ -43,16 +46,26 @@ function Toggle({
       </Text>
     </Press>
   );
-}
+});
 
-export function MarkRow({ name, status, ...rest }: Props) {
+export function MarkRow({ student: { id, name, gender } }: { student: StudentFile }) {
   const styles = useStyles();
+  const { statuses, onlyExcuse, onPick } = use(SheetContext)!;
+  const status = statuses.get(id);
   return (
     <View style={styles.row}>
       <Text variant="strong">{name}</Text>
       <View role="radiogroup" aria-label={name} style={styles.toggles}>
         {ATTENDANCE_STATUSES.map((value) => (
-          <Toggle key={value} value={value} chosen={value === status} {...rest} />
+          <Toggle
+            key={value}
+            id={id}
+            gender={gender}
+            value={value}
+            chosen={value === status}
+            disabled={onlyExcuse && value !== 'excused'}
+            onPick={onPick}
+          />
         ))}
       </View>
     </View>
@@ -69,4 +82,8 @@ const useStyles = themed((palette) => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.band,
   },
+  good: { backgroundColor: palette.good },
+  warn: { backgroundColor: palette.warn },
+  bad: { backgroundColor: palette.bad },
+  calm: { backgroundColor: palette.calm },
 }));

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Circle, Conversation } from '@tasmee/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useConversations } from '@/hooks/data/useConversations';
 import { useCircleStudents } from '@/hooks/data/useStudents';
 import { useText } from '@/hooks/useText';
-import { Column, Hairline, Icon, Inline, Page, Press, Select, Text, useListPadding, Vacancy } from '../kit';
+import { Column, Icon, Inline, List, Page, Press, Select, Text, Vacancy } from '../kit';
 import { useMoments } from './useMoments';
 
 function ConversationRow({ conversation: { id, kind, name, latest, links } }: { conversation: Conversation }) {
@@ -37,7 +36,6 @@ function ConversationRow({ conversation: { id, kind, name, latest, links } }: { 
 
 function Conversations({ circle, circles }: { circle: Circle; circles: Circle[] }) {
   const { t } = useText();
-  const padding = useListPadding();
   const students = useCircleStudents(circle.id) ?? [];
   // The phone knows who is in the circle, so the list opens before the server answers, and without it.
   const conversations = useConversations(circle.id).data ?? [
@@ -53,12 +51,10 @@ function Conversations({ circle, circles }: { circle: Circle; circles: Circle[] 
     />
   );
   return (
-    <FlashList<Conversation>
+    <List<Conversation>
       data={conversations}
       keyExtractor={({ id }) => id}
-      contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Hairline}
       ListHeaderComponent={picker || null}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
     />

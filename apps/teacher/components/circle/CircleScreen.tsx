@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Circle } from '@tasmee/contract';
 import { managesStudents, type Day, type Gender } from '@tasmee/rules';
 import { router } from 'expo-router';
@@ -17,15 +16,14 @@ import {
   Button,
   Card,
   Column,
-  Hairline,
   Icon,
   Inline,
+  List,
   Notice,
   Page,
   Press,
   RoundButton,
   Text,
-  useListPadding,
   Vacancy,
   Waiting,
 } from '../kit';
@@ -100,7 +98,6 @@ function NoStudents({ circle, about }: { circle: Circle; about: Gender }) {
 function Roster({ circle, students }: { circle: Circle; students: StudentFile[] }) {
   const { t } = useText();
   const { facility, teacher } = useDirectory();
-  const padding = useListPadding();
   const today = useToday();
   const [chosenDay, setChosenDay] = useState<Day | null>(null);
   const [menuOpen, setMenuOpen] = useState(false);
@@ -152,11 +149,9 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
         )
       }
     >
-      <FlashList
+      <List
         data={students}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
         ListHeaderComponent={header || null}
         ListEmptyComponent={<NoStudents circle={circle} about={about} />}
         renderItem={({ item }) => <StudentRow student={item} date={date} />}

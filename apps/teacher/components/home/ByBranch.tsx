@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
-import { Column, Hairline, Section, Select, useListPadding } from '../kit';
+import { Column, Hairline, List, Section, Select } from '../kit';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -30,7 +29,6 @@ export function ByBranch<Item extends { branchId: string | null }>({
 }: Props<Item>) {
   const { t } = useText();
   const { branches, teacher } = useDirectory();
-  const padding = useListPadding();
   const [only, setOnly] = useState<string | null>(null);
 
   const groups = grouped
@@ -56,11 +54,11 @@ export function ByBranch<Item extends { branchId: string | null }>({
   );
 
   return (
-    <FlashList
+    <List
       data={lines}
       keyExtractor={({ key }) => key}
       getItemType={(line) => ('heading' in line ? 'heading' : 'row')}
-      contentContainerStyle={padding}
+      undivided
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap={20}>

@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useText, type Wording } from '@/hooks/useText';
 import { Button } from './Button';
 import { confirm } from './Dialogs';
@@ -44,7 +44,9 @@ export function useLeaving() {
 
 export function LeaveGuard({ dirty, leaving }: { dirty: boolean; leaving: ReturnType<typeof useLeaving> }) {
   const { t } = useText();
-  usePreventRemove(dirty && !leaving.isLeaving, ({ repeat }) => {
+  // Raising the guard redraws every navigator, so the change that raises it is shown first.
+  const guarded = useDeferredValue(dirty) && dirty && !leaving.isLeaving;
+  usePreventRemove(guarded, ({ repeat }) => {
     void mayDiscard(t).then((discard) => discard && leaving.leave(repeat));
   });
   return null;

@@ -1,5 +1,8 @@
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useLook } from '@/hooks/useLook';
+import { stylesBy } from './stylesBy';
+
+const spaced = stylesBy((gap) => ({ gap }));
 
 interface Props extends ViewProps {
   gap?: number;
@@ -8,11 +11,11 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 12, fills, style, ...rest }: Props) {
-  return <View {...rest} style={[{ gap }, fills && styles.fills, style]} />;
+  return <View {...rest} style={[spaced(gap), fills && styles.fills, style]} />;
 }
 
 export function Inline({ gap = 8, fills, wraps, style, ...rest }: Props & { wraps?: boolean }) {
-  return <View {...rest} style={[styles.inline, { gap }, fills && styles.fills, wraps && styles.wraps, style]} />;
+  return <View {...rest} style={[styles.inline, spaced(gap), fills && styles.fills, wraps && styles.wraps, style]} />;
 }
 
 /** Mirrors what is inside it in Arabic. The app's root and each modal need one. */

@@ -22,15 +22,17 @@ export interface FrameProps {
   action?: ReactNode;
   /** Pinned below the content. */
   footer?: ReactNode;
-  /** The content is a list that scrolls by itself, and takes `useListPadding`. */
+  /** The content is a `List`, which scrolls by itself. */
   isList?: boolean;
+  /** The page scrolls back to its top when this changes. */
+  subject?: string;
   children: ReactNode;
 }
 
 export const useListPadding = () => useStyles().padding;
 
 export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactNode; aboveTabs?: boolean }) {
-  const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, children } = props;
+  const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, subject, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const Ground = isList ? AboveKeyboard : View;
@@ -61,7 +63,7 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
             {pinned}
           </>
         ) : (
-          <Scrolling contentStyle={[styles.padding, styles.sections]} footer={pinned}>
+          <Scrolling subject={subject} contentStyle={[styles.padding, styles.sections]} footer={pinned}>
             {children}
           </Scrolling>
         )}

@@ -20,7 +20,7 @@ const setIn = (arabic: boolean) =>
 
 const SCRIPTS = { arabic: setIn(true), latin: setIn(false) };
 
-const useColours = themed(
+export const useColours = themed(
   (palette) =>
     Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])) as Record<
       keyof Palette,

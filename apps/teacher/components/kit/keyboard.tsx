@@ -5,9 +5,10 @@ import {
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ScrollingProps } from './ScrollingProps';
+import { useTopOnChange, type ScrollingProps } from './scrolling';
 
 export { KeyboardProvider };
 
@@ -21,12 +22,14 @@ export function AboveKeyboard(props: Pick<ViewProps, 'style' | 'children'>) {
 }
 
 /** Scrolls the field being typed in into view, over a footer that rides on the keyboard. */
-export function Scrolling({ contentStyle, footer, children }: ScrollingProps) {
+export function Scrolling({ contentStyle, footer, subject, children }: ScrollingProps) {
+  const ref = useTopOnChange<KeyboardAwareScrollViewRef>(subject);
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         keyboardShouldPersistTaps="handled"
         // A number pad on iOS has no key that closes it.
         keyboardDismissMode="interactive"

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { ayahsInSurah, isSameAyah, runsInDirection, surahName, type Ayah, type Direction } from '@tasmee/rules';
 import { useState } from 'react';
 import { RADIUS, SIDE } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
-import { Button, Inline, Press, Sheet, Text, useListPadding } from '../kit';
+import { Button, Inline, List, Press, Sheet, Text } from '../kit';
 import { SurahList } from './SurahList';
 
 const COLUMNS = 5;
@@ -23,7 +22,6 @@ export interface AyahSheetProps {
 export function AyahSheet({ title, value, onPick, onClose, nearby, after }: AyahSheetProps) {
   const { t, locale } = useText();
   const styles = useStyles();
-  const padding = useListPadding();
   const [surah, setSurah] = useState(nearby ? value?.surah : undefined);
   const offers = (to: Ayah) => !after || runsInDirection({ from: after.from, to }, after.direction);
 
@@ -51,12 +49,12 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
           onPress={() => setSurah(undefined)}
         />
       </Inline>
-      <FlashList
+      <List
         data={ayahs}
         numColumns={COLUMNS}
         keyExtractor={({ ayah }) => String(ayah)}
         initialScrollIndex={Math.max(0, ayahs.findIndex(isChosen) - 6 * COLUMNS) || undefined}
-        contentContainerStyle={padding}
+        undivided
         renderItem={({ item }) => (
           <Press
             role="button"

@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { ayahsInSurah, juzOf, searchSurahs, surahName } from '@tasmee/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDE } from '@/constants/metrics';
 import { useText } from '@/hooks/useText';
-import { Hairline, Input, Row, useListPadding, Vacancy } from '../kit';
+import { Input, List, Row, Vacancy } from '../kit';
 
 export function SurahList({ onPick, offers }: { onPick: (surah: number) => void; offers: (surah: number) => boolean }) {
   const { t, locale, format } = useText();
   const [query, setQuery] = useState('');
-  const padding = useListPadding();
   const line = (surah: number) =>
     t('mushaf.surahLine', { verses: format.amount('verses', ayahsInSurah(surah)), juz: juzOf({ surah, ayah: 1 }) });
   return (
@@ -23,13 +21,10 @@ export function SurahList({ onPick, offers }: { onPick: (surah: number) => void;
           onChange={setQuery}
         />
       </View>
-      <FlashList
+      <List
         key={query}
         data={searchSurahs(query).filter(offers)}
         keyExtractor={String}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
         ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
         renderItem={({ item: surah }) => (
           <Row

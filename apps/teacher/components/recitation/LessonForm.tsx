@@ -8,7 +8,6 @@ import {
   showsQuantity,
   type Day,
 } from '@tasmee/rules';
-import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useDraft } from '@/hooks/useDraft';
 import { useText } from '@/hooks/useText';
@@ -44,6 +43,7 @@ import { PortionCard } from './PortionCard';
 import { ReviewFold } from './ReviewFold';
 import { SlipCounters } from './SlipCounters';
 import { useLessonSave } from './useLessonSave';
+import { useTurn } from './useTurn';
 
 interface Props {
   student: StudentFile;
@@ -59,9 +59,8 @@ interface Props {
 export function LessonForm({ student, date, lesson, heading, onNext, onHold }: Props) {
   const { t, format, problem, failure } = useText();
   const { gradingMode } = useDirectory().facility;
-  const [stopped, setStopped] = useState<string | null>(null);
+  const { stopped, setStopped, once, guard } = useTurn(student.id);
   const kept = useDraft<Draft>(draftKey(student.id, date), (error) => setStopped(failure(error)));
-  const saving = useRef(false);
   const record = useLessonSave(student, date, lesson);
 
   const day = dayIn(student.history.days, date);
@@ -79,16 +78,14 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
     kept.change(next);
   }
 
-  async function finish(work: () => Promise<void>, then: () => void) {
-    if (saving.current) return;
-    saving.current = true;
-    onHold(true);
-    await kept.settle(work).then(then, (error: unknown) => {
-      saving.current = false;
+  const finish = (work: () => Promise<void>, then: () => void) =>
+    once(() => {
+      onHold(true);
+      return kept.settle(work);
+    }, then).catch((error: unknown) => {
       onHold(false);
       setStopped(failure(error));
     });
-  }
 
   async function save(entered: Draft, then: () => void) {
     const { pages, reviews } = entered;
@@ -126,14 +123,14 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
   const footer = (
     <>
       {stopped && <Notice tone="bad" text={stopped} />}
-      <Inline>
+      <Inline style={guard}>
         <Button fills kind="soft" label={t('common.save')} disabled={away} onPress={() => void save(draft, goBack)} />
         <Button fills label={t('recitation.saveAndNext')} disabled={away} onPress={() => void save(draft, onNext)} />
       </Inline>
     </>
   );
   return (
-    <Page {...heading} footer={footer}>
+    <Page {...heading} footer={footer} subject={student.id}>
       {away && day.mark && <AwayNotice student={student} date={date} mark={day.mark} />}
       {lesson.saved && (
         <SavedNotice student={student} day={day} saved={lesson.saved}>
@@ -155,11 +152,11 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
         </SavedNotice>
       )}
       <PortionCard {...parts} />
-      {opensOnReview && <RowGroup>{reviewFolds}</RowGroup>}
+      {opensOnReview && <RowGroup key={student.id}>{reviewFolds}</RowGroup>}
       {(!opensOnReview || draft.pages !== 0) && (
         <SlipCounters slips={draft} figures={figures} onChange={(slips) => change({ ...draft, ...slips })} />
       )}
-      <Inline wraps>
+      <Inline wraps style={guard}>
         <Button
           compact
           fills
@@ -179,7 +176,7 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
         />
         <Button compact fills kind="soft" icon="skip-forward" label={t('recitation.skip')} onPress={onNext} />
       </Inline>
-      <RowGroup>
+      <RowGroup key={`folds ${student.id}`}>
         {!opensOnReview && reviewFolds}
         <Fold icon="edit-3" title={t('recitation.note')} detail={draft.note.slice(0, 80)}>
           <Field

@@ -1,6 +1,7 @@
 import type { Circle } from '@tasmee/contract';
+import type { Day } from '@tasmee/rules';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useCircleStudents } from '@/hooks/data/useStudents';
 import { useToday } from '@/hooks/data/useToday';
@@ -14,24 +15,17 @@ import { WithStudent } from '../shell/Subjects';
 import { LessonForm } from './LessonForm';
 import { SavedNotice } from './LessonNotices';
 
-/** Hears one student after another on the same screen, which is quicker than opening a screen for each. */
-function Hearing({ circle, student: first }: { circle: Circle; student: StudentFile }) {
-  const { t, format, problem } = useText();
-  const { facility } = useDirectory();
-  const date = useFormDay();
-  const today = useToday();
-  const students = useCircleStudents(circle.id) ?? [];
-  const [currentId, setCurrentId] = useState(first.id);
-  const [held, setHeld] = useState<StudentFile | null>(null);
-  const student = held ?? students.find(({ id }) => id === currentId) ?? first;
-  const lesson = lessonOf(student, date, facility);
+interface TurnProps {
+  student: StudentFile;
+  date: Day;
+  onNext: () => void;
+  onHold: (student: StudentFile | null) => void;
+}
 
-  function next() {
-    const following = nextToRecite(students, date, student.id);
-    if (!following) return goBack();
-    setCurrentId(following.id);
-    setHeld(null);
-  }
+function Turn({ student, date, onNext, onHold }: TurnProps) {
+  const { t, format, problem } = useText();
+  const today = useToday();
+  const lesson = lessonOf(student, date, useDirectory().facility);
 
   const openDetails = () => router.push(`/student/${student.id}`);
   const heading = {
@@ -43,13 +37,12 @@ function Hearing({ circle, student: first }: { circle: Circle; student: StudentF
   if (!lesson.saved || lesson.saved.enteredOn === today) {
     return (
       <LessonForm
-        key={student.id}
         student={student}
         date={date}
         lesson={lesson}
         heading={heading}
-        onNext={next}
-        onHold={(hold) => setHeld(hold ? student : null)}
+        onNext={onNext}
+        onHold={(hold) => onHold(hold ? student : null)}
       />
     );
   }
@@ -63,6 +56,23 @@ function Hearing({ circle, student: first }: { circle: Circle; student: StudentF
       <Notice icon="lock" text={problem('same_day_only')} />
     </Page>
   );
+}
+
+/** Hears one student after another in the same form, which is quicker than opening a screen for each. */
+function Hearing({ circle, student: first }: { circle: Circle; student: StudentFile }) {
+  const date = useFormDay();
+  const students = useCircleStudents(circle.id) ?? [];
+  const [currentId, setCurrentId] = useState(first.id);
+  const [held, setHeld] = useState<StudentFile | null>(null);
+  const student = held ?? students.find(({ id }) => id === currentId) ?? first;
+  const followingId = nextToRecite(students, date, student.id)?.id;
+
+  const next = useCallback(() => {
+    if (!followingId) return goBack();
+    setCurrentId(followingId);
+    setHeld(null);
+  }, [followingId]);
+  return <Turn student={student} date={date} onNext={next} onHold={setHeld} />;
 }
 
 export const RecitationScreen = () => <WithStudent screen={Hearing} />;

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Circle, RosterResult } from '@tasmee/contract';
 import type { Gender } from '@tasmee/rules';
 import { useState } from 'react';
@@ -8,8 +7,8 @@ import { circleGender } from '@/services/records/people';
 import {
   Button,
   Column,
-  Hairline,
   LeaveGuard,
+  List,
   mayDiscard,
   Notice,
   Page,
@@ -20,7 +19,6 @@ import {
   Text,
   toast,
   useLeaving,
-  useListPadding,
   Vacancy,
 } from '../kit';
 import { AyahSheet } from '../mushaf/AyahSheet';
@@ -33,7 +31,6 @@ const SKIPS_SHOWN = 3;
 /** The first few skipped rows, and the rest a tap away. */
 function SkippedRows({ skipped }: Pick<RosterResult, 'skipped'>) {
   const { t } = useText();
-  const padding = useListPadding();
   const [open, setOpen] = useState(false);
   const title = t('roster.skipped', { count: skipped.length });
   const lines = skipped.slice(0, SKIPS_SHOWN).map(({ row, message }) => `${t('roster.row', { row })}: ${message}`);
@@ -46,11 +43,9 @@ function SkippedRows({ skipped }: Pick<RosterResult, 'skipped'>) {
       </Notice>
       {open && (
         <Sheet isList title={title} onClose={() => setOpen(false)}>
-          <FlashList
+          <List
             data={skipped}
             keyExtractor={({ row }) => String(row)}
-            contentContainerStyle={padding}
-            ItemSeparatorComponent={Hairline}
             renderItem={({ item: { row, message } }) => <Row title={t('roster.row', { row })} detail={message} />}
           />
         </Sheet>
@@ -68,7 +63,6 @@ interface Props {
 export function ListPreview({ circle, list, onBack }: Props) {
   const { t } = useText();
   const { facility } = useDirectory();
-  const padding = useListPadding();
   const leaving = useLeaving();
   const [placing, setPlacing] = useState<Candidate | null>(null);
   const genderOf = (students: { gender?: Gender }[]) =>
@@ -108,12 +102,9 @@ export function ListPreview({ circle, list, onBack }: Props) {
       footer={chosen.length > 0 && <Submit form={form} label={t('roster.add', { count: chosen.length, about })} />}
     >
       <LeaveGuard dirty={candidates.length > 0} leaving={leaving} />
-      <FlashList
+      <List
         data={candidates}
         keyExtractor={({ row }) => String(row)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={padding}
-        ItemSeparatorComponent={Hairline}
         ListHeaderComponent={header}
         ListEmptyComponent={<Vacancy icon="users" text={t('roster.nobody')} />}
         renderItem={({ item }) => (

@@ -1,12 +1,14 @@
 import { router, type Href } from 'expo-router';
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ComponentProps } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { TextKey } from '@/services/i18n/translate';
 import { Icon, Press, Text, type IconName } from '../kit';
+import { Layers } from './Layers';
 
 const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
   { name: 'index', href: '/', icon: 'home', title: 'home.title' },
@@ -14,14 +16,14 @@ const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
   { name: 'settings', href: '/settings', icon: 'settings', title: 'settings.title' },
 ];
 
-function TabBar({ state }: BottomTabBarProps) {
+function TabBar({ shown }: { shown?: string }) {
   const styles = useStyles();
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
       {TABS.map(({ name, href, icon, title }) => {
-        const current = state.routes[state.index]?.name === name;
+        const current = shown === name;
         const colour = current ? 'ink' : 'quiet';
         return (
           <Press
@@ -43,9 +45,20 @@ function TabBar({ state }: BottomTabBarProps) {
   );
 }
 
+const barFor = ({ state }: { state: { index: number; routes: { name: string }[] } }) => (
+  <TabBar shown={state.routes[state.index]?.name} />
+);
+
+const inBrowser: ComponentProps<typeof Tabs>['layout'] = ({ state, descriptors }) => (
+  <>
+    <Layers state={state} descriptors={descriptors} />
+    {barFor({ state })}
+  </>
+);
+
 export function MainTabs() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs screenOptions={{ headerShown: false }} tabBar={barFor} layout={Platform.OS === 'web' ? inBrowser : undefined}>
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

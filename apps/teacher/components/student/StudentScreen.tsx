@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Circle } from '@tasmee/contract';
 import { managesStudents } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useHistory } from '@/hooks/data/useHistory';
 import { useToday } from '@/hooks/data/useToday';
+import { useAfterOpening } from '@/hooks/useAfterOpening';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
@@ -13,14 +13,13 @@ import {
   Button,
   Column,
   FailureNotice,
-  Hairline,
   Inline,
+  List,
   Page,
   RoundButton,
   Row,
   RowGroup,
   Section,
-  useListPadding,
   Vacancy,
 } from '../kit';
 import { WithStudent } from '../shell/Subjects';
@@ -40,7 +39,7 @@ interface Props {
   circle: Circle;
 }
 
-function Overview({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof typeof SHEETS) => void }) {
+function Overview({ student, circle }: Props) {
   const { t, format } = useText();
   const words = useRecordText();
   const today = useToday();
@@ -48,11 +47,10 @@ function Overview({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof t
   const { share } = useShare();
   const { onPlan } = useOutlook(student, circle);
   const { id, gender: about, standing, parentName, parentContact } = student;
-  const manages = managesStudents(circle.access);
   const portion = standing.nextPortion ? words.portion(standing.nextPortion) : t('recitation.endOfMushaf', { about });
 
   return (
-    <Column gap={20}>
+    <>
       <LevelCard student={student} circle={circle} />
       <Inline wraps>
         <Button
@@ -81,7 +79,18 @@ function Overview({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof t
       <Section title={t('student.last30')}>
         <AttendanceCalendar student={student} today={today} finish={onPlan} />
       </Section>
-      <ProgressChart student={student} today={today} />
+    </>
+  );
+}
+
+/** What lies below the screen's edge when it opens. */
+function Further({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof typeof SHEETS) => void }) {
+  const { t } = useText();
+  const { id } = student;
+  const manages = managesStudents(circle.access);
+  return (
+    <>
+      <ProgressChart student={student} today={useToday()} />
       <RowGroup>
         {manages && (
           <Row icon="sliders" title={t('student.editPlan')} onPress={() => router.push(`/student/${id}/edit`)} />
@@ -92,15 +101,15 @@ function Overview({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof t
       </RowGroup>
       {circle.access === 'teacher' && <LinkCard student={student} />}
       <Section title={t('student.history')} />
-    </Column>
+    </>
   );
 }
 
 function Details({ student, circle }: Props) {
   const { t } = useText();
-  const padding = useListPadding();
   const history = useHistory(student);
   const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
+  const whole = useAfterOpening();
   const OpenSheet = open && SHEETS[open];
 
   const edit = managesStudents(circle.access) && (
@@ -120,15 +129,18 @@ function Details({ student, circle }: Props) {
   );
   return (
     <Page isList title={student.name} subtitle={circle.name} action={edit}>
-      <FlashList
-        data={history.lines}
+      <List
+        data={whole ? history.lines : []}
         keyExtractor={({ key }) => key}
-        contentContainerStyle={padding}
         maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={Hairline}
-        ListHeaderComponent={<Overview student={student} circle={circle} onOpen={setOpen} />}
-        ListEmptyComponent={history.hasOlder ? null : <Vacancy icon="clock" text={t('student.noHistory')} />}
-        ListFooterComponent={older}
+        ListHeaderComponent={
+          <Column gap={20}>
+            <Overview student={student} circle={circle} />
+            {whole && <Further student={student} circle={circle} onOpen={setOpen} />}
+          </Column>
+        }
+        ListEmptyComponent={history.hasOlder || !whole ? null : <Vacancy icon="clock" text={t('student.noHistory')} />}
+        ListFooterComponent={whole ? older : null}
         renderItem={({ item }) => <HistoryRow line={item} student={student} />}
       />
       {OpenSheet && <OpenSheet student={student} circle={circle} onClose={() => setOpen(null)} />}

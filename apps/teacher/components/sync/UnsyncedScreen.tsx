@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/contexts/SessionContext';
 import { useSyncStatus, useUnsent } from '@/hooks/data/useSync';
 import { useText } from '@/hooks/useText';
 import { countSaves, groupSaves, inState, saveOf, type Delivery, type Unsent } from '@/services/store/unsent';
-import { Button, Inline, Notice, Page, RoundButton, Section, Text, useListPadding, Vacancy } from '../kit';
+import { Button, Inline, List, Notice, Page, RoundButton, Section, Text, Vacancy } from '../kit';
 import { BannerContext } from '../kit/Page';
 import { useShare } from '../shell/useShare';
 import { SaveCard } from './SaveCard';
@@ -42,7 +41,6 @@ function StateHeading({ state, entries }: { state: State; entries: Unsent[] }) {
 
 export function UnsyncedScreen() {
   const { t, failure: wordsFor } = useText();
-  const padding = useListPadding();
   const { syncer } = useAccount();
   const { running, failure } = useSyncStatus();
   const unsent = useUnsent();
@@ -67,12 +65,12 @@ export function UnsyncedScreen() {
   return (
     <BannerContext value={null}>
       <Page isList title={t('sync.title')} action={action} footer={footer}>
-        <FlashList
+        <List
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ key, state }) => (key === state ? 'heading' : 'save')}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={padding}
+          undivided
           ListEmptyComponent={<Vacancy icon="check-circle" text={t('sync.allSynced')} />}
           renderItem={({ item: { key, state, entries } }) => (
             <View style={styles.row}>

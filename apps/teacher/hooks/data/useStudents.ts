@@ -1,18 +1,24 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { Circle } from '@tasmee/contract';
 import type { Day } from '@tasmee/rules';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useAccount, useDirectory } from '@/contexts/SessionContext';
 import { readCircle, readDayCounts, readStudent, type StudentFile } from '@/services/records/students';
-import type { Store } from '@/services/store';
 import { keepCircle } from '@/services/sync/pull';
 import { LOCAL, queryClient } from './queryClient';
 
-// The store says when to read again, and itself keeps unchanged students identical.
-const local = { staleTime: Infinity, structuralSharing: false, throwOnError: true } as const;
-
-const circleQuery = (store: Store, circleId: string) =>
-  queryOptions({ ...local, queryKey: [LOCAL, 'circle', circleId], queryFn: () => readCircle(store, circleId) });
+/** A covered screen keeps its reads fresh, but is not redrawn until it shows again. */
+function useLocal<Data>(options: UseQueryOptions<Data>): Data | undefined {
+  return useQuery({
+    ...options,
+    // The store says when to read again, and itself keeps unchanged students identical.
+    staleTime: Infinity,
+    structuralSharing: false,
+    throwOnError: true,
+    notifyOnChangeProps: useIsFocused() ? ['data'] : [],
+  }).data;
+}
 
 /** Undefined once it is out of reach. */
 export function useCircle(circleId: string | undefined): Circle | undefined {
@@ -25,7 +31,7 @@ export function useCircleStudents(circleId: string): StudentFile[] | undefined {
   useEffect(() => {
     void keepCircle(store, circleId).then((added) => (added ? syncer.sync() : null));
   }, [store, syncer, circleId]);
-  return useQuery(circleQuery(store, circleId)).data;
+  return useLocal({ queryKey: [LOCAL, 'circle', circleId], queryFn: () => readCircle(store, circleId) });
 }
 
 function studentInReadCircles(id: string): StudentFile | undefined {
@@ -38,18 +44,17 @@ function studentInReadCircles(id: string): StudentFile | undefined {
 /** Undefined while being read; null if archived or out of reach. */
 export function useStudent(id: string): StudentFile | null | undefined {
   const { store } = useAccount();
-  return useQuery<StudentFile | null>({
-    ...local,
+  return useLocal<StudentFile | null>({
     queryKey: [LOCAL, 'student', id],
     queryFn: () => readStudent(store, id),
     initialData: () => studentInReadCircles(id),
     // Kept unwatched, it would open the next form on figures from before the last save.
     gcTime: 0,
-  }).data;
+  });
 }
 
 /** By circle id. A circle is missing where it has no students, or this phone does not hold them. */
 export function useDayCounts(date: Day) {
   const { store } = useAccount();
-  return useQuery({ ...local, queryKey: [LOCAL, 'counts', date], queryFn: () => readDayCounts(store, date) }).data;
+  return useLocal({ queryKey: [LOCAL, 'counts', date], queryFn: () => readDayCounts(store, date) });
 }

@@ -1,8 +1,10 @@
+import Feather from '@expo/vector-icons/Feather';
 import { loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
 export const loadFonts = (): Promise<void> =>
   loadAsync({
+    ...Feather.font,
     'Inter-Regular': require('@/assets/fonts/Inter-Regular.ttf'),
     'Inter-Bold': require('@/assets/fonts/Inter-Bold.ttf'),
     'Naskh-Regular': require('@/assets/fonts/NotoNaskhArabic-Regular.ttf'),

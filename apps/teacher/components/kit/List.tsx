@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useAfterOpening } from '@/hooks/useAfterOpening';
+import { Hairline } from './Card';
+import { useListPadding } from './Page';
+
+// The default draws two rows at a time, and measures the page after each pair.
+const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
+
+/** A page's scrolling rows, divided by hairlines unless `undivided`. It opens with only the rows that show. */
+export function List<Item>({ undivided, ...list }: FlashListProps<Item> & { undivided?: boolean }) {
+  return (
+    <FlashList
+      contentContainerStyle={useListPadding()}
+      ItemSeparatorComponent={undivided ? undefined : Hairline}
+      keyboardShouldPersistTaps="handled"
+      drawDistance={useAfterOpening() ? 250 : 0}
+      overrideProps={WHOLE_SCREEN}
+      {...list}
+    />
+  );
+}
