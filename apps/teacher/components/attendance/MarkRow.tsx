@@ -1,11 +1,10 @@
 import { ATTENDANCE_STATUSES, type AttendanceStatus, type Gender } from '@tasmee/rules';
 import { createContext, memo, use } from 'react';
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { Icon, Press, Text } from '../kit';
+import { Box, Icon, Press, Text } from '../kit';
 import { STATUS_LOOKS } from './statuses';
 
 interface Marking {
@@ -53,9 +52,9 @@ export function MarkRow({ student: { id, name, gender } }: { student: StudentFil
   const { statuses, onlyExcuse, onPick } = use(SheetContext)!;
   const status = statuses.get(id);
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text variant="strong">{name}</Text>
-      <View role="radiogroup" aria-label={name} style={styles.toggles}>
+      <Box role="radiogroup" aria-label={name} style={styles.toggles}>
         {ATTENDANCE_STATUSES.map((value) => (
           <Toggle
             key={value}
@@ -67,8 +66,8 @@ export function MarkRow({ student: { id, name, gender } }: { student: StudentFil
             onPick={onPick}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
-import { Column, Hairline, List, Section, Select } from '../kit';
+import { Box, Column, Hairline, List, Section, Select } from '../kit';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -70,9 +70,9 @@ export function ByBranch<Item extends { branchId: string | null }>({
       ListFooterComponentStyle={styles.apart}
       renderItem={({ item: line }) =>
         'heading' in line ? (
-          <View style={styles.apart}>
+          <Box style={styles.apart}>
             <Section title={line.heading} />
-          </View>
+          </Box>
         ) : (
           <>
             {renderRow(line.item)}

@@ -1,31 +1,32 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { RADIUS, SHADOW } from '@/constants/metrics';
 import { themed, useLook } from '@/hooks/useLook';
 import { Column, Inline } from './Layout';
+import { Box } from './plain';
+import type { BoxProps } from './PlainProps';
 import { Text } from './Text';
 
-export function Card({ kind = 'plain', style, ...rest }: ViewProps & { kind?: 'plain' | 'lead' | 'tinted' }) {
+export function Card({ kind = 'plain', style, ...rest }: BoxProps & { kind?: 'plain' | 'lead' | 'tinted' }) {
   const styles = useStyles();
-  return <View {...rest} style={[styles.padded, styles[kind], style]} />;
+  return <Box {...rest} style={[styles.padded, styles[kind], style]} />;
 }
 
 export function Hairline() {
-  return <View style={useStyles().hairline} />;
+  return <Box style={useStyles().hairline} />;
 }
 
 /** Rows in one card, divided by hairlines. */
 export function RowGroup({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={[styles.plain, styles.group]}>
+    <Box style={[styles.plain, styles.group]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={typeof row === 'object' && 'key' in row ? row.key : index}>
           {index > 0 && <Hairline />}
           {row}
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { toneColours, type Tone } from '@/constants/palette';
 import { themed, useLook } from '@/hooks/useLook';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Press } from './Press';
 import { Text } from './Text';
 
@@ -11,12 +11,12 @@ export function Chip({ label, icon, tone = 'plain' }: { label: string; icon?: Ic
   const { palette } = useLook();
   const colour = tone === 'plain' ? 'ink' : tone;
   return (
-    <View style={[styles.chip, tone !== 'plain' && { backgroundColor: toneColours(palette, tone).wash }]}>
+    <Box style={[styles.chip, tone !== 'plain' && { backgroundColor: toneColours(palette, tone).wash }]}>
       {icon && <Icon name={icon} size={13} colour={colour} />}
       <Text variant="small" colour={colour}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

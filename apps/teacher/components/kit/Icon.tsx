@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Palette } from '@/constants/palette';
 import { useLook } from '@/hooks/useLook';
-import { Glyphs } from './plain';
+import { Words } from './plain';
 import { stylesBy } from './stylesBy';
 import { useColours } from './Text';
 
@@ -17,9 +17,13 @@ const sized = stylesBy((size) => ({ fontFamily: Feather.getFontFamily(), fontSiz
 export function Icon({ name, size = 18, colour = 'ink' }: { name: IconName; size?: number; colour?: keyof Palette }) {
   const mirrored = useLook().rtl && POINTS_SOMEWHERE.test(name);
   return (
-    <Glyphs style={[sized(size), useColours()[colour], mirrored && styles.mirrored]}>
+    <Words
+      aria-hidden
+      allowFontScaling={false}
+      style={[sized(size), useColours()[colour], mirrored && styles.mirrored]}
+    >
       {String.fromCodePoint(Feather.glyphMap[name] as number)}
-    </Glyphs>
+    </Words>
   );
 }
 

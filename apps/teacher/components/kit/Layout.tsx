@@ -1,21 +1,23 @@
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useLook } from '@/hooks/useLook';
+import { Box } from './plain';
+import type { BoxProps } from './PlainProps';
 import { stylesBy } from './stylesBy';
 
 const spaced = stylesBy((gap) => ({ gap }));
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: number;
   /** Takes the rest of its parent. */
   fills?: boolean;
 }
 
 export function Column({ gap = 12, fills, style, ...rest }: Props) {
-  return <View {...rest} style={[spaced(gap), fills && styles.fills, style]} />;
+  return <Box {...rest} style={[spaced(gap), fills && styles.fills, style]} />;
 }
 
 export function Inline({ gap = 8, fills, wraps, style, ...rest }: Props & { wraps?: boolean }) {
-  return <View {...rest} style={[styles.inline, spaced(gap), fills && styles.fills, wraps && styles.wraps, style]} />;
+  return <Box {...rest} style={[styles.inline, spaced(gap), fills && styles.fills, wraps && styles.wraps, style]} />;
 }
 
 /** Mirrors what is inside it in Arabic. The app's root and each modal need one. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { toneColours, type Tone } from '@/constants/palette';
 import { themed, useLook } from '@/hooks/useLook';
@@ -7,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Inline } from './Layout';
+import { Box } from './plain';
 import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
@@ -60,9 +61,9 @@ export function Vacancy({ icon, text, children }: { icon: IconName; text: string
   const styles = useStyles();
   return (
     <Column gap={16} style={styles.vacancy}>
-      <View style={styles.disc}>
+      <Box style={styles.disc}>
         <Icon name={icon} size={26} colour="quiet" />
-      </View>
+      </Box>
       <Text colour="quiet" centred>
         {text}
       </Text>

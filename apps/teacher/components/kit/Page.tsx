@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
@@ -8,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
 import { AboveKeyboard, Scrolling } from './keyboard';
 import { Column, Inline } from './Layout';
+import { Box } from './plain';
 import { Text } from './Text';
 
 /** What every page shows under its header: the state of the sync. */
@@ -35,14 +35,14 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
   const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, subject, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const Ground = isList ? AboveKeyboard : View;
-  const pinned = !!footer && <View style={styles.footer}>{footer}</View>;
+  const Ground = isList ? AboveKeyboard : Box;
+  const pinned = !!footer && <Box style={styles.footer}>{footer}</Box>;
   return (
     <Ground style={styles.page}>
-      <View style={[styles.column, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
+      <Box style={[styles.column, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
         {title !== undefined && (
           <Inline style={styles.header}>
-            <View style={styles.corner}>{leading}</View>
+            <Box style={styles.corner}>{leading}</Box>
             <Column fills gap={0}>
               <Text role="heading" aria-level={1} variant="section" centred numberOfLines={subtitle ? 1 : 2}>
                 {title}
@@ -53,13 +53,13 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
                 </Text>
               )}
             </Column>
-            <View style={styles.corner}>{action}</View>
+            <Box style={styles.corner}>{action}</Box>
           </Inline>
         )}
         {banner}
         {isList ? (
           <>
-            <View style={styles.fills}>{children}</View>
+            <Box style={styles.fills}>{children}</Box>
             {pinned}
           </>
         ) : (
@@ -67,7 +67,7 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
             {children}
           </Scrolling>
         )}
-      </View>
+      </Box>
     </Ground>
   );
 }

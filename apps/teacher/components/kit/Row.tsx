@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { Icon, type IconName } from './Icon';
 import { Column, Inline } from './Layout';
+import { Box } from './plain';
 import { Press } from './Press';
 import { Text } from './Text';
 
@@ -59,7 +59,7 @@ export function Row({ value, onPress, trailing, ...wording }: Props) {
           {content}
         </Press>
       ) : (
-        <View style={[styles.row, styles.fills]}>{content}</View>
+        <Box style={[styles.row, styles.fills]}>{content}</Box>
       )}
       {trailing}
     </Inline>
@@ -75,9 +75,9 @@ export function SwitchRow({
   return (
     <Press role="switch" label={wording.title} aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
       <RowText {...wording} />
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.knob, value && styles.knobOn]} />
-      </View>
+      <Box style={[styles.track, value && styles.trackOn]}>
+        <Box style={[styles.knob, value && styles.knobOn]} />
+      </Box>
     </Press>
   );
 }
@@ -102,13 +102,13 @@ export function Fold({
   const styles = useStyles();
   const [open, setOpen] = useState(startsOpen);
   return (
-    <View>
+    <Box>
       <Press role="button" label={null} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
         <RowText {...wording} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="quiet" />
       </Press>
       {open && <Column style={styles.folded}>{children}</Column>}
-    </View>
+    </Box>
   );
 }
 

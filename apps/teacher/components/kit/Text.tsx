@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Platform, Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { TYPE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { themed, useLook } from '@/hooks/useLook';
 import { typeface } from '@/services/device/fonts';
 import { hasArabic } from '@/services/i18n/bidi';
+import { Words } from './plain';
+import type { WordsProps } from './PlainProps';
 
 export type Variant = keyof typeof TYPE;
 
@@ -37,7 +39,7 @@ const layout = StyleSheet.create({
   shrinks: { flexShrink: 1 },
 });
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: Variant;
   colour?: keyof Palette;
   centred?: boolean;
@@ -53,8 +55,7 @@ export function Text({ variant = 'body', colour = 'ink', centred, fills, style, 
   const script = typeof rest.children === 'string' && hasArabic(rest.children) ? SCRIPTS.arabic : SCRIPTS.latin;
   const width = fills ? layout.fills : layout.shrinks;
   return (
-    <NativeText
-      {...(Platform.OS === 'web' && { dir: direction })}
+    <Words
       {...rest}
       style={[script[variant], colours[colour], layout[direction], width, centred && layout.centred, style]}
     />

@@ -12,6 +12,7 @@ export { Column, Inline } from './Layout';
 export { List } from './List';
 export { FailureNotice, Notice, Vacancy, Waiting } from './Notice';
 export { goBack, Page, type PageProps } from './Page';
+export { Box } from './plain';
 export { Press } from './Press';
 export { Rail } from './Rail';
 export { Fold, Row, SwitchRow } from './Row';

@@ -1,5 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import type { ComponentType } from 'react';
+import { Text, View } from 'react-native';
+import type { BoxProps, WordsProps } from './PlainProps';
 
-export const Glyphs = (props: Pick<TextProps, 'style' | 'children'>) => (
-  <Text {...props} aria-hidden allowFontScaling={false} />
-);
+export const Box: ComponentType<BoxProps> = View;
+
+export const Words: ComponentType<WordsProps> = Text;

@@ -1,9 +1,8 @@
 import { LIMITS, type Slips } from '@tasmee/rules';
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
-import { Icon, Press, Text } from '../kit';
+import { Box, Icon, Press, Text } from '../kit';
 
 interface CounterProps {
   label: string;
@@ -16,16 +15,16 @@ function Counter({ label, spoken: name, value, onChange }: CounterProps) {
   const styles = useStyles();
   const { t } = useText();
   return (
-    <View style={styles.counter}>
+    <Box style={styles.counter}>
       <Press
         role="button"
         label={t('recitation.addOne', { name, value, label })}
         onPress={() => onChange(Math.min(LIMITS.slips, value + 1))}
         style={styles.add}
       >
-        <View style={styles.plus}>
+        <Box style={styles.plus}>
           <Icon name="plus" size={16} colour="quiet" />
-        </View>
+        </Box>
         <Text variant="figure">{value}</Text>
         <Text variant="control" colour="quiet" centred>
           {label}
@@ -40,7 +39,7 @@ function Counter({ label, spoken: name, value, onChange }: CounterProps) {
       >
         <Icon name="minus" />
       </Press>
-    </View>
+    </Box>
   );
 }
 
@@ -65,20 +64,20 @@ export function SlipCounters({ slips, onChange, figures, of }: Props) {
     />
   );
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {counter('mistakes')}
-      <View aria-live="polite" style={styles.figures}>
+      <Box aria-live="polite" style={styles.figures}>
         {figures.map(({ label, value }, index) => (
-          <View key={label} role="group" aria-label={format.line(of, label)} style={styles.figure}>
+          <Box key={label} role="group" aria-label={format.line(of, label)} style={styles.figure}>
             <Text variant={index === 0 ? 'title' : 'strong'}>{value}</Text>
             <Text variant="detail" colour="quiet" centred>
               {label}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {counter('hesitations')}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,13 @@
 import { router, type Href } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { TextKey } from '@/services/i18n/translate';
-import { Icon, Press, Text, type IconName } from '../kit';
+import { Box, Icon, Press, Text, type IconName } from '../kit';
 import { Layers } from './Layers';
 
 const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
@@ -21,7 +21,7 @@ function TabBar({ shown }: { shown?: string }) {
   const { t } = useText();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
+    <Box role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
       {TABS.map(({ name, href, icon, title }) => {
         const current = shown === name;
         const colour = current ? 'ink' : 'quiet';
@@ -41,7 +41,7 @@ function TabBar({ shown }: { shown?: string }) {
           </Press>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -9,13 +9,12 @@ import {
   type AttendanceStatus,
   type Day,
 } from '@tasmee/rules';
-import { View } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { STATUS_LOOKS } from '../attendance/statuses';
-import { Card, Chip, Icon, Inline, Text } from '../kit';
+import { Box, Card, Chip, Icon, Inline, Text } from '../kit';
 
 interface DiscProps {
   text?: string;
@@ -27,7 +26,7 @@ function Disc({ text, status, ring }: DiscProps) {
   const styles = useStyles();
   const attended = status && isAttending(status);
   return (
-    <View
+    <Box
       style={[
         styles.disc,
         !text && styles.small,
@@ -41,15 +40,15 @@ function Disc({ text, status, ring }: DiscProps) {
         </Text>
       )}
       {status && status !== 'present' && (
-        <View style={text ? styles.badge : undefined}>
+        <Box style={text ? styles.badge : undefined}>
           <Icon
             name={STATUS_LOOKS[status].icon}
             size={11}
             colour={!text && attended ? 'page' : STATUS_LOOKS[status].tone}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -77,15 +76,15 @@ export function AttendanceCalendar({
     const status = statuses.get(date);
     const label = format.line(format.dayName(date), status && named(status), date === finish && t('student.finishDay'));
     return date < first ? (
-      <View key={date} style={styles.cell} />
+      <Box key={date} style={styles.cell} />
     ) : (
-      <View key={date} role="img" aria-label={label} style={styles.cell}>
+      <Box key={date} role="img" aria-label={label} style={styles.cell}>
         <Disc
           text={String(Number(date.slice(8)))}
           status={status}
           ring={date === today ? 'today' : date === finish && 'finish'}
         />
-      </View>
+      </Box>
     );
   }
 
@@ -105,16 +104,16 @@ export function AttendanceCalendar({
           <Chip key={status} {...STATUS_LOOKS[status]} label={`${named(status)} ${countOf(status)}`} />
         ))}
       </Inline>
-      <View style={styles.grid}>
+      <Box style={styles.grid}>
         {WEEKDAYS.map((weekday) => (
-          <View key={weekday} aria-hidden style={styles.cell}>
+          <Box key={weekday} aria-hidden style={styles.cell}>
             <Text variant="small" colour="quiet" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {format.shortWeekday(weekday)}
             </Text>
-          </View>
+          </Box>
         ))}
         {dates.map(cell)}
-      </View>
+      </Box>
       <Inline wraps gap={10} aria-hidden>
         {ATTENDANCE_STATUSES.map((status) => key(named(status), { status }))}
         {key(t('calendar.today'), { ring: 'today' })}

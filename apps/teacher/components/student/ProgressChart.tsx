@@ -1,11 +1,10 @@
 import { addDays, daysFromTo, runningTotals, type Day } from '@tasmee/rules';
-import { View } from 'react-native';
 import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
 import { useLook } from '@/hooks/useLook';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { Card, Inline, Section, Text } from '../kit';
+import { Box, Card, Inline, Section, Text } from '../kit';
 
 const [WIDTH, HEIGHT, INSET] = [300, 110, 3];
 
@@ -44,7 +43,7 @@ export function ProgressChart({ student, today }: { student: StudentFile; today:
           {key('achieved', t('student.chartAchieved', { amount: words.pages(achieved, student.course) }))}
           {key('planned', t('student.chartPlanned', { amount: words.pages(planned, student.course) }))}
         </Inline>
-        <View aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
+        <Box aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
             <Polygon
               points={`${x(0)},${y(0)} ${points('achieved')} ${x(dates.length - 1)},${y(0)}`}
@@ -53,7 +52,7 @@ export function ProgressChart({ student, today }: { student: StudentFile; today:
             <Polyline points={points('planned')} fill="none" strokeLinejoin="round" {...strokes.planned} />
             <Polyline points={points('achieved')} fill="none" strokeLinejoin="round" {...strokes.achieved} />
           </Svg>
-        </View>
+        </Box>
         <Inline>
           <Text variant="detail" colour="quiet" fills>
             {format.dayAndMonth(dates[0]!)}

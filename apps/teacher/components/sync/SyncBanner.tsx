@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { RADIUS, SHADOW, SIDE } from '@/constants/metrics';
 import { toneColours } from '@/constants/palette';
 import { useServerInfo } from '@/hooks/data/useServerInfo';
@@ -7,7 +7,7 @@ import { useSyncIsSlow, useSyncStatus, useUnsent } from '@/hooks/data/useSync';
 import { themed, useLook } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { countSaves, inState, isUnsynced } from '@/services/store/unsent';
-import { Icon, Inline, Press, Text } from '../kit';
+import { Box, Icon, Inline, Press, Text } from '../kit';
 
 /**
  * Takes room only for what lasts: a failed sync, or a record that needs the teacher. A save that is simply on its
@@ -36,7 +36,7 @@ export function SyncBanner() {
   const spinner = <ActivityIndicator aria-label={t('sync.syncing')} size="small" color={ink} />;
 
   return (
-    <View style={styles.place} aria-live="polite">
+    <Box style={styles.place} aria-live="polite">
       {!!demo && (
         <Text variant="small" colour="quiet" centred>
           {t('sync.demo')}
@@ -72,7 +72,7 @@ export function SyncBanner() {
           </Inline>
         )
       )}
-    </View>
+    </Box>
   );
 }
 
