@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  appIsStored,
   button,
   choose,
   day,
@@ -116,6 +117,7 @@ test('checks 4 and 5: grade, quantity, progress and days left, which outlast an 
   await expect(row(page, 'Ahmad')).toContainText('15% · 17 days left');
   await expect.poll(async () => (await api('GET', `/students/${students[0].id}`)).positionPages).toBe(3);
 
+  await appIsStored(page);
   await server.stop();
   await page.reload();
   await expect(row(page, 'Ahmad')).toContainText('15% · 17 days left');

@@ -9,9 +9,27 @@ const LONGEST_NAME = {
   ar: 'أم كلثوم بنت عبد الرحمن بن عبد العزيز بن محمد بن إبراهيم حسن',
 };
 
+const findSpilling = () =>
+  [...document.querySelectorAll('[role=button], [role=radio], div:not(:empty, :has(*))')]
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1;
+    })
+    .map((element) => element.textContent);
+
+/** As a phone's text size setting does: words grow, and icons and boxes do not. */
+async function scaleText(factor) {
+  const texts = [...document.querySelectorAll('div:not(:empty, :has(*), [aria-hidden]), input, textarea')];
+  const sizes = texts.map((text) =>
+    ['fontSize', 'lineHeight'].map((name) => [name, `${parseFloat(getComputedStyle(text)[name]) * factor}px`]),
+  );
+  texts.forEach((text, index) => Object.assign(text.style, Object.fromEntries(sizes[index])));
+  await new Promise((resolve) => setTimeout(resolve, 100));
+}
+
 for (const language of ['en', 'ar'] as const) {
   for (const colorScheme of ['light', 'dark'] as const) {
-    // The dark tour doubles as the cramped one: the smallest phone, and the longest names.
+    // The dark tour doubles as the cramped one: the smallest phone, and the longest names. The light one has large text too.
     const cramped = colorScheme === 'dark';
     test(`every screen passes axe and fits its width, in ${language}, ${colorScheme}`, async ({
       server,
@@ -35,15 +53,16 @@ for (const language of ['en', 'ar'] as const) {
         for (const { id, nodes } of violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')) {
           faults.push(`${screen}: ${id} at ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
         }
-        const overflowing = await page.evaluate(() =>
-          [...document.querySelectorAll('[role=button], [role=radio], div[dir]')]
-            .filter(
-              (element) =>
-                element.getBoundingClientRect().left < -1 || element.getBoundingClientRect().right > innerWidth + 1,
-            )
-            .map((element) => element.textContent),
-        );
-        faults.push(...overflowing.map((words) => `${screen}: “${words}” leaves the screen`));
+        const spilling = async (when) =>
+          faults.push(
+            ...(await page.evaluate(findSpilling)).map((words) => `${screen}${when}: “${words}” leaves the screen`),
+          );
+        await spilling('');
+        if (cramped) return;
+        await page.evaluate(scaleText, 2);
+        if (process.env.SCREENSHOTS) await page.screenshot({ path: info.outputPath(`large/${screen}.png`) });
+        await spilling(' at 200% text');
+        await page.evaluate(scaleText, 1 / 2);
       }
       await tour(page, server, language, look, cramped ? LONGEST_NAME[language] : undefined);
       expect(faults).toEqual([]);

@@ -112,6 +112,48 @@ test('a half-entered recitation survives leaving and closing, and a slip can be 
   await stored().toEqual([]);
 });
 
+test('the next student gets a clean form, which the second touch of a double tap does not save', async ({
+  page,
+  server,
+}) => {
+  const { teacher, api, students } = await seedCircle(server);
+  const hearing = (name) => expect(page.getByRole('heading', { name })).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 560 });
+  await signIn(page, teacher);
+  await openCircle(page);
+  await row(page, 'Ahmad').click();
+  await tap(page, /^Mistakes: add one/);
+  await tap(page, 'Skip');
+  await hearing('Bilal');
+  await expect(figure(page, 'Grade')).toContainText('10');
+
+  await tap(page, /^Hesitations: add one/);
+  await tap(page, 'Note');
+  await input(page, 'Note').fill('Too fast');
+  await button(page, 'Save and next').click({ trial: true });
+  await button(page, 'Save and next').evaluate(async (save) => {
+    const { x, y, width, height } = save.getBoundingClientRect();
+    const touch = () => document.elementFromPoint(x + width / 2, y + height / 2).click();
+    const name = [...document.querySelectorAll('[aria-level="2"]')].at(-1);
+    const changed = new Promise((resolve) =>
+      new MutationObserver(resolve).observe(name, { characterData: true, childList: true, subtree: true }),
+    );
+    touch();
+    await changed;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    touch();
+  });
+  await hearing(students[2].name);
+  await expect(input(page, 'Note')).toBeHidden();
+  await tap(page, 'Skip');
+  await hearing('Ahmad');
+  await expect(figure(page, 'Grade')).toContainText('9');
+
+  const recitationsOf = ({ id }) => api('GET', `/students/${id}/recitations`);
+  await expect.poll(() => recitationsOf(students[1])).toMatchObject([{ qualityGrade: 9.5, note: 'Too fast' }]);
+  expect(await recitationsOf(students[2])).toEqual([]);
+});
+
 test('a lesson can be a repeat, not prepared, a second try, a further portion and review', async ({ page, server }) => {
   const { teacher, api, students } = await seedCircle(server, {
     students: ['Ahmad', 'Bilal', 'Hamza'].map((name) => ({ name, ...mulk })),

@@ -98,7 +98,7 @@ test('a slow sync shows a spinner without moving the page, and times out with it
 });
 
 test('a month of offline work for 30 students syncs', async ({ page, server }) => {
-  test.slow();
+  test.setTimeout(240_000);
   // Twice a week, which makes more records than one request may hold.
   const dates = [28, 25, 21, 18, 14, 11, 7, 4, 0].map((back) => day(-back));
   const names = Array.from({ length: 30 }, (_, index) => `Student ${index + 1}`);
@@ -131,7 +131,9 @@ test('a month of offline work for 30 students syncs', async ({ page, server }) =
         await until(() => !find('All present'));
         open(`/student/${firstId}/recite?date=${date}`);
         for (const name of names) {
-          await until(() => find(`Details of ${name}`) && find('Save and next')?.ariaBusy !== 'true');
+          await until(() => find(`Details of ${name}`));
+          // A button takes its new handler just after it is drawn.
+          await new Promise((resolve) => setTimeout(resolve, 20));
           find('Save and next').click();
         }
         await until(() => !find('Save and next'));

@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { launchServer } from '../apps/server/src/testing/process';
-import { builtCommand, expect, goOffline, goOnline, seedCircle, signIn, test } from './support';
+import { builtCommand, expect, goOffline, goOnline, openCircle, seedCircle, signIn, test } from './support';
 
 const SCRIPTS = '_expo/static/js/web';
 const dist = join(builtCommand, '../..');
@@ -68,7 +68,7 @@ test('a new release spares an open page, takes over at the next start and keeps 
       };
     });
     await signIn(page, teacher, server.url);
-    await page.getByRole('button', { name: 'Open Fajr Circle' }).click();
+    await openCircle(page);
     await page.getByRole('button', { name: 'Take attendance' }).click();
     await page.getByRole('button', { name: 'All present' }).click();
     await goOffline(page);

@@ -14,9 +14,12 @@ export async function signIn(
   await expect(field(/^(Password|كلمة المرور)$/)).toBeHidden();
 }
 
-/** Cuts the network, once the app has stored itself as it does within seconds of a first visit. */
+/** The app stores itself within seconds of a first visit. */
+export const appIsStored = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
 export async function goOffline(page: Page): Promise<void> {
-  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await appIsStored(page);
   await page.context().setOffline(true);
 }
 

@@ -20,7 +20,12 @@ export const mark = (page: Page, name: string, status: string) =>
 /** The live grade or quantity on Recitation Entry. */
 export const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
-export const openCircle = (page: Page) => tap(page, /^(Open|فتح) \W?(Fajr|حلقة)/);
+/** Waits for Home to be covered, as it has buttons of the same names. */
+export async function openCircle(page: Page) {
+  const card = /^(Open|فتح) \W?(Fajr|حلقة)/;
+  await tap(page, card);
+  await expect(button(page, card)).toHaveCount(0);
+}
 
 /** From Circle, records an amount for a student and comes back. */
 export async function recite(page: Page, name: string, amount: string, mistakes = 0) {

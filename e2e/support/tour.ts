@@ -14,6 +14,7 @@ const NAMES = {
     other: 'Asr Circle',
     holiday: 'Mid-year break',
     students: ['Ahmad', 'Anas', 'Bilal', 'Hamza', 'Khalid', 'Zaid'],
+    newcomers: ['Idris', 'Umar'],
   },
   ar: {
     teacher: 'خديجة',
@@ -23,6 +24,7 @@ const NAMES = {
     other: 'حلقة العصر',
     holiday: 'إجازة منتصف العام',
     students: ['أسماء', 'حفصة', 'رقية', 'سارة', 'عائشة', 'مريم'],
+    newcomers: ['هند', 'سمية'],
   },
 };
 
@@ -61,7 +63,7 @@ async function seedTour(server: { url: string }, language: Language, longName?: 
     }
     students.push(student);
   }
-  await seedRecitation(api, students[1], 0, { achievedPages: 0.5, hesitations: 1 });
+  await seedRecitation(api, students[1], 0, { achievedPages: 0.5, hesitations: 1, praise: true });
   await seedMark(api, students[3], 0, 'absent');
   await seedMark(api, students[4], 0, 'late');
   await api('POST', `/students/${students[5].id}/archive`);
@@ -77,14 +79,15 @@ export async function tour(
   longName?: string,
 ) {
   const words = createRequire(import.meta.url)(`../../apps/teacher/locales/${language}`).text;
-  const { teacher, circle, students } = await seedTour(server, language, longName);
+  const { api, teacher, circle, students } = await seedTour(server, language, longName);
 
   async function stop(screen: string) {
     await page.getByRole('heading').filter({ hasText: /./ }).first().waitFor();
     await page.waitForFunction(
       () => !document.querySelector('[role=progressbar]') && document.fonts.status === 'loaded',
     );
-    await page.waitForTimeout(150);
+    // What lies below the screen's edge is drawn a moment later.
+    await page.waitForTimeout(300);
     await look(screen);
   }
   const visit = (screen: string, path: string) => page.goto(`/app${path}`).then(() => stop(screen));
@@ -124,8 +127,12 @@ export async function tour(
   await peek('correction', words.student.correct);
   await peek('excuse', words.student.excuse);
   await open('edit-student', words.student.editPlan);
-  for (const screen of ['add-student', 'edit', 'add-many', 'register', 'statistics'])
+  for (const screen of ['add-student', 'edit', 'register', 'statistics'])
     await visit(`circle-${screen}`, `/circle/${circle.id}/${screen}`);
+  await visit('add-many', `/circle/${circle.id}/add-many`);
+  await page.getByRole('textbox').fill([students[1].name, ...NAMES[language].newcomers].join('\n'));
+  await open('import-preview', words.roster.preview);
+  page.once('dialog', (leaving) => leaving.accept());
   await visit('levels', '/levels');
   await peek('level', words.admin.addLevel);
   await peek('grading', words.facility.gradingMode);
@@ -141,6 +148,8 @@ export async function tour(
     'chat',
   ])
     await visit(screen, `/${screen}`);
-  await visit('thread', `/chat/${circle.id}`);
+  await visit('thread', `/chat/${students[1].id}`);
   await visit('not-found', '/nowhere');
+  await page.goto((await api('POST', `/students/${students[1].id}/parent-link`)).url as string);
+  await stop('parent');
 }

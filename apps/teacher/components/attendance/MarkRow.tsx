@@ -73,9 +73,12 @@ export function MarkRow({ student: { id, name, gender } }: { student: StudentFil
 
 const useStyles = themed((palette) => ({
   row: { gap: 6, paddingVertical: 10 },
-  toggles: { flexDirection: 'row', gap: 6 },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   toggle: {
-    flex: 1,
+    // Four to a row, until large text needs more.
+    minWidth: '23%',
+    flexGrow: 1,
+    paddingHorizontal: 2,
     alignItems: 'center',
     paddingVertical: 5,
     borderRadius: RADIUS.control,

@@ -12,6 +12,7 @@ import { Inline } from './Layout';
 import { Press } from './Press';
 import { ChoiceRow } from './Row';
 import { Sheet } from './Sheet';
+import { stylesBy } from './stylesBy';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -26,6 +27,9 @@ interface Props<Value> extends Labelling {
   onChange: (value: Value) => void;
 }
 
+// Nearly equal shares, which give way to a long word in large text.
+const share = stylesBy((segments) => ({ minWidth: `${84 / segments}%` as const }));
+
 export function Segments<Value>({ label, options, value, onChange }: Omit<Props<Value>, 'hint' | 'error'>) {
   const styles = useStyles();
   return (
@@ -37,7 +41,7 @@ export function Segments<Value>({ label, options, value, onChange }: Omit<Props<
           label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.chosen]}
+          style={[styles.segment, share(options.length), option.value === value && styles.chosen]}
         >
           <Text variant="control" colour={option.value === value ? 'page' : 'quiet'} centred>
             {option.label}
@@ -150,7 +154,7 @@ export function WeekdayPicker({ value, onChange, offered = WEEKDAYS, ...labellin
 
 const useStyles = themed((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control + 3, backgroundColor: palette.band },
-  segment: { flex: 1, paddingHorizontal: 4, borderRadius: RADIUS.control },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, borderRadius: RADIUS.control },
   chosen: { backgroundColor: palette.ink },
   picker: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
 }));

@@ -5,6 +5,7 @@ import { useListPadding } from './Page';
 
 // The default draws two rows at a time, and measures the page after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
+const BELOW_HEADER = { paddingBottom: 8 };
 
 /** A page's scrolling rows, divided by hairlines unless `undivided`. It opens with only the rows that show. */
 export function List<Item>({ undivided, ...list }: FlashListProps<Item> & { undivided?: boolean }) {
@@ -12,6 +13,7 @@ export function List<Item>({ undivided, ...list }: FlashListProps<Item> & { undi
     <FlashList
       contentContainerStyle={useListPadding()}
       ItemSeparatorComponent={undivided ? undefined : Hairline}
+      ListHeaderComponentStyle={BELOW_HEADER}
       keyboardShouldPersistTaps="handled"
       drawDistance={useAfterOpening() ? 250 : 0}
       overrideProps={WHOLE_SCREEN}

@@ -37,10 +37,8 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
   const isChosen = (ayah: Ayah) => !!value && isSameAyah(ayah, value);
   return (
     <Sheet isList title={title} subtitle={t('mushaf.edition')} onClose={onClose}>
-      <Inline style={styles.heading}>
-        <Text variant="lead" fills>
-          {surahName(surah, locale)}
-        </Text>
+      <Inline wraps style={styles.heading}>
+        <Text variant="lead">{surahName(surah, locale)}</Text>
         <Button
           compact
           kind="soft"
@@ -76,7 +74,7 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
 }
 
 const useStyles = themed((palette) => ({
-  heading: { paddingHorizontal: SIDE + 4, paddingVertical: 8 },
+  heading: { justifyContent: 'space-between', paddingHorizontal: SIDE + 4, paddingVertical: 8 },
   ayah: { minHeight: 52, margin: 4, borderRadius: RADIUS.control, backgroundColor: palette.band },
   chosen: { backgroundColor: palette.ink },
 }));

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 /** The second touch of a double tap comes within this, and must not save or skip the student who has just come up. */
@@ -10,7 +10,7 @@ export function useTurn(studentId: string) {
   const [settledOn, settleOn] = useState(studentId);
   const saving = useRef(false);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     saving.current = false;
     Keyboard.dismiss();
     const timer = setTimeout(() => {
