@@ -1,14 +1,18 @@
 import { problemOfIssue } from '@tasmee/contract/problems';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ZodType } from 'zod';
 import { Refused } from '@/services/failures';
 import { useText } from './useText';
 
 type Contract = typeof import('@tasmee/contract');
 
+const loadContract = () => import('@tasmee/contract');
+/** The form has been drawn by then, and the first field is not yet filled in. */
+const PRELOAD_MS = 600;
+
 export interface FormOptions<Values, Body> {
   initial: Values;
-  /** The server's own schema. The schemas are loaded at the first submit, to keep them out of the app's start. */
+  /** The server's own schema. The schemas are loaded once a form is open, to keep them out of the app's start. */
   schema: (contract: Contract) => ZodType<Body>;
   /** What was typed, as the request's body. Without it, the values are the body. */
   toBody?: (values: Values) => unknown;
@@ -28,6 +32,12 @@ export function useForm<Values extends object, Body>(options: FormOptions<Values
   const [busy, setBusy] = useState(false);
   const sending = useRef(false);
 
+  useEffect(() => {
+    // A failure shows at the submit, which asks again.
+    const timer = setTimeout(() => void Promise.allSettled([loadContract()]), PRELOAD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const placeOf = (field: PropertyKey | undefined) => {
     const name = String(field).split('.')[0]!;
     return (name in values ? name : '') as keyof Values | '';
@@ -40,7 +50,7 @@ export function useForm<Values extends object, Body>(options: FormOptions<Values
   }
 
   async function check(): Promise<typeof errors> {
-    const result = options.schema(await import('@tasmee/contract')).safeParse(options.toBody?.(values) ?? values);
+    const result = options.schema(await loadContract()).safeParse(options.toBody?.(values) ?? values);
     if (result.success) return options.send(result.data).then(() => ({}));
     const { fieldAt = (path) => path[0] } = options;
     const found = result.error.issues.map((issue) => [

@@ -6,7 +6,7 @@ import { AccountContext, DirectoryContext, PhoneContext, type FacilityDirectory 
 import { followStore, queryClient } from '@/hooks/data/queryClient';
 import { useWatched } from '@/hooks/data/useWatched';
 import type { Phone } from '@/services/session/phone';
-import { startPhone } from '@/services/session/start';
+import { starting } from '@/services/session/start';
 import { askToKeepStorage } from '@/services/store/open';
 import { keepInSync } from '@/services/sync/triggers';
 import { watched } from '@/services/watched';
@@ -42,18 +42,12 @@ function SignedInState({ phone, children }: { phone: Phone; children: ReactNode 
 }
 
 void SplashScreen.preventAutoHideAsync();
-let starting: Promise<Phone> | undefined;
 
 /** Opens the phone's database, and provides whoever is signed in there. */
 export function Session({ children }: { children: ReactNode }) {
-  const [started, setStarted] = useState<{ phone?: Phone; error?: unknown }>();
+  const [started, setStarted] = useState<Awaited<typeof starting>>();
   useEffect(() => {
-    void (starting ??= startPhone())
-      .then(
-        (phone) => setStarted({ phone }),
-        (error: unknown) => setStarted({ error }),
-      )
-      .then(SplashScreen.hideAsync);
+    void starting.then(setStarted).then(SplashScreen.hideAsync);
   }, []);
 
   if (!started) return null;

@@ -1,5 +1,11 @@
 import type { Locale } from '@tasmee/rules';
-import axios, { isAxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { Refused, Unreachable } from '../failures';
 import type { Send } from './request';
 
@@ -41,8 +47,7 @@ function bodyOf(response: AxiosResponse<unknown>): unknown {
   return data;
 }
 
-/** Resolves to a reply's body, and fails with `Refused` or `Unreachable`. */
-export function createSend({ serverUrl, locale, adapter }: Connection, credentials?: Credentials): Send {
+function createHttp({ serverUrl, locale, adapter }: Connection, credentials?: Credentials) {
   const http = axios.create({
     baseURL: serverUrl,
     timeout: TIMEOUT_MS,
@@ -68,7 +73,15 @@ export function createSend({ serverUrl, locale, adapter }: Connection, credentia
     return http.request(Object.assign(config, { renewed: true }));
   });
 
+  return http;
+}
+
+/** Resolves to a reply's body, and fails with `Refused` or `Unreachable`. */
+export function createSend(connection: Connection, credentials?: Credentials): Send {
+  let http: AxiosInstance | undefined;
   return async <Reply>(config: Parameters<Send>[0]) => {
+    // Made at the first call, so that the start does not wait for axios to load.
+    http ??= createHttp(connection, credentials);
     try {
       return bodyOf(await http.request(config)) as Reply;
     } catch (error) {

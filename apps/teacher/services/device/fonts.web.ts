@@ -1,8 +1,10 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { TextStyle } from 'react-native';
 
-/** The text's faces are in the page's own style sheet. */
-export const loadFonts = (): Promise<void> => Feather.loadFont();
+/** Asks for every face before the first screen is laid out, so that it is laid out once. Nothing waits for them. */
+export async function loadFonts(): Promise<void> {
+  void Promise.allSettled([Feather.loadFont(), ...[...document.fonts].map((face) => face.load())]);
+}
 
 export const typeface = (size: number, bold: boolean, _arabic: boolean): TextStyle => ({
   fontFamily: 'Naskh, Inter, system-ui, sans-serif',

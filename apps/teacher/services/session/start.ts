@@ -3,17 +3,28 @@ import { serverAddress } from '../api/address';
 import { setDefaultSend } from '../api/request';
 import { loadFonts } from '../device/fonts';
 import { currentLocale, phoneLocale, setLanguage } from '../i18n';
+import { readDayCounts } from '../records/students';
 import { openPhoneDatabase } from '../store/open';
 import { Phone } from './phone';
 
-/** All that the first screen needs, none of it from the server. */
-export async function startPhone(): Promise<Phone> {
+async function startPhone(): Promise<Phone> {
   const opening = openPhoneDatabase();
   // A failure to open the database is worded in the phone's language, so that must be ready first.
   await Promise.allSettled([opening, setLanguage(phoneLocale()), loadFonts()]);
   const connection = { serverUrl: serverAddress(), locale: currentLocale };
   const phone = await Phone.open(await opening, connection, { now: () => Date.now() });
+  const account = phone.account.get();
   setDefaultSend((config) => (phone.account.get() ?? phone).send(config));
-  await setLanguage(phone.values.get<Locale>('language') ?? phoneLocale());
+  await Promise.all([
+    setLanguage(phone.values.get<Locale>('language') ?? phoneLocale()),
+    // Read now, Home's counts are in its first frame.
+    account && readDayCounts(account.store, phone.clock.today()),
+  ]);
   return phone;
 }
+
+/** All that the first screen needs, none of it from the server. It never rejects, as nothing listens yet. */
+export const starting: Promise<{ phone?: Phone; error?: unknown }> = startPhone().then(
+  (phone) => ({ phone }),
+  (error: unknown) => ({ error }),
+);

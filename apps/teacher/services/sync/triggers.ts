@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import type { Account } from '../session/account';
 import { isPending } from '../store/unsent';
 
-/** Lets the screen answer a save before the sync takes the processor. */
+/** Lets the screen answer a save, or first appear, before the sync takes the processor. */
 const AFTER_SAVE_MS = 400;
 const FIRST_RETRY_MS = 2000;
 const QUIET_MS = 60_000;
@@ -38,7 +38,8 @@ export function keepInSync({ syncer, store }: Account): () => void {
   // Also when the network goes: the banner then says so before the next save, and not because of it.
   const network = addNetworkStateListener(resume);
   const focus = AppState.addEventListener('change', (state) => state === 'active' && resume());
-  resume();
+  // A phone that has nothing to show yet has nothing to wait for.
+  syncIn(store.directory.get() ? AFTER_SAVE_MS : 0);
 
   return () => {
     clearTimeout(timer);

@@ -1,0 +1,3 @@
+// The database opens while the router starts.
+import './services/session/start';
+import 'expo-router/entry';
