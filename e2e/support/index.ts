@@ -10,7 +10,9 @@ export * from './app';
 export * from './screens';
 export * from './seed';
 
-export const builtCommand = fileURLToPath(new URL('../../dist/server/tasmee.js', import.meta.url));
+/** TASMEE_TEST_COMMAND can name an installed package's command instead. */
+export const builtCommand =
+  process.env.TASMEE_TEST_COMMAND ?? fileURLToPath(new URL('../../dist/server/tasmee.js', import.meta.url));
 
 interface Fixtures {
   /** Another phone: a page with storage of its own. */
