@@ -1,8 +1,7 @@
 import type { Circle } from '@tasmee/contract';
-import { attendanceOn, heardOn, isAttending, type AttendanceStatus } from '@tasmee/rules';
+import { attendanceOn, type AttendanceStatus } from '@tasmee/rules';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useSaveMarks } from '@/hooks/data/useSaves';
 import { useToday } from '@/hooks/data/useToday';
 import { useFormDay } from '@/hooks/useFormDay';
 import { useText } from '@/hooks/useText';
@@ -13,8 +12,6 @@ import {
   ask,
   Button,
   Column,
-  confirm,
-  FailureNotice,
   Inline,
   LeaveGuard,
   List,
@@ -22,13 +19,13 @@ import {
   Notice,
   Page,
   Text,
-  toast,
   useLeaving,
   Vacancy,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { DayBar } from './DayBar';
 import { MarkRow, SheetContext } from './MarkRow';
+import { SaveMarks } from './SaveMarks';
 
 const renderRow = ({ item }: { item: StudentFile }) => <MarkRow student={item} />;
 
@@ -37,7 +34,6 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
   const about = circleGender(circle, useDirectory().facility, students);
   const [date, setDate] = useState(useFormDay());
   const [picked, setPicked] = useState<Record<string, AttendanceStatus>>({});
-  const save = useSaveMarks();
   const leaving = useLeaving();
   const isFuture = date > useToday();
 
@@ -76,21 +72,6 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
     setDate(next);
   }
 
-  async function submit() {
-    for (const { student, day, status } of changes) {
-      if (isAttending(status) || !heardOn(day)) continue;
-      const title = t('attendance.heardTitle', { name: student.name, about: student.gender });
-      if (!(await confirm(title, t('attendance.heardText'), t('attendance.markAnyway')))) return;
-    }
-    const marks = changes.map(({ student, status }) => ({ studentId: student.id, date, status }));
-    save.mutate(marks, {
-      onSuccess() {
-        if (marks.length > 0) toast(t('attendance.saved'));
-        leaving.leave();
-      },
-    });
-  }
-
   const header = (
     <Column>
       <DayBar ahead value={date} onChange={(next) => void changeDay(next)} />
@@ -111,14 +92,13 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
       )}
     </Column>
   );
-  const footer = (
-    <>
-      <FailureNotice error={save.error} />
-      <Button label={t('common.save')} busy={save.isPending} onPress={() => void submit()} />
-    </>
-  );
   return (
-    <Page isList title={t('attendance.title')} subtitle={circle.name} footer={footer}>
+    <Page
+      isList
+      title={t('attendance.title')}
+      subtitle={circle.name}
+      footer={<SaveMarks changes={changes} date={date} onSaved={() => leaving.leave()} />}
+    >
       <LeaveGuard dirty={changes.length > 0} leaving={leaving} />
       <SheetContext value={{ statuses, onlyExcuse: isFuture, onPick: pick }}>
         <List

@@ -93,17 +93,25 @@ export function ChoiceRow({ chosen, onPress, ...wording }: Wording & { chosen: b
   );
 }
 
-/** A row that opens to show more. */
+/** A row that opens to show more. It starts afresh when its `subject` changes. */
 export function Fold({
   startsOpen = false,
+  subject,
   children,
   ...wording
-}: Wording & { startsOpen?: boolean; children: ReactNode }) {
+}: Wording & { startsOpen?: boolean; subject?: string; children: ReactNode }) {
   const styles = useStyles();
-  const [open, setOpen] = useState(startsOpen);
+  const [toggled, setToggled] = useState<{ subject?: string; open: boolean }>();
+  const open = toggled && toggled.subject === subject ? toggled.open : startsOpen;
   return (
     <Box>
-      <Press role="button" label={null} aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+      <Press
+        role="button"
+        label={null}
+        aria-expanded={open}
+        onPress={() => setToggled({ subject, open: !open })}
+        style={styles.row}
+      >
         <RowText {...wording} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="quiet" />
       </Press>

@@ -152,7 +152,7 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
         </SavedNotice>
       )}
       <PortionCard {...parts} />
-      {opensOnReview && <RowGroup key={student.id}>{reviewFolds}</RowGroup>}
+      {opensOnReview && <RowGroup>{reviewFolds}</RowGroup>}
       {(!opensOnReview || draft.pages !== 0) && (
         <SlipCounters slips={draft} figures={figures} onChange={(slips) => change({ ...draft, ...slips })} />
       )}
@@ -176,9 +176,9 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
         />
         <Button compact fills kind="soft" icon="skip-forward" label={t('recitation.skip')} onPress={onNext} />
       </Inline>
-      <RowGroup key={`folds ${student.id}`}>
+      <RowGroup>
         {!opensOnReview && reviewFolds}
-        <Fold icon="edit-3" title={t('recitation.note')} detail={draft.note.slice(0, 80)}>
+        <Fold subject={student.id} icon="edit-3" title={t('recitation.note')} detail={draft.note.slice(0, 80)}>
           <Field
             kind="lines"
             label={t('recitation.note')}

@@ -76,6 +76,7 @@ export function ReviewFold(props: Props) {
   const pages = review && reviewPages(review);
   return (
     <Fold
+      subject={props.student.id}
       icon={kind === 'recent' ? 'rotate-ccw' : 'archive'}
       title={t(`recitation.${kind}`)}
       detail={pages === null ? t('recitation.reviewAmount') : !!pages && format.amount('pages', pages)}

@@ -5,9 +5,10 @@ interface Props {
   descriptors: Record<string, { render: () => ReactNode } | undefined>;
 }
 
-const FRAME = { position: 'relative', flex: 1, minHeight: 0 } as const;
+const FRAME = { position: 'relative', zIndex: 0, flex: 1, minHeight: 0 } as const;
 const SHOWN = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column' } as const;
-const COVERED = { ...SHOWN, contentVisibility: 'hidden', pointerEvents: 'none' } as const;
+// Safari before 18 has no `content-visibility`, so a covered screen is also clear, and behind.
+const COVERED = { ...SHOWN, contentVisibility: 'hidden', opacity: 0, zIndex: -1 } as const;
 
 /**
  * A navigator's screens in a browser. The router's own view wraps each in a header, an animation and measurements that
