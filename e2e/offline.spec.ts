@@ -132,8 +132,6 @@ test('a month of offline work for 30 students syncs', async ({ page, server }) =
         open(`/student/${firstId}/recite?date=${date}`);
         for (const name of names) {
           await until(() => find(`Details of ${name}`));
-          // A button takes its new handler just after it is drawn.
-          await new Promise((resolve) => setTimeout(resolve, 20));
           find('Save and next').click();
         }
         await until(() => !find('Save and next'));

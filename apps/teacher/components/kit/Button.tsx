@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, TOUCH } from '@/constants/metrics';
 import { themed, useLook } from '@/hooks/useLook';
+import { useSteady } from '@/hooks/useSteady';
 import { Icon, type IconName } from './Icon';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -27,13 +28,14 @@ interface Props {
 export function Button({ label, spoken, onPress, kind = 'main', icon, compact, fills, busy, disabled }: Props) {
   const styles = useStyles();
   const { palette } = useLook();
+  const press = useSteady(() => !busy && onPress());
   return (
     <Press
       role="button"
       label={spoken ?? label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => !busy && onPress()}
+      onPress={press}
       style={[styles.button, styles[kind], compact && styles.compact, fills && styles.fills]}
     >
       {busy && <ActivityIndicator aria-hidden color={palette[INKS[kind]]} />}
@@ -50,10 +52,11 @@ interface RoundProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
   kind?: 'soft' | 'bare';
 }
 
-export function RoundButton({ icon, kind = 'soft', ...rest }: RoundProps) {
+export function RoundButton({ icon, kind = 'soft', label, disabled, onPress }: RoundProps) {
   const styles = useStyles();
+  const press = useSteady(onPress);
   return (
-    <Press role="button" {...rest} style={[styles.round, styles[kind]]}>
+    <Press role="button" label={label} disabled={disabled} onPress={press} style={[styles.round, styles[kind]]}>
       <Icon name={icon} size={20} />
     </Press>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
+import { useSteady } from '@/hooks/useSteady';
 import { Icon, type IconName } from './Icon';
 import { Column, Inline } from './Layout';
 import { Box } from './plain';
@@ -98,21 +99,18 @@ export function Fold({
   startsOpen = false,
   subject,
   children,
-  ...wording
+  title,
+  detail,
+  icon,
 }: Wording & { startsOpen?: boolean; subject?: string; children: ReactNode }) {
   const styles = useStyles();
   const [toggled, setToggled] = useState<{ subject?: string; open: boolean }>();
   const open = toggled && toggled.subject === subject ? toggled.open : startsOpen;
+  const toggle = useSteady(() => setToggled({ subject, open: !open }));
   return (
     <Box>
-      <Press
-        role="button"
-        label={null}
-        aria-expanded={open}
-        onPress={() => setToggled({ subject, open: !open })}
-        style={styles.row}
-      >
-        <RowText {...wording} />
+      <Press role="button" label={null} aria-expanded={open} onPress={toggle} style={styles.row}>
+        <RowText title={title} detail={detail} icon={icon} />
         <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="quiet" />
       </Press>
       {open && <Column style={styles.folded}>{children}</Column>}

@@ -1,3 +1,4 @@
+import { useSteady } from '@/hooks/useSteady';
 import { useText } from '@/hooks/useText';
 import { Column, Inline, Input, RoundButton, Text } from '../kit';
 
@@ -11,6 +12,7 @@ interface Props {
 
 export function AmountStepper({ label, value, onChange, onStep, error }: Props) {
   const { t } = useText();
+  const type = useSteady(onChange);
   return (
     <Column gap={4}>
       <Inline>
@@ -19,7 +21,7 @@ export function AmountStepper({ label, value, onChange, onStep, error }: Props) 
         </Text>
         <RoundButton icon="minus" label={`${label}: ${t('recitation.less')}`} onPress={() => onStep(-1)} />
         <Column style={{ width: 84 }}>
-          <Input centred kind="decimal" label={label} value={value} onChange={onChange} invalid={!!error} />
+          <Input centred kind="decimal" label={label} value={value} onChange={type} invalid={!!error} />
         </Column>
         <RoundButton icon="plus" label={`${label}: ${t('recitation.more')}`} onPress={() => onStep(1)} />
       </Inline>

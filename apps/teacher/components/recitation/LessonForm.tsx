@@ -10,6 +10,7 @@ import {
 } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useDraft } from '@/hooks/useDraft';
+import { useSteady } from '@/hooks/useSteady';
 import { useText } from '@/hooks/useText';
 import { percent } from '@/services/i18n/format';
 import {
@@ -77,6 +78,9 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
     setStopped(null);
     kept.change(next);
   }
+
+  const amend = useSteady((changes: Partial<Draft>) => change({ ...draft, ...changes }));
+  const setPraise = useSteady((praise: boolean) => amend({ praise }));
 
   const finish = (work: () => Promise<void>, then: () => void) =>
     once(() => {
@@ -153,9 +157,7 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
       )}
       <PortionCard {...parts} />
       {opensOnReview && <RowGroup>{reviewFolds}</RowGroup>}
-      {(!opensOnReview || draft.pages !== 0) && (
-        <SlipCounters slips={draft} figures={figures} onChange={(slips) => change({ ...draft, ...slips })} />
-      )}
+      {(!opensOnReview || draft.pages !== 0) && <SlipCounters slips={draft} figures={figures} onChange={amend} />}
       <Inline wraps style={guard}>
         <Button
           compact
@@ -184,7 +186,7 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
             label={t('recitation.note')}
             value={draft.note}
             error={noteProblem}
-            onChange={(note) => change({ ...draft, note })}
+            onChange={(note) => amend({ note })}
           />
         </Fold>
         <SwitchRow
@@ -192,7 +194,7 @@ export function LessonForm({ student, date, lesson, heading, onNext, onHold }: P
           title={t('recitation.praise')}
           detail={t('recitation.praiseLine')}
           value={draft.praise}
-          onChange={(praise) => change({ ...draft, praise })}
+          onChange={setPraise}
         />
       </RowGroup>
     </Page>

@@ -1,4 +1,5 @@
 import { LIMITS, type Slips } from '@tasmee/rules';
+import { memo } from 'react';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
@@ -7,11 +8,12 @@ import { Box, Icon, Press, Text } from '../kit';
 interface CounterProps {
   label: string;
   spoken: string;
+  kind: keyof Slips;
   value: number;
-  onChange: (value: number) => void;
+  onChange: (changed: Partial<Slips>) => void;
 }
 
-function Counter({ label, spoken: name, value, onChange }: CounterProps) {
+const Counter = memo(function Counter({ label, spoken: name, kind, value, onChange }: CounterProps) {
   const styles = useStyles();
   const { t } = useText();
   return (
@@ -19,7 +21,7 @@ function Counter({ label, spoken: name, value, onChange }: CounterProps) {
       <Press
         role="button"
         label={t('recitation.addOne', { name, value, label })}
-        onPress={() => onChange(Math.min(LIMITS.slips, value + 1))}
+        onPress={() => onChange({ [kind]: Math.min(LIMITS.slips, value + 1) })}
         style={styles.add}
       >
         <Box style={styles.plus}>
@@ -34,14 +36,14 @@ function Counter({ label, spoken: name, value, onChange }: CounterProps) {
         role="button"
         label={t('recitation.removeOne', { name })}
         disabled={value === 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onChange({ [kind]: value - 1 })}
         style={styles.remove}
       >
         <Icon name="minus" />
       </Press>
     </Box>
   );
-}
+});
 
 interface Props {
   slips: Slips;
@@ -60,7 +62,8 @@ export function SlipCounters({ slips, onChange, figures, of }: Props) {
       label={t(`recitation.${kind}`)}
       spoken={format.line(of, t(`recitation.${kind}`))}
       value={slips[kind]}
-      onChange={(value) => onChange({ [kind]: value })}
+      kind={kind}
+      onChange={onChange}
     />
   );
   return (
