@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { launchServer } from '../apps/server/src/testing/process';
-import { builtCommand, expect, goOffline, goOnline, openCircle, seedCircle, signIn, test } from './support';
+import { builtCommand, expect, goOffline, goOnline, openCircle, row, seedCircle, signIn, test } from './support';
 
 const SCRIPTS = '_expo/static/js/web';
 const dist = join(builtCommand, '../..');
@@ -98,4 +98,29 @@ test('a new release spares an open page, takes over at the next start and keeps 
   } finally {
     await server.stop();
   }
+});
+
+test("the browser's Back returns to a list where it was, and the keyboard never reaches a covered screen", async ({
+  page,
+  server,
+}) => {
+  const { teacher } = await seedCircle(server, {
+    students: Array.from({ length: 30 }, (_, index) => `Student ${index + 1}`),
+  });
+  await signIn(page, teacher);
+  await openCircle(page);
+  const far = row(page, 'Student 18');
+  await row(page, 'Student 4').hover();
+  await page.mouse.wheel(0, 1400);
+  await far.click({ trial: true });
+  const place = await far.boundingBox();
+
+  await far.click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Recitation']);
+  for (let presses = 0; presses < 30; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await page.goBack();
+  await expect.poll(() => far.boundingBox()).toEqual(place);
 });

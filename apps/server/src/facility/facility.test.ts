@@ -109,4 +109,9 @@ test("the facility's day counts active students as marked, attending and heard",
     { circleId: empty.id, students: 0, marked: 0, attending: 0, heard: 0 },
   ]);
   expect((await ok(admin.get(`/facility/today?date=${daysAgo(1)}`)))[0]).toMatchObject({ students: 6, marked: 0 });
+
+  // A student who moves takes the day along.
+  await ok(admin.post(`/students/${student.id}/restore`));
+  await ok(admin.patch(`/students/${student.id}`, { circleId: empty.id }));
+  expect(await ok(admin.get('/facility/today'))).toMatchObject([{ heard: 1 }, { students: 1, heard: 1 }]);
 });
