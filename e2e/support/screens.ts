@@ -34,6 +34,8 @@ export async function recite(page: Page, name: string, amount: string, mistakes 
   for (let count = 0; count < mistakes; count++) await tap(page, /^Mistakes: add one/);
   await tap(page, 'Save');
   await expect(row(page, name)).toBeVisible();
+  // The browser's address goes back a moment after the screen, and a reload opens the address.
+  await expect(page).toHaveURL(/\/circle\//);
 }
 
 export async function pickAyah(page: Page, surah: string, ayah: number) {
