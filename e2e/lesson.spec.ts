@@ -77,6 +77,23 @@ test('the amount and the ayahs follow each other, and the next portion is the ho
   await sees(page, '1 of 20 pages');
 });
 
+test('the last ayah is picked from the right in Arabic, with the nearest surahs first', async ({
+  server,
+  newDevice,
+}) => {
+  const students = [{ name: 'أحمد', ...mulk, direction: 'backward' }];
+  const page = await newDevice({ locale: 'ar' });
+  await signIn(page, (await seedCircle(server, { students })).teacher);
+  await openCircle(page);
+  await row(page, 'أحمد').click();
+  await tap(page, 'آية النهاية');
+  const [first, second] = await Promise.all(['الآية 1', 'الآية 2'].map((name) => button(page, name).boundingBox()));
+  expect(first.x).toBeGreaterThan(second.x);
+  await tap(page, 'سورة أخرى');
+  await expect(button(page, /^\d+\. /).nth(0)).toContainText('67. الملك');
+  await expect(button(page, /^\d+\. /).nth(1)).toContainText('66. التحريم');
+});
+
 test('a half-entered recitation survives leaving and closing, and a slip can be undone or removed', async ({
   page,
   server,

@@ -1,12 +1,11 @@
-import { ayahsInSurah, isSameAyah, runsInDirection, surahName, type Ayah, type Direction } from '@tasmee/rules';
+import { ayahsInSurah, readingOrder, runsInDirection, surahName, type Ayah, type Direction } from '@tasmee/rules';
 import { useState } from 'react';
-import { RADIUS, SIDE } from '@/constants/metrics';
-import { themed } from '@/hooks/useLook';
+import { StyleSheet } from 'react-native';
+import { SIDE } from '@/constants/metrics';
 import { useText } from '@/hooks/useText';
-import { Button, Inline, List, Press, Sheet, Text } from '../kit';
+import { Button, Inline, Sheet, Text } from '../kit';
+import { AyahGrid } from './AyahGrid';
 import { SurahList } from './SurahList';
-
-const COLUMNS = 5;
 
 export interface AyahSheetProps {
   title: string;
@@ -21,20 +20,26 @@ export interface AyahSheetProps {
 
 export function AyahSheet({ title, value, onPick, onClose, nearby, after }: AyahSheetProps) {
   const { t, locale } = useText();
-  const styles = useStyles();
   const [surah, setSurah] = useState(nearby ? value?.surah : undefined);
   const offers = (to: Ayah) => !after || runsInDirection({ from: after.from, to }, after.direction);
+
+  /** A range most often ends in the very next surah, so that comes first whichever way the student goes. */
+  function nearestFirst(surahs: number[]) {
+    if (!after) return surahs;
+    const order = readingOrder(after.direction);
+    const ends = surahs.map((each) => ({ surah: each, ayah: ayahsInSurah(each) })).filter(offers);
+    return ends.sort((a, b) => order.placeOf(a) - order.placeOf(b)).map((end) => end.surah);
+  }
 
   if (!surah) {
     return (
       <Sheet isList title={t('mushaf.chooseSurah')} subtitle={t('mushaf.edition')} onClose={onClose}>
-        <SurahList onPick={setSurah} offers={(each) => offers({ surah: each, ayah: ayahsInSurah(each) })} />
+        <SurahList onPick={setSurah} arrange={nearestFirst} />
       </Sheet>
     );
   }
 
   const ayahs = Array.from({ length: ayahsInSurah(surah) }, (_, index) => ({ surah, ayah: index + 1 })).filter(offers);
-  const isChosen = (ayah: Ayah) => !!value && isSameAyah(ayah, value);
   return (
     <Sheet isList title={title} subtitle={t('mushaf.edition')} onClose={onClose}>
       <Inline wraps style={styles.heading}>
@@ -47,34 +52,18 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
           onPress={() => setSurah(undefined)}
         />
       </Inline>
-      <List
-        data={ayahs}
-        numColumns={COLUMNS}
-        keyExtractor={({ ayah }) => String(ayah)}
-        initialScrollIndex={Math.max(0, ayahs.findIndex(isChosen) - 6 * COLUMNS) || undefined}
-        undivided
-        renderItem={({ item }) => (
-          <Press
-            role="button"
-            label={t('mushaf.ayah', { ayah: item.ayah })}
-            onPress={() => {
-              onClose();
-              onPick(item);
-            }}
-            style={[styles.ayah, isChosen(item) && styles.chosen]}
-          >
-            <Text variant="strong" centred colour={isChosen(item) ? 'page' : 'ink'}>
-              {item.ayah}
-            </Text>
-          </Press>
-        )}
+      <AyahGrid
+        ayahs={ayahs}
+        chosen={value}
+        onPick={(ayah) => {
+          onClose();
+          onPick(ayah);
+        }}
       />
     </Sheet>
   );
 }
 
-const useStyles = themed((palette) => ({
-  heading: { justifyContent: 'space-between', paddingHorizontal: SIDE + 4, paddingVertical: 8 },
-  ayah: { minHeight: 52, margin: 4, borderRadius: RADIUS.control, backgroundColor: palette.band },
-  chosen: { backgroundColor: palette.ink },
-}));
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', paddingHorizontal: SIDE, paddingVertical: 8 },
+});

@@ -5,7 +5,13 @@ import { SIDE } from '@/constants/metrics';
 import { useText } from '@/hooks/useText';
 import { Input, List, Row, Vacancy } from '../kit';
 
-export function SurahList({ onPick, offers }: { onPick: (surah: number) => void; offers: (surah: number) => boolean }) {
+interface Props {
+  onPick: (surah: number) => void;
+  /** Which of the surahs found are offered, and in what order. */
+  arrange: (surahs: number[]) => number[];
+}
+
+export function SurahList({ onPick, arrange }: Props) {
   const { t, locale, format } = useText();
   const [query, setQuery] = useState('');
   const line = (surah: number) =>
@@ -23,7 +29,7 @@ export function SurahList({ onPick, offers }: { onPick: (surah: number) => void;
       </View>
       <List
         key={query}
-        data={searchSurahs(query).filter(offers)}
+        data={arrange(searchSurahs(query))}
         keyExtractor={String}
         ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
         renderItem={({ item: surah }) => (
