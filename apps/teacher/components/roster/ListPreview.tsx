@@ -1,9 +1,7 @@
 import type { Circle, RosterResult } from '@tasmee/contract';
-import type { Gender } from '@tasmee/rules';
+import { genderOfAll, type Gender } from '@tasmee/rules';
 import { useState } from 'react';
-import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
-import { circleGender } from '@/services/records/people';
 import {
   Button,
   Column,
@@ -56,21 +54,18 @@ function SkippedRows({ skipped }: Pick<RosterResult, 'skipped'>) {
 
 interface Props {
   circle: Circle;
+  /** How to speak of those whose gender is not yet chosen. */
+  assumed: Gender;
   list: RosterResult;
   onBack: () => void;
 }
 
-export function ListPreview({ circle, list, onBack }: Props) {
+export function ListPreview({ circle, assumed, list, onBack }: Props) {
   const { t } = useText();
-  const { facility } = useDirectory();
   const leaving = useLeaving();
   const [placing, setPlacing] = useState<Candidate | null>(null);
   const genderOf = (students: { gender?: Gender }[]) =>
-    circleGender(
-      circle,
-      facility,
-      students.map(({ gender = 'male' }) => ({ gender })),
-    );
+    genderOfAll(students.map(({ gender = assumed }) => ({ gender })));
   const { form, candidates, setStart, toggle, dirty } = useEnrolment(circle, list, (added) => {
     toast(t('roster.added', { count: added.length, about: genderOf(added) }));
     leaving.leave();

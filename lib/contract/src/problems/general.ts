@@ -1,7 +1,7 @@
 import type { Wording } from './wording';
 
 export const generalProblems = {
-  unauthorized: { status: 401, en: 'Sign in again.', ar: '[سجّل|سجّلي] الدخول من جديد.' },
+  unauthorized: { status: 401, en: 'Sign in again.', ar: 'يلزم تسجيل الدخول من جديد.' },
   forbidden: { status: 403, en: 'Only an admin can do this.', ar: 'هذا الإجراء لإدارة الجهة فقط.' },
   cover_only: {
     status: 403,
