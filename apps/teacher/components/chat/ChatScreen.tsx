@@ -54,7 +54,6 @@ function Conversations({ circle, circles }: { circle: Circle; circles: Circle[] 
     <List<Conversation>
       data={conversations}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={picker || null}
       renderItem={({ item }) => <ConversationRow conversation={item} />}
     />

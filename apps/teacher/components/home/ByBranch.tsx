@@ -59,7 +59,6 @@ export function ByBranch<Item extends { branchId: string | null }>({
       keyExtractor={({ key }) => key}
       getItemType={(line) => ('heading' in line ? 'heading' : 'row')}
       undivided
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap={20}>
           {header}

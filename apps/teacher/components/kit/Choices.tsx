@@ -156,5 +156,5 @@ const useStyles = themed((palette) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control + 3, backgroundColor: palette.band },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, borderRadius: RADIUS.control },
   chosen: { backgroundColor: palette.ink },
-  picker: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14 },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14, paddingVertical: 8 },
 }));

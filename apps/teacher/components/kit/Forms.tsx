@@ -54,17 +54,18 @@ export function LeaveGuard({ dirty, leaving }: { dirty: boolean; leaving: Return
 
 interface SheetProps {
   title: string;
+  subtitle?: string;
   form: Submittable;
   submitLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function FormSheet({ title, form, submitLabel, onClose, children }: SheetProps) {
+export function FormSheet({ form, submitLabel, onClose, children, ...heading }: SheetProps) {
   const { t } = useText();
   const close = async () => (!form.dirty || (await mayDiscard(t))) && onClose();
   return (
-    <Sheet title={title} onClose={() => void close()} footer={<Submit form={form} label={submitLabel} />}>
+    <Sheet {...heading} onClose={() => void close()} footer={<Submit form={form} label={submitLabel} />}>
       {children}
     </Sheet>
   );

@@ -5,6 +5,8 @@ import { useListPadding } from './Page';
 
 // The default draws two rows at a time, and measures the page after each pair.
 const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
+// By default a row that arrives at the top scrolls the page's header away.
+const STAYS_PUT = { disabled: true };
 const BELOW_HEADER = { paddingBottom: 8 };
 
 /** A page's scrolling rows, divided by hairlines unless `undivided`. It opens with only the rows that show. */
@@ -15,6 +17,7 @@ export function List<Item>({ undivided, ...list }: FlashListProps<Item> & { undi
       ItemSeparatorComponent={undivided ? undefined : Hairline}
       ListHeaderComponentStyle={BELOW_HEADER}
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={STAYS_PUT}
       drawDistance={useAfterOpening() ? 250 : 0}
       overrideProps={WHOLE_SCREEN}
       {...list}

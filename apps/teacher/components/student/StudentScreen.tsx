@@ -132,7 +132,6 @@ function Details({ student, circle }: Props) {
       <List
         data={whole ? history.lines : []}
         keyExtractor={({ key }) => key}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column gap={20}>
             <Overview student={student} circle={circle} />

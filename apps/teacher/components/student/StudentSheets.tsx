@@ -30,7 +30,7 @@ export function NextPortionSheet({ student, onClose }: StudentSheetProps) {
     onDone: onClose,
   });
   return (
-    <FormSheet title={t('student.setNextPortion')} form={form} onClose={onClose}>
+    <FormSheet title={t('student.setNextPortion')} subtitle={student.name} form={form} onClose={onClose}>
       <Text colour="quiet">{t('student.restartHint')}</Text>
       <AyahField label={t('student.startsAt')} {...form.bind('start')} />
       <DirectionField {...form.bind('direction')} />
@@ -59,7 +59,7 @@ export function CorrectionSheet({ student, onClose }: StudentSheetProps) {
     { value: -1, label: t('student.takePages') },
   ];
   return (
-    <FormSheet title={t('student.correct')} form={form} onClose={onClose}>
+    <FormSheet title={t('student.correct')} subtitle={student.name} form={form} onClose={onClose}>
       <Segmented label={t('student.correctionKind')} options={signs} {...form.bind('sign')} />
       <Field
         kind="decimal"

@@ -69,7 +69,6 @@ export function UnsyncedScreen() {
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ key, state }) => (key === state ? 'heading' : 'save')}
-          maintainVisibleContentPosition={{ disabled: true }}
           undivided
           ListEmptyComponent={<Vacancy icon="check-circle" text={t('sync.allSynced')} />}
           renderItem={({ item: { key, state, entries } }) => (
