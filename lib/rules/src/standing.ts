@@ -1,6 +1,6 @@
 import { amountToPages, toPages, toUnits, UNITS_PER_LINE, type PlanType } from './amounts';
 import { addDays, type Day } from './days';
-import { bookmarkOn, tally, type History, type Tally } from './history';
+import { baselineBefore, bookmarkOn, tally, type History, type Tally } from './history';
 import { ayahAfter, measureRange, readingOrder, type AyahRange, type Direction } from './mushaf/ayahs';
 import { measureOf, pagesOfRange, rangeOfAyahs, rangeOfPages, type Bookmark, type Measure } from './mushaf/portion';
 import { creditedPages, heardOn, isAway, type StudentDay } from './records';
@@ -92,9 +92,11 @@ export function standingOf({ units, bookmark }: Tally, course: Course): Standing
 
 /** Where the lesson of `date` starts and what it is planned at, leaving out that day's own recitation. */
 export function lessonOn(history: History, course: Course, date: Day): { bookmark: Bookmark; plannedPages: number } {
-  const bookmark = bookmarkOn(history, date);
+  // Both figures start from the days before this one, which are folded once.
+  const rest = date > history.baseline.before ? { ...history, baseline: baselineBefore(history, date) } : history;
+  const bookmark = bookmarkOn(rest, date);
   const ownUnits = toUnits(creditedPages(history.days.find((day) => day.date === date)));
-  const { plannedPages } = standingOf({ units: tally(history).units - ownUnits, bookmark }, course);
+  const { plannedPages } = standingOf({ units: tally(rest).units - ownUnits, bookmark }, course);
   return { bookmark, plannedPages };
 }
 

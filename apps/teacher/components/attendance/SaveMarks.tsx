@@ -16,6 +16,8 @@ export function SaveMarks({ changes, date, onSaved }: Props) {
   const save = useSaveMarks();
 
   async function submit() {
+    // The save is over before a spinner could be seen, and drawing one would hold it up.
+    if (save.isPending) return;
     for (const { student, day, status } of changes) {
       if (isAttending(status) || !heardOn(day)) continue;
       const title = t('attendance.heardTitle', { name: student.name, about: student.gender });
@@ -33,7 +35,7 @@ export function SaveMarks({ changes, date, onSaved }: Props) {
   return (
     <>
       <FailureNotice error={save.error} />
-      <Button label={t('common.save')} busy={save.isPending} onPress={() => void submit()} />
+      <Button label={t('common.save')} onPress={() => void submit()} />
     </>
   );
 }

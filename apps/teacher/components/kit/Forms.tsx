@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { useText, type Wording } from '@/hooks/useText';
 import { Button } from './Button';
 import { confirm } from './Dialogs';
@@ -30,24 +30,32 @@ export function Submit({ form, label }: { form: Submittable; label?: string }) {
 export const mayDiscard = (t: Wording['t']) =>
   confirm(t('common.discardTitle'), t('common.discardText'), t('common.discard'), 'danger');
 
-/** Asks before a screen with unsaved changes is left. Call the result, once they are saved, to leave without asking. */
+/** Call `leave`, once the changes are saved, to pass the screen's `LeaveGuard` unasked. It leaves only once. */
 export function useLeaving() {
-  const [leave, setLeave] = useState<(() => void) | null>(null);
+  const lowerGuard = useRef<() => void>(null);
   const left = useRef(false);
-  useEffect(() => {
-    if (!leave || left.current) return;
+  function leave(go: () => void = goBack) {
+    if (left.current) return;
     left.current = true;
-    leave();
-  }, [leave]);
-  return { isLeaving: leave !== null, leave: (go: () => void = goBack) => setLeave(() => go) };
+    lowerGuard.current?.();
+    go();
+  }
+  return { lowerGuard, leave };
 }
 
+/** Asks before a screen with unsaved changes is left. */
 export function LeaveGuard({ dirty, leaving }: { dirty: boolean; leaving: ReturnType<typeof useLeaving> }) {
   const { t } = useText();
+  const { lowerGuard, leave } = leaving;
+  const [lowered, setLowered] = useState(false);
   // Raising the guard redraws every navigator, so the change that raises it is shown first.
-  const guarded = useDeferredValue(dirty) && dirty && !leaving.isLeaving;
-  usePreventRemove(guarded, ({ repeat }) => {
-    void mayDiscard(t).then((discard) => discard && leaving.leave(repeat));
+  const guarded = useDeferredValue(dirty) && dirty && !lowered;
+  const allow = usePreventRemove(guarded, ({ repeat }) => {
+    void mayDiscard(t).then((discard) => discard && leave(repeat));
+  });
+  useImperativeHandle(lowerGuard, () => () => {
+    setLowered(true);
+    allow();
   });
   return null;
 }
