@@ -9,3 +9,13 @@ export type WordsProps = Pick<
   TextProps,
   Described | 'numberOfLines' | 'selectable' | 'allowFontScaling' | 'maxFontSizeMultiplier'
 > & { 'aria-level'?: number };
+
+type States = 'aria-busy' | 'aria-checked' | 'aria-expanded' | 'aria-selected';
+
+export interface TargetProps extends Pick<ViewProps, States | 'aria-label' | 'children' | 'style'> {
+  role: 'button' | 'link' | 'radio' | 'checkbox' | 'switch' | 'tab';
+  /** What it does under the thumb. */
+  pressed: 'fades' | 'shades';
+  disabled?: boolean;
+  onPress: () => void;
+}

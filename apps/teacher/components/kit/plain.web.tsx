@@ -1,22 +1,18 @@
 // react-native-web gives every view and text a dozen hooks for measuring and gestures, and sifts 200 props. Most of a
-// screen needs none of that, so these take only its styles.
-import type { AriaRole, CSSProperties } from 'react';
+// screen needs none of that, so these are the browser's own elements, with its styles.
+import type { AriaRole } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLook } from '@/hooks/useLook';
-import type { BoxProps, WordsProps } from './PlainProps';
+import './plain.css';
+import type { BoxProps, TargetProps, WordsProps } from './PlainProps';
 import { stylesBy } from './stylesBy';
-
-type Resolve = (styles: unknown[], options: { writingDirection: string }) => [string, CSSProperties | null];
-
-function useDomStyle(...styles: unknown[]) {
-  const [className, style] = (StyleSheet as unknown as Resolve)(styles, {
-    writingDirection: useLook().rtl ? 'rtl' : 'ltr',
-  });
-  return { className, style: style ?? undefined };
-}
+import { useDomStyle } from './useDomStyle';
 
 export function Box({ style, role, ...rest }: BoxProps) {
-  return <div {...rest} role={role as AriaRole} {...useDomStyle(base.box$raw, style)} />;
+  return <div {...rest} role={role as AriaRole} {...useDomStyle('box', style)} />;
+}
+
+export function Target({ style, pressed, onPress, ...rest }: TargetProps) {
+  return <button {...rest} type="button" onClick={onPress} {...useDomStyle(`box target ${pressed}`, style)} />;
 }
 
 const clamped = stylesBy((lines) => ({ WebkitLineClamp: lines }) as object);
@@ -30,38 +26,14 @@ export function Words({
   maxFontSizeMultiplier,
   ...rest
 }: WordsProps) {
-  const limit = lines && (lines === 1 ? base.oneLine : [base.someLines, clamped(lines)]);
+  const limit = lines && (lines === 1 ? styles.oneLine : [styles.someLines, clamped(lines)]);
   return (
-    <div
-      {...rest}
-      role={role as AriaRole}
-      {...useDomStyle(base.words$raw, limit || null, style, selectable && base.selectable)}
-    />
+    <div {...rest} role={role as AriaRole} {...useDomStyle('words', [limit, style, selectable && styles.selectable])} />
   );
 }
 
-// A `$raw` style is one class that all others override.
 const cut = { maxWidth: '100%', textOverflow: 'ellipsis' };
-const base = StyleSheet.create({
-  box$raw: {
-    alignContent: 'flex-start',
-    border: '0 solid',
-    boxSizing: 'border-box',
-    display: 'flex',
-    flexDirection: 'column',
-    flexShrink: 0,
-    minHeight: 0,
-    minWidth: 0,
-    position: 'relative',
-    zIndex: 0,
-  },
-  words$raw: {
-    boxSizing: 'border-box',
-    position: 'relative',
-    whiteSpace: 'pre-wrap',
-    wordWrap: 'break-word',
-    unicodeBidi: 'isolate',
-  },
+const styles = StyleSheet.create({
   oneLine: { ...cut, overflow: 'hidden', whiteSpace: 'nowrap' },
   someLines: { ...cut, overflow: 'clip', display: '-webkit-box', WebkitBoxOrient: 'vertical' },
   selectable: { userSelect: 'text' },
