@@ -21,7 +21,7 @@ export const common = {
   loading: 'جارٍ التحميل',
   showPassword: 'إظهار كلمة المرور',
   hidePassword: 'إخفاء كلمة المرور',
-  checkFields: '[راجع|راجعي] الحقول المشار إليها.',
+  checkFields: 'الحقول المشار إليها تحتاج إلى تصحيح.',
   discardTitle: 'تجاهل التغييرات؟',
   discardText: 'لم يُحفظ ما [أدخلتَه|أدخلتِه] هنا.',
   discard: 'تجاهل',

@@ -3,7 +3,7 @@ import { invalid } from './wording';
 export const fieldProblems = {
   invalid: invalid('The request could not be read.', 'تعذّرت قراءة الطلب.'),
   invalid_field: invalid('“{field}” is missing or not valid.', 'الحقل «{field}» ناقص أو غير صالح.'),
-  name_length: invalid('Enter a name of 1–60 characters.', '[اكتب|اكتبي] اسمًا من حرف إلى 60 حرفًا.'),
+  name_length: invalid('Enter a name of 1–60 characters.', 'يلزم اسم من حرف إلى 60 حرفًا.'),
   control_characters: invalid(
     'This holds a hidden character that cannot be stored. Type it again.',
     'في النص رمز خفي لا يمكن حفظه. [أعد|أعيدي] كتابته.',
