@@ -12,6 +12,10 @@ await build({
   outdir: 'dist/server',
   bundle: true,
   splitting: true,
+  // V8 keeps the source in its heap, and lets that heap grow to four times what is kept. Names stay, for the logs.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'external',
   format: 'esm',
   platform: 'node',
   target: 'node20',

@@ -11,7 +11,7 @@ export const digestOf = (token: string): string => createHash('sha256').update(t
 const canonical = (password: string) => password.normalize('NFKC');
 
 // Each hash takes 19 MB, and a thread that files and compression also need.
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 
 export const hashPassword = (password: string): Promise<string> => inTurn(() => hash(canonical(password)));
 

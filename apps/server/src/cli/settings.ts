@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { DatabaseLocation } from '@tasmee/db';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerOptions } from '../services';
 import { CommandError } from './errors';
 
