@@ -63,6 +63,7 @@ CREATE TABLE "circles" (
 	"cover_teacher_id" uuid,
 	"cover_until" date,
 	"cover_ends_at" timestamp with time zone,
+	"author_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"closed" boolean DEFAULT false NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL
@@ -199,7 +200,7 @@ CREATE INDEX "branches_by_facility" ON "branches" USING btree ("facility_id");--
 CREATE INDEX "circles_by_teacher" ON "circles" USING btree ("facility_id","teacher_id");--> statement-breakpoint
 CREATE INDEX "circles_by_cover" ON "circles" USING btree ("facility_id","cover_teacher_id");--> statement-breakpoint
 CREATE INDEX "levels_by_facility" ON "levels" USING btree ("facility_id","sort_order");--> statement-breakpoint
-CREATE INDEX "teachers_by_facility" ON "teachers" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "teachers_by_facility" ON "teachers" USING btree ("facility_id","is_admin");--> statement-breakpoint
 CREATE INDEX "adjustments_by_student" ON "adjustments" USING btree ("facility_id","student_id","date");--> statement-breakpoint
 CREATE INDEX "student_days_by_circle" ON "student_days" USING btree ("facility_id","circle_id","date");--> statement-breakpoint
 CREATE INDEX "students_by_circle" ON "students" USING btree ("facility_id","circle_id");--> statement-breakpoint

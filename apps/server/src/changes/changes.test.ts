@@ -30,6 +30,25 @@ test('a feed sends everything once, then only what changed', async () => {
   expect((await pull()).students).toMatchObject([{ whole: false, days: [{ mark: { status: 'late' } }] }]);
 });
 
+test('a teacher is told of the admins and of whoever heard their students, and not of the whole staff', async () => {
+  const { admin, enrol, addCircle, colleague } = await server.centre({ admin: { name: 'Admin' } });
+  const [teacher, cover, former] = await Promise.all(
+    ['Own', 'Cover', 'Former', 'Stranger'].map((name) => colleague({ name })),
+  );
+  const staffSeenBy = async (caller) => (await feedOf(caller)()).directory.staff.map(({ name }) => name);
+  expect(await staffSeenBy(teacher)).toEqual(['Admin', 'Own']);
+
+  const own = await addCircle({ teacherId: teacher.id, cover: { teacherId: cover.id, until: daysAgo(-2) } });
+  expect(await staffSeenBy(cover)).toEqual(['Admin', 'Cover', 'Own']);
+  const student = await enrol({ circleId: (await addCircle({ teacherId: former.id })).id });
+  await ok(recite(former, student, 1));
+  await ok(admin.patch(`/students/${student.id}`, { circleId: own.id }));
+  await ok(recite(cover, student, 0));
+  await ok(admin.patch(`/circles/${own.id}`, { cover: null }));
+  expect(await staffSeenBy(teacher)).toEqual(['Admin', 'Cover', 'Former', 'Own']);
+  expect(await staffSeenBy(admin)).toEqual(['Admin', 'Cover', 'Former', 'Own', 'Stranger']);
+});
+
 test('old history is summed into the baseline, which a late record corrects', async () => {
   const { admin, enrol } = await server.centre();
   const student = await enrol();

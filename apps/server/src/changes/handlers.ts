@@ -1,30 +1,19 @@
-import type { Changes, Directory, Routes } from '@tasmee/contract';
+import type { Changes, Routes } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
 import { seesStudents } from '@tasmee/rules';
 import { circlesInReach, type ReachedCircle } from '../access/reach';
-import { isMember, readCaller, type Caller } from '../accounts/caller';
+import { isMember, readCaller } from '../accounts/caller';
 import { digestOf } from '../accounts/secrets';
-import { readBranches, readLevels } from '../facility/lists';
 import type { Call, Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
 import { readCircleChange } from './circle';
 import { readCursor, writeCursor } from './cursor';
+import { readDirectory } from './directory';
 
 /** A page ends with the circle that takes it past this many students and days. */
 const PAGE_ROWS = 1500;
 
 const fingerprintOf = (value: unknown) => digestOf(JSON.stringify(value)).slice(0, 16);
-
-async function readDirectory(tx: Session, caller: Caller, circles: ReachedCircle[]): Promise<Directory> {
-  const { teacher, facility } = caller;
-  if (!facility) return { teacher, facility, staff: [], branches: [], levels: [], circles: [] };
-  const staff = await tx.query<Directory['staff'][number]>(
-    'select id, name, gender, is_admin as "isAdmin" from teachers where facility_id = $1 order by name, id',
-    [facility.id],
-  );
-  const [branches, levels] = [await readBranches(tx, facility.id), await readLevels(tx, facility.id)];
-  return { teacher, facility, staff, branches, levels, circles: circles.map(({ circle }) => circle) };
-}
 
 async function readChanges(
   tx: Session,

@@ -75,7 +75,9 @@ export async function openPages(
 }
 
 const WRITE_DAYS = `
-  with raised as (update circles set version = version + 1 where id = any($2::uuid[]))
+  with raised as (
+    update circles set version = version + 1, author_ids = array_remove(author_ids, $4::uuid) || $4::uuid
+    where id = any($2::uuid[]))
   insert into student_days (facility_id, student_id, date, circle_id, mark, recitation, version)
   select $1, "studentId", date, "circleId", mark, recitation, version
   from jsonb_to_recordset($3::text::jsonb)
@@ -83,8 +85,8 @@ const WRITE_DAYS = `
   on conflict (facility_id, student_id, date)
   do update set mark = excluded.mark, recitation = excluded.recitation, version = excluded.version`;
 
-export async function writePages(tx: Session, facilityId: string, pages: readonly Page[]): Promise<void> {
+export async function writePages(tx: Session, { facility, teacher }: Member, pages: readonly Page[]): Promise<void> {
   const circleIds = [...new Set(pages.map(({ student }) => student.circleId))];
   const days = pages.flatMap((page) => [...page.changed].map((date) => ({ ...page.day(date), version: page.version })));
-  await tx.query(WRITE_DAYS, [facilityId, circleIds, JSON.stringify(days)]);
+  await tx.query(WRITE_DAYS, [facility.id, circleIds, JSON.stringify(days), teacher.id]);
 }

@@ -112,7 +112,7 @@ async function writeIn(tx: Session, caller: Member, batch: Batch, now: number) {
 
   const changed = [...pages.values()].filter((page) => page.changed.size > 0);
   if (changed.length > 0) {
-    await writePages(tx, facility.id, changed);
+    await writePages(tx, caller, changed);
     const written = changed.map(({ student, changed: dates, version }) => ({
       student,
       version,

@@ -74,7 +74,7 @@ export function editStudent<Result>(
     const asCaller = { caller, now: call.now };
     const current = await reachStudentsCircle(tx, asCaller, call.params.id, 'manage');
     const home = movingTo ? await reachCircle(tx, asCaller, movingTo, 'manage') : current;
-    const version = await raiseVersion(tx, [current.circle.id, home.circle.id]);
+    const version = await raiseVersion(tx, caller, [current.circle.id, home.circle.id]);
     return work(new StudentEdit(tx, caller, await readRow(tx, call.params.id), home, version, utcDay(call.now())));
   });
 }

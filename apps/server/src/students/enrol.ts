@@ -1,6 +1,7 @@
 import type { createStudentBody } from '@tasmee/contract';
-import { students, type Session } from '@tasmee/db';
+import { circles, students, type Session } from '@tasmee/db';
 import { defaultDirection, LIMITS, mayEnrol, placeInLevels, toUnits, type Day, type Gender } from '@tasmee/rules';
+import { inArray } from 'drizzle-orm';
 import type { output } from 'zod';
 import { isIdTaken } from '../access/chosen-ids';
 import type { ReachedCircle } from '../access/reach';
@@ -11,14 +12,16 @@ import { readLadder, type Rung, type StudentRow } from './rows';
 export type Enrolment = Omit<output<typeof createStudentBody>, 'circleId' | 'date'>;
 
 /** Locks the circles and moves them to one new version, which the caller stamps on what it writes. */
-export async function raiseVersion(tx: Session, circleIds: string[]): Promise<number> {
-  const locked = await tx.query<{ version: number }>(
-    'select version from circles where id = any($1::uuid[]) order by id for no key update',
+export async function raiseVersion(tx: Session, { teacher }: Member, circleIds: string[]): Promise<number> {
+  const locked = await tx.query<{ version: number; authorIds: string[] }>(
+    'select version, author_ids as "authorIds" from circles where id = any($1::uuid[]) order by id for no key update',
     [circleIds],
   );
   // Above both circles of a move, so that the student's old rows never look new in either.
   const version = Math.max(...locked.map((circle) => circle.version)) + 1;
-  await tx.query('update circles set version = $2 where id = any($1::uuid[])', [circleIds, version]);
+  // A student who moves takes their history's authors along.
+  const authorIds = [...new Set([teacher.id, ...locked.flatMap((circle) => circle.authorIds)])];
+  await tx.orm.update(circles).set({ version, authorIds }).where(inArray(circles.id, circleIds));
   return version;
 }
 
@@ -41,18 +44,19 @@ export function levelInUse(ladder: Map<string, Rung>, levelId: string): Rung {
 /** Enrols all or none. Call it inside `changeFacility`, with a circle that the caller manages. */
 export async function enrolStudents(
   tx: Session,
-  { facility }: Member,
+  caller: Member,
   reached: ReachedCircle,
   enrolments: readonly Enrolment[],
   date: Day,
 ): Promise<StudentRow[]> {
   if (enrolments.length === 0) return [];
+  const { facility } = caller;
   checkRoom(reached, enrolments.length);
   const chosenIds = enrolments.flatMap(({ id }) => id ?? []);
   if (await isIdTaken(tx, chosenIds)) throw new Refusal('invalid_field', { field: 'id' });
   const ladder = await readLadder(tx, facility.id);
   const inUse = [...ladder.values()].filter(({ removed }) => !removed);
-  const version = await raiseVersion(tx, [reached.circle.id]);
+  const version = await raiseVersion(tx, caller, [reached.circle.id]);
   const { levelsFollow } = facility;
 
   const rows = enrolments.map((enrolment): typeof students.$inferInsert => {

@@ -123,7 +123,7 @@ export const studentHandlers = {
     changeFacility(call, async (tx, caller) => {
       const { params, body, now } = call;
       await reachCircle(tx, { caller, now }, params.id, 'manage');
-      const version = await raiseVersion(tx, [params.id]);
+      const version = await raiseVersion(tx, caller, [params.id]);
       await tx.orm
         .update(students)
         .set({ reviewOnly: body.reviewOnly, version })

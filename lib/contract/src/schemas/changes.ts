@@ -10,7 +10,9 @@ export const directory = z
   .object({
     teacher,
     facility: facility.nullable(),
-    staff: z.array(z.object({ id, name: z.string(), gender, isAdmin: z.boolean() })),
+    staff: z
+      .array(z.object({ id, name: z.string(), gender, isAdmin: z.boolean() }))
+      .describe('For an admin, everyone. For others, the admins and whoever has had a part in their circles'),
     branches: z.array(branch),
     levels: z.array(level).describe('In order'),
     circles: z.array(circle),

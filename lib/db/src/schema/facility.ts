@@ -37,7 +37,7 @@ export const teachers = pgTable(
     pushToken: text('push_token'),
     createdAt: createdAt(),
   },
-  (table) => [index('teachers_by_facility').on(table.facilityId)],
+  (table) => [index('teachers_by_facility').on(table.facilityId, table.isAdmin)],
 );
 
 export const branches = pgTable(
@@ -85,6 +85,8 @@ export const circles = pgTable(
     coverUntil: date('cover_until'),
     /** The end of `coverUntil` where the admin was, as the server has no time zone. */
     coverEndsAt: moment('cover_ends_at'),
+    /** Whoever may have written in its students' histories, so that a phone can name them without the whole staff. */
+    authorIds: uuid('author_ids').array().notNull().default([]),
     /** A closed circle stays for its archived students. */
     closed: boolean('closed').notNull().default(false),
     /** Every write to its students raises this first, so the row's lock makes versions commit in order. */
