@@ -347,3 +347,24 @@ for (const [timezoneId, time, offset] of [
       .toMatchObject([{ date: '2026-01-14', mistakes: 1 }]);
   });
 }
+
+test('a slow save that ends after its form was left closes no other screen', async ({ server, newDevice }) => {
+  const page = await newDevice({ serviceWorkers: 'block' });
+  await signIn(page, (await seedCircle(server)).teacher);
+  await openCircle(page);
+  await tap(page, 'Details of Ahmad');
+  await tap(page, 'Edit plan');
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await page.route('**/students/*', hold);
+  await tap(page, 'Save');
+  const save = await held;
+  await tap(page, 'Back');
+  await expect(button(page, 'Share the day')).toBeVisible();
+
+  const pulled = page.waitForResponse('**/changes*');
+  await save.continue();
+  await pulled;
+  await page.waitForTimeout(1000);
+  await expect(button(page, 'Share the day')).toBeVisible();
+});

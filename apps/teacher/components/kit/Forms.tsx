@@ -35,9 +35,10 @@ export function useLeaving() {
   const lowerGuard = useRef<() => void>(null);
   const left = useRef(false);
   function leave(go: () => void = goBack) {
-    if (left.current) return;
+    // With no guard, the screen was closed while its save travelled.
+    if (left.current || !lowerGuard.current) return;
     left.current = true;
-    lowerGuard.current?.();
+    lowerGuard.current();
     go();
   }
   return { lowerGuard, leave };
