@@ -65,7 +65,7 @@ export function ListPreview({ circle, assumed, list, onBack }: Props) {
   const leaving = useLeaving();
   const [placing, setPlacing] = useState<Candidate | null>(null);
   const genderOf = (students: { gender?: Gender }[]) =>
-    genderOfAll(students.map(({ gender = assumed }) => ({ gender })));
+    students.length > 0 ? genderOfAll(students.map(({ gender = assumed }) => ({ gender }))) : assumed;
   const { form, candidates, setStart, toggle, dirty } = useEnrolment(circle, list, (added) => {
     toast(t('roster.added', { count: added.length, about: genderOf(added) }));
     leaving.leave();
