@@ -92,6 +92,8 @@ test('the last ayah is picked from the right in Arabic, with the nearest surahs 
   await tap(page, 'سورة أخرى');
   await expect(button(page, /^\d+\. /).nth(0)).toContainText('67. الملك');
   await expect(button(page, /^\d+\. /).nth(1)).toContainText('66. التحريم');
+  await page.getByLabel('البحث بالاسم أو الرقم').fill('6');
+  await expect(button(page, /^\d+\. /).nth(0)).toContainText('6. الأنعام');
 });
 
 test('a half-entered recitation survives leaving and closing, and a slip can be undone or removed', async ({

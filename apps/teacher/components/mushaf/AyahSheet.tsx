@@ -1,4 +1,12 @@
-import { ayahsInSurah, readingOrder, runsInDirection, surahName, type Ayah, type Direction } from '@tasmee/rules';
+import {
+  ayahsInSurah,
+  readingOrder,
+  runsInDirection,
+  searchSurahs,
+  surahName,
+  type Ayah,
+  type Direction,
+} from '@tasmee/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIDE } from '@/constants/metrics';
@@ -34,7 +42,7 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
   if (!surah) {
     return (
       <Sheet isList title={t('mushaf.chooseSurah')} subtitle={t('mushaf.edition')} onClose={onClose}>
-        <SurahList onPick={setSurah} arrange={nearestFirst} />
+        <SurahList onPick={setSurah} offered={nearestFirst(searchSurahs(''))} />
       </Sheet>
     );
   }

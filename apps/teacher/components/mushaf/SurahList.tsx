@@ -7,11 +7,11 @@ import { Input, List, Row, Vacancy } from '../kit';
 
 interface Props {
   onPick: (surah: number) => void;
-  /** Which of the surahs found are offered, and in what order. */
-  arrange: (surahs: number[]) => number[];
+  /** In the order shown until a search ranks them. */
+  offered: number[];
 }
 
-export function SurahList({ onPick, arrange }: Props) {
+export function SurahList({ onPick, offered }: Props) {
   const { t, locale, format } = useText();
   const [query, setQuery] = useState('');
   const line = (surah: number) =>
@@ -29,7 +29,7 @@ export function SurahList({ onPick, arrange }: Props) {
       </View>
       <List
         key={query}
-        data={arrange(searchSurahs(query))}
+        data={query.trim() ? searchSurahs(query).filter((surah) => offered.includes(surah)) : offered}
         keyExtractor={String}
         ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
         renderItem={({ item: surah }) => (
