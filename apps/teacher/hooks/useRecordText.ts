@@ -9,7 +9,7 @@ import {
   showsQuantity,
   surahName,
   type Ayah,
-  type AyahRange,
+  type Passage,
   type Direction,
   type Gender,
   type Measure,
@@ -36,9 +36,9 @@ export function useRecordText() {
   // A teacher who has left the facility can still read their unsynced records.
   const gradingMode = use(DirectoryContext)?.facility.gradingMode ?? 'both';
 
-  const range = (ayahs: AyahRange) => rangeLabel(ayahs, locale);
+  const range = (ayahs: Passage) => rangeLabel(ayahs, locale);
 
-  function pagesOf(ayahs: AyahRange) {
+  function pagesOf(ayahs: Passage) {
     const { first, last } = rangePages(ayahs);
     if (last < first) return t('recitation.fromPage', { first });
     return first === last ? t('recitation.page', { first }) : t('recitation.pageSpan', { first, last });
@@ -63,7 +63,7 @@ export function useRecordText() {
     amount,
     marks,
     ayah: ({ surah, ayah }: Ayah) => `${surahName(surah, locale)} ${ayah}`,
-    portion: (ayahs: AyahRange) => format.list([range(ayahs), pagesOf(ayahs)]),
+    portion: (ayahs: Passage) => format.list([range(ayahs), pagesOf(ayahs)]),
     /** Pages, marked as an estimate for a plan that takes ten verses to a page. */
     pages: (pages: number, { planType, weighed }: Measure) =>
       (planType === 'verses' && !weighed ? '≈ ' : '') + format.amount('pages', pages),

@@ -1,6 +1,6 @@
 import { toUnits } from './amounts';
 import type { Day } from './days';
-import type { Ayah, AyahRange, Direction } from './mushaf/ayahs';
+import type { Ayah, Passage, Direction } from './mushaf/ayahs';
 import { bookmarkAt, moveBookmark, rangeOfPages, type Bookmark } from './mushaf/portion';
 import { heardOn, isCounted, type Recitation, type StudentDay } from './records';
 
@@ -43,7 +43,7 @@ export const openingBaseline = (openingPages: number, start: Ayah, direction: Di
   bookmark: bookmarkAt(start, direction),
 });
 
-function rangeOf(recitation: Recitation, bookmark: Bookmark): AyahRange | null {
+function rangeOf(recitation: Recitation, bookmark: Bookmark): Passage | null {
   const { from, to, achievedPages } = recitation;
   if (from && to) return { from, to };
   if (achievedPages === 0) return null;
@@ -56,7 +56,7 @@ function fold(
   { baseline, days, adjustments }: History,
   before: Day,
   takes: (adjustment: Adjustment) => boolean,
-  onRange?: (date: Day, range: AyahRange) => void,
+  onRange?: (date: Day, range: Passage) => void,
 ): Tally {
   let { units, bookmark } = baseline;
   const waiting = adjustments.filter((adjustment) => adjustment.date >= baseline.before && takes(adjustment));
@@ -95,8 +95,8 @@ export const baselineBefore = (history: History, before: Day): Baseline => ({
 });
 
 /** Each recitation's range by date: as sent, or derived from its amount. */
-export function rangesByDay(history: History): Map<Day, AyahRange> {
-  const ranges = new Map<Day, AyahRange>();
+export function rangesByDay(history: History): Map<Day, Passage> {
+  const ranges = new Map<Day, Passage>();
   fold(
     history,
     AFTER_ALL_DAYS,

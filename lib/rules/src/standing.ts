@@ -1,7 +1,7 @@
 import { amountToPages, toPages, toUnits, UNITS_PER_LINE, type PlanType } from './amounts';
 import { addDays, type Day } from './days';
 import { baselineBefore, bookmarkOn, tally, type History, type Tally } from './history';
-import { ayahAfter, measureRange, readingOrder, type AyahRange, type Direction } from './mushaf/ayahs';
+import { ayahAfter, measureRange, readingOrder, type Passage, type Direction } from './mushaf/ayahs';
 import { measureOf, pagesOfRange, rangeOfAyahs, rangeOfPages, type Bookmark, type Measure } from './mushaf/portion';
 import { creditedPages, heardOn, isAway, type StudentDay } from './records';
 import { nthMeeting, type Schedule } from './schedule';
@@ -26,7 +26,7 @@ export function courseOf(
 
 /** A range, and the pages that reciting it is credited as. */
 export interface Portion {
-  range: AyahRange | null;
+  range: Passage | null;
   pages: number;
 }
 
@@ -59,7 +59,7 @@ export interface Standing {
   completed: boolean;
   /** New pages expected in the next lesson: 0 on review only, or once completed. */
   plannedPages: number;
-  nextPortion: AyahRange | null;
+  nextPortion: Passage | null;
 }
 
 function daysToCover(unitsLeft: number, { next, direction }: Bookmark, course: Course): number {

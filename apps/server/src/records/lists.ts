@@ -1,5 +1,5 @@
 import { students, type Session } from '@tasmee/db';
-import { addDays, rangesByDay, type AyahRange, type Day } from '@tasmee/rules';
+import { addDays, rangesByDay, type Passage, type Day } from '@tasmee/rules';
 import { eq } from 'drizzle-orm';
 import { reachStudentsCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
@@ -23,7 +23,7 @@ export async function deriveRanges(
   session: Session,
   facilityId: string,
   days: readonly StoredDay[],
-): Promise<Map<Day, AyahRange>> {
+): Promise<Map<Day, Passage>> {
   const lacking = days.filter(({ recitation }) => recitation && lacksRange(recitation));
   if (lacking.length === 0) return new Map();
   const dates = lacking.map(({ date }) => date).sort();

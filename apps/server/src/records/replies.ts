@@ -5,7 +5,7 @@ import {
   lessonGrade,
   lessonQuantity,
   reviewGrade,
-  type AyahRange,
+  type Passage,
   type Recitation,
   type StudentDay,
 } from '@tasmee/rules';
@@ -35,7 +35,7 @@ export const lacksRange = (
 ): boolean => recitation.achievedPages > 0 && !(recitation.from && recitation.to);
 
 /** For a day that has a recitation. `range` is what replaying the history gave it. */
-export function recitationRecordOf(day: StoredDay, range: AyahRange | undefined): RecitationRecord {
+export function recitationRecordOf(day: StoredDay, range: Passage | undefined): RecitationRecord {
   const recitation = day.recitation!;
   return Object.assign(identity(day, 'b'), recitation, {
     from: range?.from ?? recitation.from,

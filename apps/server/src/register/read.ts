@@ -4,7 +4,7 @@ import {
   addDays,
   attendanceOn,
   rangesByDay,
-  type AyahRange,
+  type Passage,
   type Day,
   type Gender,
   type Period,
@@ -20,7 +20,7 @@ export interface RegisterStudent {
   gone: 'archived' | 'moved' | null;
   /** Those recorded in this circle, oldest first. */
   days: StudentDay[];
-  ranges: Map<Day, AyahRange>;
+  ranges: Map<Day, Passage>;
 }
 
 /** Histories come a few at a time, so that a large register lets other requests through. */

@@ -2,7 +2,7 @@ import {
   ayahsInSurah,
   readingOrder,
   runsInDirection,
-  searchSurahs,
+  surahsMatching,
   surahName,
   type Ayah,
   type Direction,
@@ -42,7 +42,7 @@ export function AyahSheet({ title, value, onPick, onClose, nearby, after }: Ayah
   if (!surah) {
     return (
       <Sheet isList title={t('mushaf.chooseSurah')} subtitle={t('mushaf.edition')} onClose={onClose}>
-        <SurahList onPick={setSurah} offered={nearestFirst(searchSurahs(''))} />
+        <SurahList onPick={setSurah} offered={nearestFirst(surahsMatching(''))} />
       </Sheet>
     );
   }

@@ -1,4 +1,4 @@
-import { DIRECTIONS, type Ayah, type AyahRange, type Direction } from '@tasmee/rules';
+import { DIRECTIONS, type Ayah, type Passage, type Direction } from '@tasmee/rules';
 import { useState } from 'react';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
@@ -34,7 +34,7 @@ interface RangeProps {
   to: Ayah | null;
   direction: Direction;
   onFirst: (from: Ayah) => void;
-  onLast: (range: AyahRange) => void;
+  onLast: (range: Passage) => void;
 }
 
 /** The two buttons that change a range's ends. */

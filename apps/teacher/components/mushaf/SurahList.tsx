@@ -1,4 +1,4 @@
-import { ayahsInSurah, juzOf, searchSurahs, surahName } from '@tasmee/rules';
+import { ayahsInSurah, juzOf, surahsMatching, surahName } from '@tasmee/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIDE } from '@/constants/metrics';
@@ -29,7 +29,7 @@ export function SurahList({ onPick, offered }: Props) {
       </View>
       <List
         key={query}
-        data={query.trim() ? searchSurahs(query).filter((surah) => offered.includes(surah)) : offered}
+        data={query.trim() ? surahsMatching(query).filter((surah) => offered.includes(surah)) : offered}
         keyExtractor={String}
         ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
         renderItem={({ item: surah }) => (

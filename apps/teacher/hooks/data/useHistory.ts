@@ -4,7 +4,7 @@ import {
   BEFORE_ALL_DAYS,
   heardOn,
   rangesByDay,
-  type AyahRange,
+  type Passage,
   type Day,
   type Recitation,
   type StudentDay,
@@ -16,7 +16,7 @@ import { SERVER } from './useServer';
 const PAGE_DAYS = 60;
 
 export type HistoryLine = { key: string; date: Day } & (
-  { adjustment: AdjustmentEntry } | { day: StudentDay; recitation: Recitation; range?: AyahRange }
+  { adjustment: AdjustmentEntry } | { day: StudentDay; recitation: Recitation; range?: Passage }
 );
 
 /** A student's recitations and adjustments, newest first. What is older than the phone holds is fetched on demand. */

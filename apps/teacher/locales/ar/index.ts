@@ -8,6 +8,7 @@ import { common } from './common';
 import { facility } from './facility';
 import { home } from './home';
 import { mushaf } from './mushaf';
+import { page } from './page';
 import { recitation } from './recitation';
 import { roster } from './roster';
 import { settings } from './settings';
@@ -28,6 +29,7 @@ export const text = {
   facility,
   home,
   mushaf,
+  page,
   recitation,
   roster,
   settings,

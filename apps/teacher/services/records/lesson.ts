@@ -15,7 +15,7 @@ import {
   rangesByDay,
   toUnits,
   type Ayah,
-  type AyahRange,
+  type Passage,
   type Bookmark,
   type Day,
   type Measure,
@@ -56,7 +56,7 @@ export interface Draft extends Slips {
   amount: string;
   /** Null while `amount` is not a valid one. */
   pages: number | null;
-  range: AyahRange | null;
+  range: Passage | null;
   /** The first ayah, where the teacher chose another. */
   start: Ayah | null;
   note: string;
@@ -140,7 +140,7 @@ export const withFirstAyah = (draft: Draft, start: Ayah, lesson: Lesson): Draft 
   withAmount({ ...draft, start }, draft.amount, lesson);
 
 /** The amount follows the range. */
-export const withRange = (draft: Draft, range: AyahRange, lesson: Lesson): Draft =>
+export const withRange = (draft: Draft, range: Passage, lesson: Lesson): Draft =>
   withPortion(draft, { range, pages: pagesOfRange(range, lesson.bookmark.direction, lesson) }, lesson);
 
 /** A second try: the new grade stands. */

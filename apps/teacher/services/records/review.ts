@@ -7,7 +7,7 @@ import {
   parseNumber,
   rangeOfPages,
   type Ayah,
-  type AyahRange,
+  type Passage,
   type Day,
   type Direction,
   type Recitation,
@@ -22,7 +22,7 @@ import { plainNumber } from '../i18n/format';
 export interface ReviewDraft extends Slips {
   kind: ReviewKind;
   amount: string;
-  range: AyahRange | null;
+  range: Passage | null;
   /** Where its range starts, if it is to have one. */
   start: Ayah | null;
 }
@@ -65,7 +65,7 @@ export function withReviewRange(review: ReviewDraft, direction: Direction): Revi
   return { ...review, range };
 }
 
-export const withReviewEnd = (review: ReviewDraft, range: AyahRange, direction: Direction): ReviewDraft => ({
+export const withReviewEnd = (review: ReviewDraft, range: Passage, direction: Direction): ReviewDraft => ({
   ...review,
   range,
   amount: plainNumber(measureRange(range, direction).pages),

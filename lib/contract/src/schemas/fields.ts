@@ -51,7 +51,7 @@ export const ayah = z
   .object({ surah: z.int(says('no_such_ayah')), ayah: z.int(says('no_such_ayah')) })
   .refine(isAyah, says('no_such_ayah'))
   .meta({ id: 'Ayah' });
-export const ayahRange = z.object({ from: ayah, to: ayah }).meta({ id: 'AyahRange' });
+export const passage = z.object({ from: ayah, to: ayah }).meta({ id: 'Passage' });
 
 export const pages = z.number(says('pages_range')).min(0, says('pages_range')).max(LIMITS.pages, says('pages_range'));
 export const levelSize = z

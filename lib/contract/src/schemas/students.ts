@@ -2,7 +2,7 @@ import { ADJUSTMENT_KINDS, isDailyAmount, LIMITS, toUnits, type PlanType } from 
 import * as z from 'zod';
 import {
   ayah,
-  ayahRange,
+  passage,
   chosenId,
   day,
   direction,
@@ -46,7 +46,7 @@ export const student = studentProfile
     daysLeft: z.int(),
     canPromote: z.boolean(),
     completed: z.boolean(),
-    nextPortion: ayahRange.nullable(),
+    nextPortion: passage.nullable(),
   })
   .meta({ id: 'Student' });
 export type Student = z.infer<typeof student>;

@@ -6,7 +6,7 @@ export interface Ayah {
   ayah: number;
 }
 
-export interface AyahRange {
+export interface Passage {
   from: Ayah;
   to: Ayah;
 }
@@ -97,13 +97,13 @@ export function ayahAfter(ayah: Ayah, direction: Direction): Ayah | null {
   return place < AYAH_COUNT ? order.ayahAt(place) : null;
 }
 
-export function runsInDirection({ from, to }: AyahRange, direction: Direction): boolean {
+export function runsInDirection({ from, to }: Passage, direction: Direction): boolean {
   const order = readingOrder(direction);
   return order.placeOf(from) <= order.placeOf(to);
 }
 
 /** A range's true size. One that runs against `direction` is measured the other way. */
-export function measureRange(range: AyahRange, direction: Direction): { pages: number; ayahs: number } {
+export function measureRange(range: Passage, direction: Direction): { pages: number; ayahs: number } {
   const opposite = direction === 'forward' ? 'backward' : 'forward';
   const order = readingOrder(runsInDirection(range, direction) ? direction : opposite);
   const [first, last] = [order.placeOf(range.from), order.placeOf(range.to)];

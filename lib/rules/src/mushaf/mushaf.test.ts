@@ -13,7 +13,7 @@ import {
   proposedPortion,
   rangeLabel,
   readingOrder,
-  searchSurahs,
+  surahsMatching,
   toUnits,
 } from '..';
 import { measureMushaf } from '../../scripts/measure-mushaf';
@@ -109,9 +109,9 @@ test.each([
   ['Al Naas', 114],
   ['noor', 24],
 ])('searching %s finds surah %i first', (query, surah) => {
-  expect(searchSurahs(query)[0]).toBe(surah);
+  expect(surahsMatching(query)[0]).toBe(surah);
 });
 
 test('an empty search lists every surah in order', () => {
-  expect(searchSurahs(' ')).toEqual(Array.from({ length: 114 }, (_, index) => index + 1));
+  expect(surahsMatching(' ')).toEqual(Array.from({ length: 114 }, (_, index) => index + 1));
 });

@@ -7,7 +7,7 @@ import {
   measureRange,
   readingOrder,
   type Ayah,
-  type AyahRange,
+  type Passage,
   type Direction,
   type ReadingOrder,
 } from './ayahs';
@@ -54,13 +54,13 @@ function nearestEnd(order: ReadingOrder, first: number, aim: number, preferBreak
 }
 
 /** Exactly `count` ayahs from `from`, or as many as the mushaf has left. */
-export function rangeOfAyahs(from: Ayah, direction: Direction, count: number): AyahRange {
+export function rangeOfAyahs(from: Ayah, direction: Direction, count: number): Passage {
   const order = readingOrder(direction);
   return { from, to: order.ayahAt(Math.min(AYAH_COUNT, order.placeOf(from) + Math.max(1, count)) - 1) };
 }
 
 /** The ayahs that `pages` cover from the bookmark. */
-export function rangeOfPages(bookmark: Bookmark, pages: number, measure: Measure): AyahRange | null {
+export function rangeOfPages(bookmark: Bookmark, pages: number, measure: Measure): Passage | null {
   const { next: from, direction, remainder } = bookmark;
   if (!from) return null;
   const units = toUnits(pages);
@@ -72,13 +72,13 @@ export function rangeOfPages(bookmark: Bookmark, pages: number, measure: Measure
 }
 
 /** What a range is credited as, when the teacher picks its last ayah. */
-export function pagesOfRange(range: AyahRange, direction: Direction, measure: Measure): number {
+export function pagesOfRange(range: Passage, direction: Direction, measure: Measure): number {
   const { pages, ayahs } = measureRange(range, direction);
   return measure.planType === 'verses' && !measure.weighed ? toPages(ayahs * UNITS_PER_VERSE) : pages;
 }
 
 /** The bookmark after `range` was passed for `pages`. */
-export function moveBookmark(bookmark: Bookmark, range: AyahRange, pages: number, measure: Measure): Bookmark {
+export function moveBookmark(bookmark: Bookmark, range: Passage, pages: number, measure: Measure): Bookmark {
   const moved = bookmarkAt(ayahAfter(range.to, bookmark.direction), bookmark.direction);
   const proposed = measure.planType === 'verses' ? null : rangeOfPages(bookmark, pages, measure);
   if (!proposed || !isSameAyah(proposed.from, range.from) || !isSameAyah(proposed.to, range.to)) return moved;

@@ -1,5 +1,5 @@
 import { looseText } from '../typed-text';
-import { pageOf, type AyahRange } from './ayahs';
+import { pageOf, type Passage } from './ayahs';
 import names from './surah-names.json';
 
 export const LOCALES = ['ar', 'en'] as const;
@@ -8,14 +8,14 @@ export type Locale = (typeof LOCALES)[number];
 export const surahName = (surah: number, locale: Locale): string => names[surah - 1]?.[locale] ?? '';
 
 /** "Al-Mulk 1–12", or "An-Nas 1 – Al-Ikhlas 4" across surahs. */
-export function rangeLabel({ from, to }: AyahRange, locale: Locale): string {
+export function rangeLabel({ from, to }: Passage, locale: Locale): string {
   const start = `${surahName(from.surah, locale)} ${from.ayah}`;
   if (from.surah !== to.surah) return `${start} – ${surahName(to.surah, locale)} ${to.ayah}`;
   return from.ayah === to.ayah ? start : `${start}–${to.ayah}`;
 }
 
 /** The pages on which a range starts and ends. */
-export const rangePages = ({ from, to }: AyahRange): { first: number; last: number } => ({
+export const rangePages = ({ from, to }: Passage): { first: number; last: number } => ({
   first: pageOf(from),
   last: pageOf(to),
 });
@@ -54,7 +54,7 @@ function matchesOf(query: string): { surah: number; rank: number }[] {
 }
 
 /** Surah numbers for a name in either script or a number: whole matches, then beginnings, then parts. */
-export const searchSurahs = (query: string): number[] => matchesOf(query).map((match) => match.surah);
+export const surahsMatching = (query: string): number[] => matchesOf(query).map((match) => match.surah);
 
 /** The one surah that a name or number means, or null where it could be none or several. */
 export function findSurah(query: string): number | null {

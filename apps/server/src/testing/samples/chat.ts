@@ -1,0 +1,9 @@
+export function chatSamples(ids) {
+  const [circle, student] = [{ id: ids.circle }, { id: ids.student }];
+  return {
+    listConversations: circle,
+    createMemberLink: { ...student, body: { member: 'parent' } },
+    revokeMemberLink: { ...student, query: { member: 'parent' } },
+    openMemberLink: {},
+  };
+}
