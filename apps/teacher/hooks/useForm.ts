@@ -16,21 +16,34 @@ export interface FormOptions<Values, Body> {
   schema: (contract: Contract) => ZodType<Body>;
   /** What was typed, as the request's body. Without it, the values are the body. */
   toBody?: (values: Values) => unknown;
-  send: (body: Body) => Promise<unknown>;
+  onDone?: () => void;
   /** The value behind a path into the body, where that is not the path's first step. */
   fieldAt?: (path: PropertyKey[]) => PropertyKey | undefined;
   /** Where to show a refusal that names no field. */
   fieldOf?: (code: string) => keyof Values | undefined;
 }
 
+/** A form that both adds and edits gives `send`, and `update` only when it edits. */
+type Saving<Body> =
+  { send: (body: Body) => Promise<unknown>; update?: Update<Body> } | { send?: undefined; update: Update<Body> };
+
+/**
+ * Gets only the fields that differ from when the form opened, so that it undoes nobody else's work, with those that an
+ * earlier try may have stored. With none, it is not called.
+ */
+type Update<Body> = (changes: Partial<Body>) => Promise<unknown>;
+
+const alike = (one: unknown, other: unknown) => JSON.stringify(one) === JSON.stringify(other);
+
 /** Keeps what was typed, whatever fails. An error stands beside the value of the same name, or else in `problem`. */
-export function useForm<Values extends object, Body>(options: FormOptions<Values, Body>) {
+export function useForm<Values extends object, Body>(options: FormOptions<Values, Body> & Saving<Body>) {
   const text = useText();
   const [opening] = useState(options.initial);
   const [values, setValues] = useState(opening);
   const [errors, setErrors] = useState<Partial<Record<keyof Values | '', string>>>({});
   const [busy, setBusy] = useState(false);
   const sending = useRef(false);
+  const changedFields = useRef(new Set<string>());
 
   useEffect(() => {
     // A failure shows at the submit, which asks again.
@@ -49,9 +62,23 @@ export function useForm<Values extends object, Body>(options: FormOptions<Values
     setErrors((current) => ({ ...current, ...answered, '': undefined }));
   }
 
+  const bodyOf = (typed: Values) => (options.toBody?.(typed) ?? typed) as Record<string, unknown>;
+
+  async function store(body: Body) {
+    if (!options.update) return options.send?.(body);
+    const [before, now] = [bodyOf(opening), bodyOf(values)];
+    for (const name of Object.keys(now)) if (!alike(now[name], before[name])) changedFields.current.add(name);
+    const changes = Object.entries(body as object).filter(([name]) => changedFields.current.has(name));
+    if (changes.length > 0) await options.update(Object.fromEntries(changes) as Partial<Body>);
+  }
+
   async function check(): Promise<typeof errors> {
-    const result = options.schema(await loadContract()).safeParse(options.toBody?.(values) ?? values);
-    if (result.success) return options.send(result.data).then(() => ({}));
+    const result = options.schema(await loadContract()).safeParse(bodyOf(values));
+    if (result.success) {
+      await store(result.data);
+      options.onDone?.();
+      return {};
+    }
     const { fieldAt = (path) => path[0] } = options;
     const found = result.error.issues.map((issue) => [
       placeOf(fieldAt(issue.path)),
@@ -80,7 +107,7 @@ export function useForm<Values extends object, Body>(options: FormOptions<Values
     errors,
     busy,
     submit,
-    dirty: JSON.stringify(values) !== JSON.stringify(opening),
+    dirty: !alike(values, opening),
     problem: errors[''],
     hasFieldErrors: Object.entries(errors).some(([name, error]) => name !== '' && error),
     /** The props that tie a control to a value. */

@@ -23,9 +23,11 @@ interface Props {
   fills?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  /** Counts every quick tap. Otherwise a double tap acts once. */
+  repeats?: boolean;
 }
 
-export function Button({ label, spoken, onPress, kind = 'main', icon, compact, fills, busy, disabled }: Props) {
+export function Button({ label, spoken, onPress, kind = 'main', icon, compact, fills, busy, ...rest }: Props) {
   const styles = useStyles();
   const { palette } = useLook();
   const press = useSteady(() => !busy && onPress());
@@ -34,7 +36,7 @@ export function Button({ label, spoken, onPress, kind = 'main', icon, compact, f
       role="button"
       label={spoken ?? label}
       aria-busy={busy}
-      disabled={disabled}
+      {...rest}
       onPress={press}
       style={[styles.button, styles[kind], compact && styles.compact, fills && styles.fills]}
     >
@@ -47,16 +49,19 @@ export function Button({ label, spoken, onPress, kind = 'main', icon, compact, f
   );
 }
 
-interface RoundProps extends Pick<Props, 'label' | 'onPress' | 'disabled'> {
+interface RoundProps extends Pick<Props, 'label' | 'onPress' | 'disabled' | 'repeats'> {
   icon: IconName;
   kind?: 'soft' | 'bare';
 }
 
-export function RoundButton({ icon, kind = 'soft', label, disabled, onPress }: RoundProps) {
+const STEPS = /^(plus|minus|chevron-)/;
+
+/** With a stepper's icon, it `repeats` unless told otherwise. */
+export function RoundButton({ icon, kind = 'soft', repeats = STEPS.test(icon), onPress, ...rest }: RoundProps) {
   const styles = useStyles();
   const press = useSteady(onPress);
   return (
-    <Press role="button" label={label} disabled={disabled} onPress={press} style={[styles.round, styles[kind]]}>
+    <Press {...rest} role="button" repeats={repeats} onPress={press} style={[styles.round, styles[kind]]}>
       <Icon name={icon} size={20} />
     </Press>
   );

@@ -134,7 +134,7 @@ interface WeekdayProps extends Labelling {
 export function WeekdayPicker({ value, onChange, offered = WEEKDAYS, ...labelling }: WeekdayProps) {
   const { format } = useText();
   const toggle = (day: number) =>
-    onChange(value.includes(day) ? value.filter((each) => each !== day) : [...value, day]);
+    onChange(value.includes(day) ? value.filter((each) => each !== day) : [...value, day].sort());
   return (
     <Labelled {...labelling}>
       <Inline wraps gap={4} role="group" aria-label={labelling.label}>

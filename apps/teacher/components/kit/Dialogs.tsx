@@ -6,6 +6,7 @@ import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { watched } from '@/services/watched';
 import { Button, type ButtonKind } from './Button';
+import { useNewSubject } from './doubleTap';
 import { Column, Directed } from './Layout';
 import { Text } from './Text';
 
@@ -41,6 +42,7 @@ export const confirm = async (
 ): Promise<boolean> => (await ask({ title, text, answers: [{ label, kind }] })) === 0;
 
 function Layer({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
+  useNewSubject(title);
   // iOS leaves a sheet stuck on the screen if it closes while a modal over it is still going, as after "Discard".
   return Platform.OS === 'ios' ? (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

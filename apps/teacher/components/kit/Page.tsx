@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH } from '@/constants/metrics';
+import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH, WIDE_COLUMN_WIDTH, WIDE_FROM } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
+import { useNewSubject } from './doubleTap';
 import { AboveKeyboard, Scrolling } from './keyboard';
 import { Column, Inline } from './Layout';
 import { Box } from './plain';
@@ -24,22 +26,29 @@ export interface FrameProps {
   footer?: ReactNode;
   /** The content is a `List`, which scrolls by itself. */
   isList?: boolean;
-  /** The page scrolls back to its top when this changes. */
+  /** Uses the room of a wide window, as a table can. */
+  wide?: boolean;
+  /** When this changes, as for the next student, the page returns to its top and ignores a second tap. */
   subject?: string;
   children: ReactNode;
 }
 
+/** Whether a `wide` page has more room than a phone gives. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+
 export const useListPadding = () => useStyles().padding;
 
 export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactNode; aboveTabs?: boolean }) {
-  const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, subject, children } = props;
+  const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, wide, subject, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const roomy = useIsWide() && wide;
+  useNewSubject(subject);
   const Ground = isList ? AboveKeyboard : Box;
   const pinned = !!footer && <Box style={styles.footer}>{footer}</Box>;
   return (
     <Ground style={styles.page}>
-      <Box style={[styles.column, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
+      <Box style={[styles.column, roomy && styles.roomy, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
         {title !== undefined && (
           <Inline style={styles.header}>
             <Box style={styles.corner}>{leading}</Box>
@@ -86,6 +95,7 @@ export function Page({ kind = 'inner', ...frame }: PageProps) {
 const useStyles = themed((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  roomy: { maxWidth: WIDE_COLUMN_WIDTH },
   fills: { flex: 1 },
   header: { minHeight: 60, paddingHorizontal: 10, paddingVertical: 4 },
   corner: { minWidth: TOUCH },

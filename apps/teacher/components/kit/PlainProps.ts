@@ -17,5 +17,6 @@ export interface TargetProps extends Pick<ViewProps, States | 'aria-label' | 'ch
   /** What it does under the thumb. */
   pressed: 'fades' | 'shades';
   disabled?: boolean;
-  onPress: () => void;
+  /** A key or a screen reader presses at no point. */
+  onPress: (event?: { nativeEvent: { pageX?: number; pageY?: number } }) => void;
 }

@@ -40,3 +40,14 @@
 .shades:enabled:active {
   background-color: rgb(128 112 90 / 20%);
 }
+
+.shield {
+  border-radius: 50%;
+  left: 0;
+  position: fixed;
+  top: 0;
+  touch-action: manipulation;
+  user-select: none;
+  z-index: 100000;
+  -webkit-tap-highlight-color: transparent;
+}
