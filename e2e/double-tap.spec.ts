@@ -22,9 +22,16 @@ test('the second touch of a double tap acts on nothing that the first brought up
   const students = ['Ahmad', 'Bilal', 'Dawud', 'Hamza', 'Idris', 'Khalid'];
   const { teacher } = await seedCircle(server, { students });
   await signIn(page, teacher);
-  await openCircle(page);
+
+  await test.step('the tab bar', async () => {
+    await tap(page, 'Take attendance');
+    await tap(page, 'All present');
+    await tapTwice(page, button(page, 'Save'), 250);
+    await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+  });
 
   await test.step('a screen: whichever button comes up under a row', async () => {
+    await openCircle(page);
     for (const name of students.slice(0, 5)) {
       await tapTwice(page, row(page, name), 150);
       await expect(heading(page, name)).toBeVisible();
@@ -56,13 +63,5 @@ test('the second touch of a double tap acts on nothing that the first brought up
     await row(page, 'Hamza').click();
     await tapTwice(page, button(page, 'Back'), 200);
     await expect(row(page, 'Hamza')).toBeVisible();
-    await tap(page, 'Back');
-  });
-
-  await test.step('the tab bar', async () => {
-    await tap(page, 'Take attendance');
-    await tap(page, 'All present');
-    await tapTwice(page, button(page, 'Save'), 250);
-    await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
   });
 });

@@ -63,7 +63,7 @@ await linkOfflineSupport();
 await hintEagerCompiling();
 await writeServiceWorker();
 const compressible = (await readdir(draft, { recursive: true })).filter((name) =>
-  /\.(js|css|json|wasm|ttf)$/.test(name),
+  /\.(js|css|json|wasm|ttf|txt)$/.test(name),
 );
 await Promise.all(compressible.map((name) => compress(join(draft, name))));
 await rm('dist/web', { recursive: true, force: true });
