@@ -2,36 +2,50 @@ import type { Circle, updateCircleBody } from '@tasmee/contract';
 import { circles, students, type Session } from '@tasmee/db';
 import { addDays, seesStudents, type Audience } from '@tasmee/rules';
 import { and, asc, eq, ne } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import type { output } from 'zod';
+import { checkHeads } from '../access/heads';
 import { checkMayOpenBranch } from '../access/womens-branches';
 import type { Member } from '../accounts/caller';
 import { checkCircles } from '../facility/arrangement';
 import { findBranch } from '../facility/branches';
 import { findColleague } from '../facility/staff';
 import { Refusal } from '../http/refusal';
-import { NO_COVER } from './rows';
+import { restaff, type Staff } from './staffing';
 
 type Edit = output<typeof updateCircleBody>;
 type Cover = NonNullable<Edit['cover']>;
 
-const endOf = ({ until, utcOffset = 0 }: Cover) => new Date(Date.parse(addDays(until, 1)) - utcOffset * 60_000);
+function coverOf({ teacherId, until, utcOffset = 0 }: Cover): Circle['cover'] {
+  return { teacherId, until, endsAt: new Date(Date.parse(addDays(until, 1)) - utcOffset * 60_000).toISOString() };
+}
 
-/** A form may send back the teacher and cover that it was shown: only a change needs an admin. */
-async function staffing(tx: Session, { teacher, facility }: Member, circle: Circle, { teacherId, cover }: Edit) {
-  const handedOver = teacherId !== undefined && teacherId !== circle.teacherId;
+/** The staff that an edit asks for, or null if it changes nobody: a form may send back those that it was shown. */
+async function newStaff(tx: Session, caller: Member, circle: Circle, edit: Edit): Promise<Staff | null> {
+  const { teacherId = circle.teacherId } = edit;
+  const assistantIds = [...new Set(edit.assistantIds ?? circle.assistantIds)].filter((id) => id !== teacherId).sort();
   const coverChanged =
-    cover !== undefined && (cover?.teacherId !== circle.cover?.teacherId || cover?.until !== circle.cover?.until);
-  if ((handedOver || coverChanged) && !teacher.isAdmin) throw new Refusal('forbidden');
-  if (handedOver) await findColleague(tx, facility.id, teacherId);
+    edit.cover !== undefined &&
+    (edit.cover?.teacherId !== circle.cover?.teacherId || edit.cover?.until !== circle.cover?.until);
+  if (teacherId === circle.teacherId && !coverChanged && isDeepStrictEqual(assistantIds, circle.assistantIds))
+    return null;
 
-  if (coverChanged && cover) {
-    const { id, name, gender } = await findColleague(tx, facility.id, cover.teacherId);
-    if (id === (teacherId ?? circle.teacherId))
-      throw new Refusal('cover_is_teacher', { field: 'cover', about: gender, values: { name } });
-    return { teacherId, coverTeacherId: id, coverUntil: cover.until, coverEndsAt: endOf(cover) };
+  await checkHeads(tx, caller, circle.branchId);
+  for (const id of [...assistantIds, ...(teacherId ? [teacherId] : [])]) await findColleague(tx, circle.facilityId, id);
+  if (!coverChanged || !edit.cover) {
+    const ends = coverChanged || circle.cover?.teacherId === teacherId;
+    return { teacherId, assistantIds, cover: ends ? null : circle.cover };
   }
-  const coverTakesOver = handedOver && teacherId === circle.cover?.teacherId;
-  return { teacherId, ...((coverChanged || coverTakesOver) && NO_COVER) };
+  const { id, name, gender } = await findColleague(tx, circle.facilityId, edit.cover.teacherId);
+  if (id === teacherId) throw new Refusal('cover_is_teacher', { field: 'cover', about: gender, values: { name } });
+  return { teacherId, assistantIds, cover: coverOf(edit.cover) };
+}
+
+/** A supervisor moves another teacher's circle only among their own branches. */
+async function checkMove(tx: Session, caller: Member, circle: Circle, branchId: string | null) {
+  if (branchId) await findBranch(tx, circle.facilityId, branchId);
+  if (circle.access !== 'teacher') await checkHeads(tx, caller, branchId);
+  if (circle.branchId) await checkMayOpenBranch(tx, caller, circle.branchId);
 }
 
 async function checkAudience(tx: Session, circle: Circle, audience: Audience) {
@@ -60,22 +74,21 @@ function meetingLink({ access }: Circle, remote: boolean, { meetingUrl }: Edit) 
   return undefined;
 }
 
-/** Applies an edit to a circle that the caller may change, inside `changeFacility`. */
+/** Applies an edit to a circle in the caller's reach, inside `changeFacility`. */
 export async function editCircle(tx: Session, call: { caller: Member; now: () => number }, circle: Circle, edit: Edit) {
   const { caller } = call;
   const { name, weekdays, audience, branchId } = edit;
-  const staff = await staffing(tx, caller, circle, edit);
-  if (branchId !== undefined && branchId !== circle.branchId) {
-    if (branchId) await findBranch(tx, caller.facility.id, branchId);
-    if (circle.branchId) await checkMayOpenBranch(tx, caller, circle.branchId);
-  }
+  if (circle.access === 'cover') throw new Refusal('cover_only');
+  const staff = await newStaff(tx, caller, circle, edit);
+  if (branchId !== undefined && branchId !== circle.branchId) await checkMove(tx, caller, circle, branchId);
   if (audience) await checkAudience(tx, circle, audience);
 
   const remote = caller.facility.type === 'remote' || (edit.remote ?? circle.remote);
   const meetingUrl = meetingLink(circle, remote, edit);
   await tx.orm
     .update(circles)
-    .set({ name, weekdays, audience, branchId, remote, meetingUrl, ...staff })
+    .set({ name, weekdays, audience, branchId, remote, meetingUrl })
     .where(eq(circles.id, circle.id));
+  if (staff) await restaff(tx, circle, staff, call.now());
   await checkCircles(tx, caller.facility, call.now(), circle.id);
 }

@@ -23,13 +23,24 @@ interface StaffedCircle {
 const STAFFED_CIRCLES = `
   select c.name, c.weekdays, c.audience, coalesce(b.women_only, false) as "womenOnly",
     (select coalesce(json_agg(json_build_object('name', t.name, 'gender', t.gender)), '[]') from teachers t
-      where t.id in (c.teacher_id, case when c.cover_ends_at > $2 then c.cover_teacher_id end)) as staff
+      where t.id = any(array(select teacher_id from assistants where circle_id = c.id)
+        || c.teacher_id || case when c.cover_ends_at > $2 then c.cover_teacher_id end)) as staff
   from circles c left join branches b on b.id = c.branch_id
   where c.facility_id = $1 and not c.closed and ($3::uuid is null or c.id = $3)
   order by c.number`;
 
-/** Refuses unless each open circle, or the one named, has a meeting day, and an audience and teachers that fit. */
+const MAN_OVER_WOMEN = `
+  select t.name, b.name as branch from branches b join supervisors s on s.branch_id = b.id
+  join teachers t on t.id = s.teacher_id where b.facility_id = $1 and b.women_only and t.gender = 'male' limit 1`;
+
+export async function checkSupervisors(tx: Session, facilityId: string): Promise<void> {
+  const [values] = await tx.query<{ name: string; branch: string }>(MAN_OVER_WOMEN, [facilityId]);
+  if (values) throw new Refusal('man_supervises_women', { values });
+}
+
+/** Refuses unless each open circle, or the one named, has a meeting day, and an audience and staff that fit. */
 export async function checkCircles(tx: Session, facility: Facility, now: number, circleId?: string): Promise<void> {
+  await checkSupervisors(tx, facility.id);
   for (const circle of await tx.query<StaffedCircle>(STAFFED_CIRCLES, [facility.id, new Date(now), circleId ?? null])) {
     const values = { circle: circle.name };
     if (meetingWeekdays(circle.weekdays, facility.studyDays).length === 0)

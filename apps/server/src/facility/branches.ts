@@ -3,6 +3,7 @@ import { branches, circles, type Session } from '@tasmee/db';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { checkMayOpenBranch, guardedBranch } from '../access/womens-branches';
+import type { Member } from '../accounts/caller';
 import type { Handlers } from '../http/handlers';
 import { found, Refusal } from '../http/refusal';
 import { checkCircles } from './arrangement';
@@ -12,29 +13,32 @@ import { readBranches } from './lists';
 export const findBranch = async (tx: Session, facilityId: string, id: string): Promise<Branch> =>
   found((await readBranches(tx, facilityId)).find((branch) => branch.id === id));
 
+async function editBranch(tx: Session, caller: Member, id: string, edit: Partial<Branch>, now: number) {
+  const before = await findBranch(tx, caller.facility.id, id);
+  const after = { ...before, ...edit };
+  const { name, womenOnly } = after;
+  if (before.womenOnly && !womenOnly) await checkMayOpenBranch(tx, caller, id);
+  await tx.orm.update(branches).set({ name, womenOnly }).where(eq(branches.id, id));
+  if (womenOnly && !before.womenOnly) await checkCircles(tx, caller.facility, now);
+  return after;
+}
+
 export const branchHandlers = {
   listBranches: ({ database, caller }) => readBranches(database, caller.facility.id),
 
   createBranch: (call) =>
-    changeFacility(call, async (tx, { facility }) => {
+    changeFacility(call, async (tx, caller) => {
       const { id = randomUUID(), ...fields } = call.body;
       await tx.orm
         .insert(branches)
-        .values({ ...fields, id, facilityId: facility.id })
+        .values({ ...fields, id, facilityId: caller.facility.id })
         .onConflictDoNothing();
-      return findBranch(tx, facility.id, id);
+      // A retry finds its own branch, which takes the latest values.
+      return editBranch(tx, caller, id, fields, call.now());
     }),
 
   updateBranch: (call) =>
-    changeFacility(call, async (tx, caller) => {
-      const before = await findBranch(tx, caller.facility.id, call.params.id);
-      const after = { ...before, ...call.body };
-      const { id, name, womenOnly } = after;
-      if (before.womenOnly && !womenOnly) await checkMayOpenBranch(tx, caller, id);
-      await tx.orm.update(branches).set({ name, womenOnly }).where(eq(branches.id, id));
-      if (womenOnly) await checkCircles(tx, caller.facility, call.now());
-      return after;
-    }),
+    changeFacility(call, (tx, caller) => editBranch(tx, caller, call.params.id, call.body, call.now())),
 
   deleteBranch: (call) =>
     changeFacility(call, async (tx, { facility }) => {

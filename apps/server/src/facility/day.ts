@@ -17,8 +17,12 @@ const DAY = `
   from circles c
   left join students s on s.facility_id = $1 and s.circle_id = c.id and s.status = 'active'
   left join days d on d.student_id = s.id
-  where c.facility_id = $1 and not c.closed
+  where c.facility_id = $1 and c.id = any($3::uuid[])
   group by c.id order by c.number`;
 
-export const readFacilityDay = (session: Session, facilityId: string, date: Day): Promise<CircleDay[]> =>
-  session.query<CircleDay>(DAY, [facilityId, date]);
+export const readFacilityDay = (
+  session: Session,
+  facilityId: string,
+  circleIds: string[],
+  date: Day,
+): Promise<CircleDay[]> => session.query<CircleDay>(DAY, [facilityId, date, circleIds]);

@@ -1,9 +1,10 @@
 import type { Facility } from '@tasmee/contract';
 import { circles, facilities, teachers, type Session } from '@tasmee/db';
-import { mayBelongTo } from '@tasmee/rules';
+import { mayBelongTo, utcDay } from '@tasmee/rules';
 import { and, eq } from 'drizzle-orm';
+import { circlesHeaded } from '../access/heads';
 import { limitByAccount } from '../accounts/attempts';
-import { readCaller, type Caller } from '../accounts/caller';
+import { isMember, readCaller, type Caller, type Member } from '../accounts/caller';
 import { lockCircles } from '../circles/rows';
 import type { Handlers } from '../http/handlers';
 import { found, Refusal } from '../http/refusal';
@@ -11,7 +12,7 @@ import { checkCircles, checkStaff } from './arrangement';
 import { branchHandlers } from './branches';
 import { changeFacility, lockCaller } from './change';
 import { readFacilityDay } from './day';
-import { unusedInviteCode } from './invite-codes';
+import { replaceInviteCode, unusedInviteCode } from './invite-codes';
 import { levelHandlers } from './levels';
 import { staffHandlers } from './staff';
 
@@ -27,15 +28,40 @@ async function admit(tx: Session, caller: Caller, to: Pick<Facility, 'id' | 'typ
 
 const hundredths = (penalty: number) => Math.round(penalty * 100);
 
+async function editFacility(tx: Session, caller: Member, edit: Partial<Facility>, now: number): Promise<Facility> {
+  const { id, mistakePenalty, hesitationPenalty, ...settings } = { ...caller.facility, ...edit };
+  const penalties = {
+    mistakeHundredths: hundredths(mistakePenalty),
+    hesitationHundredths: hundredths(hesitationPenalty),
+  };
+  await tx.orm
+    .update(facilities)
+    .set({ ...settings, ...penalties })
+    .where(eq(facilities.id, id));
+  const facility = await facilityOf(tx, caller);
+  await checkStaff(tx, facility);
+  await checkCircles(tx, facility, now);
+  if (facility.type === 'remote') {
+    const inPerson = and(eq(circles.facilityId, id), eq(circles.remote, false));
+    await lockCircles(tx, inPerson);
+    await tx.orm.update(circles).set({ remote: true }).where(inPerson);
+  }
+  return facility;
+}
+
 export const facilityHandlers = {
-  createFacility: ({ database, caller, body }) =>
-    database.transaction(async (tx) => {
+  createFacility({ database, caller, body, now }) {
+    // A retry finds its own facility, which takes the latest values.
+    if (isMember(caller) && caller.teacher.isAdmin && caller.facility.id === body.id)
+      return changeFacility({ database, caller }, (tx, current) => editFacility(tx, current, body, now()));
+    return database.transaction(async (tx) => {
       const current = await lockCaller(tx, caller);
       if (current.facility && current.facility.id === body.id) return current.facility;
       const fields = { ...body, inviteCode: await unusedInviteCode(tx) };
       const [created] = await tx.orm.insert(facilities).values(fields).onConflictDoNothing().returning();
       return admit(tx, current, found(created), true);
-    }),
+    });
+  },
 
   async joinFacility(call) {
     const { database, caller, body } = call;
@@ -54,37 +80,18 @@ export const facilityHandlers = {
 
   getFacility: async ({ caller }) => caller.facility,
 
-  updateFacility: (call) =>
-    changeFacility(call, async (tx, caller) => {
-      const { id, mistakePenalty, hesitationPenalty, ...settings } = { ...caller.facility, ...call.body };
-      const penalties = {
-        mistakeHundredths: hundredths(mistakePenalty),
-        hesitationHundredths: hundredths(hesitationPenalty),
-      };
-      await tx.orm
-        .update(facilities)
-        .set({ ...settings, ...penalties })
-        .where(eq(facilities.id, id));
-      const facility = await facilityOf(tx, caller);
-      await checkStaff(tx, facility);
-      await checkCircles(tx, facility, call.now());
-      if (facility.type === 'remote') {
-        const inPerson = and(eq(circles.facilityId, id), eq(circles.remote, false));
-        await lockCircles(tx, inPerson);
-        await tx.orm.update(circles).set({ remote: true }).where(inPerson);
-      }
-      return facility;
-    }),
+  updateFacility: (call) => changeFacility(call, (tx, caller) => editFacility(tx, caller, call.body, call.now())),
 
   renewInviteCode: (call) =>
-    changeFacility(call, async (tx, { facility }) => {
-      const inviteCode = await unusedInviteCode(tx);
-      await tx.orm.update(facilities).set({ inviteCode }).where(eq(facilities.id, facility.id));
-      return { ...facility, inviteCode };
-    }),
+    changeFacility(call, async (tx, { facility }) => ({
+      ...facility,
+      inviteCode: await replaceInviteCode(tx, facility.id),
+    })),
 
-  getFacilityDay: ({ database, caller, query, now }) =>
-    readFacilityDay(database, caller.facility.id, query.date ?? new Date(now()).toISOString().slice(0, 10)),
+  async getFacilityDay({ database, caller, query, now }) {
+    const circleIds = (await circlesHeaded(database, caller, now())).map(({ circle }) => circle.id);
+    return readFacilityDay(database, caller.facility.id, circleIds, query.date ?? utcDay(now()));
+  },
 
   ...staffHandlers,
   ...branchHandlers,

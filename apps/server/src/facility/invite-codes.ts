@@ -10,3 +10,9 @@ export async function unusedInviteCode(session: Session): Promise<string> {
   const code = Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
   return (await session.orm.$count(facilities, eq(facilities.inviteCode, code))) ? unusedInviteCode(session) : code;
 }
+
+export async function replaceInviteCode(tx: Session, facilityId: string): Promise<string> {
+  const inviteCode = await unusedInviteCode(tx);
+  await tx.orm.update(facilities).set({ inviteCode }).where(eq(facilities.id, facilityId));
+  return inviteCode;
+}

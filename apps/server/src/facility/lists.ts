@@ -1,14 +1,16 @@
 import type { Branch, Level } from '@tasmee/contract';
-import { branches, levels, type Session } from '@tasmee/db';
+import { levels, type Session } from '@tasmee/db';
 import { toPages } from '@tasmee/rules';
 import { and, asc, eq } from 'drizzle-orm';
 
-export const levelOf = ({ id, facilityId, order, name, sizeUnits }: typeof levels.$inferSelect): Level => ({
+const levelOf = ({ id, facilityId, order, name, sizeUnits, juz, primer }: typeof levels.$inferSelect): Level => ({
   id,
   facilityId,
   order,
   name,
   sizePages: toPages(sizeUnits),
+  juz,
+  primer,
 });
 
 export async function readLevels({ orm }: Session, facilityId: string): Promise<Level[]> {
@@ -16,9 +18,10 @@ export async function readLevels({ orm }: Session, facilityId: string): Promise<
   return (await orm.select().from(levels).where(inUse).orderBy(asc(levels.order))).map(levelOf);
 }
 
-export const readBranches = ({ orm }: Session, facilityId: string): Promise<Branch[]> =>
-  orm
-    .select({ id: branches.id, facilityId: branches.facilityId, name: branches.name, womenOnly: branches.womenOnly })
-    .from(branches)
-    .where(eq(branches.facilityId, facilityId))
-    .orderBy(asc(branches.createdAt), asc(branches.id));
+export const readBranches = (session: Session, facilityId: string): Promise<Branch[]> =>
+  session.query<Branch>(
+    `select id, facility_id as "facilityId", name, women_only as "womenOnly",
+      to_json(array(select teacher_id from supervisors where branch_id = b.id order by 1)) as "supervisorIds"
+    from branches b where facility_id = $1 order by created_at, id`,
+    [facilityId],
+  );

@@ -58,14 +58,15 @@ test('two admins who demote each other at once leave one admin', async () => {
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 403]);
 });
 
-test('a removed admin who joins again has no role, circle or shared push token', async () => {
+test('a removed admin needs a new code to join again, and then has no role, circle or shared push token', async () => {
   const { admin, facility, addCircle, colleague } = await server.centre();
   const teacher = await colleague();
   await ok(teacher.put('/me/push-token', { token: 'private' }));
   await ok(admin.patch(`/teachers/${teacher.id}`, { isAdmin: true }));
   await addCircle({ teacherId: teacher.id });
   await ok(admin.delete(`/teachers/${teacher.id}`));
-  await ok(teacher.post('/facilities/join', { inviteCode: facility.inviteCode }));
+  expect((await teacher.post('/facilities/join', { inviteCode: facility.inviteCode })).status).toBe(404);
+  await ok(teacher.post('/facilities/join', await ok(admin.get('/facility'))));
   expect(await ok(teacher.get('/circles'))).toEqual([]);
   expect((await ok(admin.get('/teachers')))[1]).toMatchObject({ isAdmin: false, pushToken: null });
 });

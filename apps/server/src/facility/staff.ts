@@ -1,11 +1,14 @@
-import type { Teacher } from '@tasmee/contract';
-import { circles, facilities, students, teachers, type Session } from '@tasmee/db';
-import { and, asc, eq, ne, or } from 'drizzle-orm';
+import type { Branch, StaffMember, Teacher } from '@tasmee/contract';
+import { facilities, students, supervisors, teachers, type Session } from '@tasmee/db';
+import { and, asc, eq, ne } from 'drizzle-orm';
 import { teacherOf, type Account } from '../accounts/teachers';
-import { lockCircles, NO_COVER } from '../circles/rows';
+import { dismiss } from '../circles/staffing';
 import type { Handlers } from '../http/handlers';
 import { found, Refusal } from '../http/refusal';
+import { checkSupervisors } from './arrangement';
 import { changeFacility } from './change';
+import { replaceInviteCode } from './invite-codes';
+import { readBranches } from './lists';
 
 export async function findColleague({ orm }: Session, facilityId: string, id: string): Promise<Account> {
   const [account] = await orm
@@ -39,15 +42,26 @@ export async function depart(tx: Session, facilityId: string, teacher: Teacher):
   }
 
   checkAdminRemains(teacher, others);
-  const here = eq(circles.facilityId, facilityId);
-  const [taught, covered] = [eq(circles.teacherId, id), eq(circles.coverTeacherId, id)];
-  await lockCircles(tx, and(here, or(taught, covered)));
-  await tx.orm.update(circles).set({ teacherId: null }).where(and(here, taught));
-  await tx.orm.update(circles).set(NO_COVER).where(and(here, covered));
+  await dismiss(tx, facilityId, id);
 }
 
 /** A push token is its owner's alone. */
-const colleagueOf = (account: Account): Teacher => ({ ...teacherOf(account), pushToken: null });
+const staffMemberOf = (account: Account, branches: Branch[]): StaffMember => ({
+  ...teacherOf(account),
+  pushToken: null,
+  supervises: branches.filter(({ supervisorIds }) => supervisorIds.includes(account.id)).map(({ id }) => id),
+});
+
+async function setSupervised(tx: Session, facilityId: string, teacherId: string, branchIds: string[]) {
+  const branches = await readBranches(tx, facilityId);
+  const rows = [...new Set(branchIds)].map((branchId) => {
+    found(branches.find(({ id }) => id === branchId));
+    return { facilityId, teacherId, branchId };
+  });
+  await tx.orm.delete(supervisors).where(eq(supervisors.teacherId, teacherId));
+  if (rows.length > 0) await tx.orm.insert(supervisors).values(rows);
+  await checkSupervisors(tx, facilityId);
+}
 
 export const staffHandlers = {
   async listTeachers({ database, caller }) {
@@ -56,22 +70,26 @@ export const staffHandlers = {
       .from(teachers)
       .where(eq(teachers.facilityId, caller.facility.id))
       .orderBy(asc(teachers.createdAt), asc(teachers.id));
-    return staff.map(colleagueOf);
+    const branches = await readBranches(database, caller.facility.id);
+    return staff.map((account) => staffMemberOf(account, branches));
   },
 
   updateTeacher: (call) =>
     changeFacility(call, async (tx, { facility }) => {
-      const { isAdmin } = call.body;
       const teacher = await findColleague(tx, facility.id, call.params.id);
+      const { isAdmin = teacher.isAdmin, supervises } = call.body;
       if (!isAdmin) checkAdminRemains(teacher, await colleaguesOf(tx, facility.id, teacher.id));
       await tx.orm.update(teachers).set({ isAdmin }).where(eq(teachers.id, teacher.id));
-      return colleagueOf({ ...teacher, isAdmin });
+      if (supervises) await setSupervised(tx, facility.id, teacher.id, supervises);
+      return staffMemberOf({ ...teacher, isAdmin }, await readBranches(tx, facility.id));
     }),
 
   removeTeacher: (call) =>
-    changeFacility(call, async (tx, { facility }) =>
-      depart(tx, facility.id, await findColleague(tx, facility.id, call.params.id)),
-    ),
+    changeFacility(call, async (tx, { facility }) => {
+      await depart(tx, facility.id, await findColleague(tx, facility.id, call.params.id));
+      // They know the code, and could come back with it under any account.
+      await replaceInviteCode(tx, facility.id);
+    }),
 
   leaveFacility: (call) => changeFacility(call, (tx, { facility, teacher }) => depart(tx, facility.id, teacher)),
 } satisfies Handlers;

@@ -33,6 +33,11 @@ export const facilityProblems = {
     '{name} cannot teach or cover “{circle}”: a women-only branch has female teachers only.',
     'لا يمكن أن يتولى {name} حلقة «{circle}»: الفرع النسائي للمعلمات فقط.',
   ),
+  man_supervises_women: coded(
+    'women_only',
+    '{name} cannot supervise “{branch}”: a women-only branch has a female supervisor.',
+    'لا يمكن أن يشرف {name} على «{branch}»: الفرع النسائي تشرف عليه معلمة.',
+  ),
   same_gender: refusal(
     '{name} cannot teach or cover “{circle}”: here boys have a male teacher and girls a female one.',
     'لا يمكن أن <يتولى|تتولى> {name} حلقة «{circle}»: في هذه الجهة للبنين معلم وللبنات معلمة.',
@@ -70,6 +75,7 @@ export const facilityProblems = {
     '{name} already teaches this circle. Choose someone else to cover it.',
     '{name} <هو معلم|هي معلمة> الحلقة. [اختر|اختاري] <غيره|غيرها> للنيابة.',
   ),
+  too_many_assistants: invalid('A circle has at most 20 assistants.', 'لا يزيد عدد من يساعد في الحلقة على 20.'),
 
   branch_in_use: refusal('Move or close “{circle}” first.', '[انقل|انقلي] حلقة «{circle}» أو [أغلقها|أغلقيها] أولًا.'),
   branch_keeps_archive: coded(
@@ -84,8 +90,13 @@ export const facilityProblems = {
     'يجب أن تضم القائمة كل مستوى مرة واحدة. [حدّث|حدّثي] المستويات ثم [أعد|أعيدي] المحاولة.',
   ),
   levels_exist: refusal(
-    'The 30 juz can only start an empty list of levels.',
-    'لا تُضاف الأجزاء الثلاثون إلا إلى قائمة مستويات فارغة.',
+    'The 30 juz can only start an empty list of levels, or follow primers.',
+    'لا تُضاف الأجزاء الثلاثون إلا إلى قائمة مستويات فارغة، أو بعد المستويات التمهيدية.',
   ),
+  juz_order: invalid(
+    'List each juz once, by its number from 1 to 30.',
+    '[اذكر|اذكري] كل جزء مرة واحدة، برقمه من 1 إلى 30.',
+  ),
+  review_grade_pages: invalid('Enter from 1 to 604 pages.', '[أدخل|أدخلي] من صفحة واحدة إلى 604 صفحات.'),
   too_many_levels: refusal('A facility has at most 1,000 levels.', 'لا تزيد مستويات الجهة على 1000 مستوى.'),
 } satisfies Record<string, Wording>;

@@ -23,7 +23,7 @@ export const circleRoutes = {
   updateCircle: {
     method: 'patch',
     path: '/circles/:id',
-    summary: 'Change a circle; only an admin hands it over or names a cover',
+    summary: 'Change a circle; only an admin or its supervisor hands it over, or names a cover or assistants',
     openTo: 'member',
     body: updateCircleBody,
     reply: circle,
@@ -31,8 +31,8 @@ export const circleRoutes = {
   closeCircle: {
     method: 'delete',
     path: '/circles/:id',
-    summary: 'Close a circle that has no active students',
-    openTo: 'admin',
+    summary: 'Close a circle that has no active students, as an admin or its supervisor',
+    openTo: 'member',
   },
   getStatistics: {
     method: 'get',

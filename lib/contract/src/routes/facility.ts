@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { teacher, teacherRoleBody } from '../schemas/accounts';
 import { dayQuery } from '../schemas/changes';
 import {
   branch,
@@ -12,6 +11,8 @@ import {
   juzLevelsBody,
   level,
   levelOrderBody,
+  staffMember,
+  staffRoleBody,
   updateBranchBody,
   updateFacilityBody,
   updateLevelBody,
@@ -62,8 +63,8 @@ export const facilityRoutes = {
   getFacilityDay: {
     method: 'get',
     path: '/facility/today',
-    summary: "Each circle's attendance and recitation counts for a day",
-    openTo: 'admin',
+    summary: "Each circle's attendance and recitation counts for a day, for an admin or supervisor",
+    openTo: 'member',
     query: dayQuery,
     reply: z.array(circleDay),
   },
@@ -72,20 +73,20 @@ export const facilityRoutes = {
     path: '/teachers',
     summary: "The facility's teachers",
     openTo: 'admin',
-    reply: z.array(teacher),
+    reply: z.array(staffMember),
   },
   updateTeacher: {
     method: 'patch',
     path: '/teachers/:id',
-    summary: 'Give or take the admin flag',
+    summary: 'Give or take the admin flag, or set the branches that a teacher supervises',
     openTo: 'admin',
-    body: teacherRoleBody,
-    reply: teacher,
+    body: staffRoleBody,
+    reply: staffMember,
   },
   removeTeacher: {
     method: 'delete',
     path: '/teachers/:id',
-    summary: 'Remove a teacher from the facility',
+    summary: 'Remove a teacher from the facility, and replace the invite code that they know',
     openTo: 'admin',
   },
   listBranches: { method: 'get', path: '/branches', summary: 'The branches', openTo: 'member', reply: z.array(branch) },
@@ -122,7 +123,7 @@ export const facilityRoutes = {
   createLevel: {
     method: 'post',
     path: '/levels',
-    summary: 'Add a level at the end',
+    summary: 'Add a level at the end; where levels follow the mushaf, a primer goes before them',
     openTo: 'admin',
     body: createLevelBody,
     reply: level,
@@ -131,7 +132,7 @@ export const facilityRoutes = {
   createJuzLevels: {
     method: 'post',
     path: '/levels/juz',
-    summary: 'Start an empty list of levels with the 30 juz',
+    summary: 'Add the 30 juz to a list of levels that is empty or holds only primers',
     openTo: 'admin',
     body: juzLevelsBody,
     reply: z.array(level),

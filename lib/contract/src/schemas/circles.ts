@@ -15,7 +15,10 @@ export const circle = z
     weekdays: z.array(z.int()),
     audience,
     meetingUrl: z.string().nullable(),
-    cover: z.object({ teacherId: id, until: day }).nullable(),
+    cover: z
+      .object({ teacherId: id, until: day, endsAt: z.string().describe('The moment at which that day ends') })
+      .nullable(),
+    assistantIds: z.array(id),
     createdAt: z.string(),
     studentCount: z.int(),
     access: z.enum(CIRCLE_ACCESS).describe("The caller's reach into this circle"),
@@ -45,6 +48,7 @@ export const createCircleBody = z.object({
   meetingUrl: meetingUrl.nullish(),
   teacherId: id.optional(),
   cover: cover.nullish(),
+  assistantIds: z.array(id).max(20, says('too_many_assistants')).optional(),
 });
 export const updateCircleBody = createCircleBody.omit({ id: true }).partial();
 export const reviewWeekBody = z.object({ reviewOnly: z.boolean() });

@@ -1,5 +1,26 @@
-import type { Audience, Direction, FacilityType, Gender, GradingMode, Holiday, Locale } from '@tasmee/rules';
-import { boolean, date, index, integer, jsonb, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import type {
+  Audience,
+  CircleAccess,
+  Direction,
+  FacilityType,
+  Gender,
+  GradingMode,
+  Holiday,
+  Locale,
+} from '@tasmee/rules';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAt, moment, version } from './columns';
 
 export const facilities = pgTable('facilities', {
@@ -14,6 +35,8 @@ export const facilities = pgTable('facilities', {
   holidays: jsonb('holidays').$type<Holiday[]>().notNull().default([]),
   hijriOffset: smallint('hijri_offset').notNull().default(0),
   levelsFollow: text('levels_follow').$type<Direction>(),
+  juzOrder: jsonb('juz_order').$type<number[]>().notNull().default([]),
+  reviewGradePages: doublePrecision('review_grade_pages').notNull().default(5),
   sameGenderTeaching: boolean('same_gender_teaching').notNull().default(false),
   createdAt: createdAt(),
 });
@@ -60,6 +83,9 @@ export const levels = pgTable(
     order: integer('sort_order').notNull(),
     name: text('name').notNull(),
     sizeUnits: integer('size_units').notNull(),
+    /** Set on all 30 levels of the preset, or on none. */
+    juz: smallint('juz'),
+    primer: boolean('primer').notNull().default(false),
     /** A deleted level stays for the archived students who were on it. */
     removed: boolean('removed').notNull().default(false),
   },
@@ -97,4 +123,49 @@ export const circles = pgTable(
     index('circles_by_teacher').on(table.facilityId, table.teacherId),
     index('circles_by_cover').on(table.facilityId, table.coverTeacherId),
   ],
+);
+
+const holder = () => ({
+  facilityId: facilityId(),
+  teacherId: uuid('teacher_id')
+    .notNull()
+    .references(() => teachers.id, { onDelete: 'cascade' }),
+});
+
+const circleId = () =>
+  uuid('circle_id')
+    .notNull()
+    .references(() => circles.id, { onDelete: 'cascade' });
+
+/** A supervisor has an admin's rights over the branch's circles. */
+export const supervisors = pgTable(
+  'supervisors',
+  {
+    ...holder(),
+    branchId: uuid('branch_id')
+      .notNull()
+      .references(() => branches.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.branchId, table.teacherId] }),
+    index('supervisors_by_teacher').on(table.teacherId),
+  ],
+);
+
+/** An assistant has a cover's rights, with no end date. */
+export const assistants = pgTable('assistants', { ...holder(), circleId: circleId() }, (table) => [
+  primaryKey({ columns: [table.circleId, table.teacherId] }),
+  index('assistants_by_teacher').on(table.teacherId),
+]);
+
+/** Who taught, covered or assisted a circle until when: what they saved offline before then may still arrive. */
+export const endedRights = pgTable(
+  'ended_rights',
+  {
+    ...holder(),
+    circleId: circleId(),
+    access: text('access').$type<CircleAccess>().notNull(),
+    endedAt: moment('ended_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.circleId, table.teacherId, table.access] })],
 );

@@ -4,7 +4,7 @@ const name = 'Sample';
 
 export function facilitySamples(ids, { inviteCode }) {
   const [date, circle] = [today(), { id: ids.circle }];
-  const staffed = { name, branchId: ids.branch, teacherId: ids.teacher };
+  const staffed = { name, branchId: ids.branch, teacherId: ids.teacher, assistantIds: [ids.admin] };
   const cover = { teacherId: ids.admin, until: date, utcOffset: 0 };
 
   return {
@@ -16,7 +16,7 @@ export function facilitySamples(ids, { inviteCode }) {
     leaveFacility: {},
     getFacilityDay: { query: { date } },
     listTeachers: {},
-    updateTeacher: { id: ids.teacher, body: { isAdmin: true } },
+    updateTeacher: { id: ids.teacher, body: { isAdmin: true, supervises: [ids.branch] } },
     removeTeacher: { id: ids.teacher },
     listBranches: {},
     createBranch: { body: { id: ids.chosen, name } },
