@@ -24,7 +24,8 @@ const CALLER = `
     case when f.id is not null then json_build_object('id', f.id, 'name', f.name, 'type', f.type,
       'inviteCode', f.invite_code, 'gradingMode', f.grading_mode, 'mistakePenalty', f.mistake_hundredths / 100.0,
       'hesitationPenalty', f.hesitation_hundredths / 100.0, 'studyDays', f.study_days, 'holidays', f.holidays,
-      'hijriOffset', f.hijri_offset, 'levelsFollow', f.levels_follow, 'sameGenderTeaching', f.same_gender_teaching)
+      'hijriOffset', f.hijri_offset, 'levelsFollow', f.levels_follow, 'sameGenderTeaching', f.same_gender_teaching,
+      'juzOrder', f.juz_order, 'reviewGradePages', f.review_grade_pages)
     end as facility
   from sign_ins s
   join teachers t on t.id = s.teacher_id

@@ -32,7 +32,6 @@ export const resetBody = z.object({ email });
 export const confirmResetBody = z.object({ token: secret, password: newPassword });
 export const profileBody = z.object({ name, gender, locale }).partial();
 export const pushTokenBody = z.object({ token: freeText(4096, 'invalid').nullable() });
-export const teacherRoleBody = z.object({ isAdmin: z.boolean() });
 export const deleteAccountBody = z.object({ password: typedPassword });
 
 export const serverInfo = z
