@@ -18,3 +18,4 @@ export * from './stamps';
 export * from './statistics';
 export * from './teaching';
 export * from './typed-text';
+export * from './word-marks';
