@@ -5,6 +5,9 @@ export const LIMITS = {
   passwordLength: { min: 8, max: 128 },
   /** Mistakes or hesitations in one hearing. */
   slips: 99,
+  wordMarks: 200,
+  /** Separate ranges in what a student has memorised, as one change lists them. */
+  passages: 1000,
   penalty: 10,
   pages: 604,
   syncBatch: 500,

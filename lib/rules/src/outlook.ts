@@ -1,7 +1,16 @@
 import { toPages, toUnits } from './amounts';
 import { addDays, daysFromTo, type Day } from './days';
-import { attendanceOn, creditedPages, heardOn, isAway, type StudentDay } from './records';
-import { meetsOn, type Schedule } from './schedule';
+import {
+  anyHearingOn,
+  attendanceOn,
+  creditedPages,
+  heardOn,
+  isAway,
+  dayIn,
+  type DayPlan,
+  type StudentDay,
+} from './records';
+import { meetsOn, nthMeeting, withDaysOff, type Schedule } from './schedule';
 
 const PACE_DAYS = 28;
 const PACE_LESSONS = 5;
@@ -30,6 +39,29 @@ export function daysLeftAtPace(
   return Math.ceil((toUnits(pagesLeft) * Math.max(1, meetings)) / units);
 }
 
+/** Lays study days on the circle's meetings, skipping leave, from `today` unless that is already recited. */
+export function finishDate(daysLeft: number, schedule: Schedule, days: readonly StudentDay[], today: Day): Day | null {
+  const away = days.filter((day) => day.date >= today && isAway(day)).map(({ date }) => date);
+  return nthMeeting(
+    withDaysOff(schedule, away),
+    anyHearingOn(dayIn(days, today)) ? addDays(today, 1) : today,
+    daysLeft,
+  );
+}
+
+/** Excused days from `today` on. Days on which the circle does not meet do not part one leave from the next. */
+export function leavesFrom(days: readonly StudentDay[], schedule: Schedule, today: Day): Day[][] {
+  const leaves: Day[][] = [];
+  for (const { date, mark } of days) {
+    if (date < today || mark?.status !== 'excused') continue;
+    const last = leaves.at(-1);
+    const between = last ? daysFromTo(addDays(last.at(-1)!, 1), addDays(date, -1)) : [];
+    if (last && !between.some((day) => meetsOn(schedule, day))) last.push(date);
+    else leaves.push([date]);
+  }
+  return leaves;
+}
+
 function lastOf(days: readonly StudentDay[], count: number, counts: (day: StudentDay) => boolean): StudentDay[] {
   const found: StudentDay[] = [];
   for (let index = days.length - 1; index >= 0 && found.length < count; index--) {
@@ -40,7 +72,7 @@ function lastOf(days: readonly StudentDay[], count: number, counts: (day: Studen
 
 /** Three absences with no attendance between. An excused day neither counts nor breaks the run. */
 export function keepsMissing(days: readonly StudentDay[]): boolean {
-  const marked = lastOf(days, 3, (day) => (day.mark ? day.mark.status !== 'excused' : heardOn(day) !== null));
+  const marked = lastOf(days, 3, (day) => (day.mark ? day.mark.status !== 'excused' : anyHearingOn(day) !== null));
   return marked.length === 3 && marked.every((day) => day.mark?.status === 'absent');
 }
 
@@ -51,9 +83,9 @@ export function keepsRepeating(days: readonly StudentDay[]): boolean {
 }
 
 /** What a day expected: the plan that its mark kept, unless it was excused or never marked. */
-export function expectedPages(day: StudentDay): number {
+export function expectedPages(day: StudentDay, part: keyof DayPlan = 'plannedPages'): number {
   const attendance = attendanceOn(day);
-  return attendance && attendance.status !== 'excused' ? attendance.plannedPages : 0;
+  return attendance && attendance.status !== 'excused' ? attendance[part] : 0;
 }
 
 /** Running totals of pages planned and achieved, one for each of `dates`. */

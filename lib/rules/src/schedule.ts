@@ -15,10 +15,20 @@ export interface Schedule {
 export const meetingWeekdays = (weekdays: readonly number[], studyDays: readonly number[]): number[] =>
   weekdays.filter((weekday) => studyDays.includes(weekday));
 
+export const withDaysOff = (schedule: Schedule, days: readonly Day[]): Schedule => ({
+  ...schedule,
+  holidays: [...schedule.holidays, ...days.map((day) => ({ name: '', from: day, to: day }))],
+});
+
 export const scheduleOf = (
   circle: { weekdays: readonly number[] },
   facility: { studyDays: readonly number[]; holidays: readonly Holiday[] },
-): Schedule => ({ weekdays: meetingWeekdays(circle.weekdays, facility.studyDays), holidays: facility.holidays });
+  cancelled: readonly Day[],
+): Schedule =>
+  withDaysOff(
+    { weekdays: meetingWeekdays(circle.weekdays, facility.studyDays), holidays: facility.holidays },
+    cancelled,
+  );
 
 export const holidayOn = (holidays: readonly Holiday[], day: Day): Holiday | undefined =>
   holidays.find(({ from, to }) => from <= day && day <= to);

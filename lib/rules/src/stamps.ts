@@ -3,6 +3,12 @@ import type { Day } from './days';
 /** A moment with its author's UTC offset, such as `2027-01-06T17:30:00.000+03:00`. */
 export type Stamp = string;
 
+/** Who made a version, and when. */
+export interface Stamped {
+  editedAt: Stamp;
+  teacherId: string;
+}
+
 export const stampTime = (stamp: Stamp): number => Date.parse(stamp);
 
 /** The author's own day at that moment. */

@@ -1,107 +1,94 @@
-import { amountToPages, toPages, toUnits, UNITS_PER_LINE, type PlanType } from './amounts';
-import { addDays, type Day } from './days';
-import { baselineBefore, bookmarkOn, tally, type History, type Tally } from './history';
-import { ayahAfter, measureRange, readingOrder, type Passage, type Direction } from './mushaf/ayahs';
-import { measureOf, pagesOfRange, rangeOfAyahs, rangeOfPages, type Bookmark, type Measure } from './mushaf/portion';
-import { creditedPages, heardOn, isAway, type StudentDay } from './records';
-import { nthMeeting, type Schedule } from './schedule';
-
-/** What a student is working towards, and at what rate. */
-export interface Course extends Measure {
-  dailyAmount: number;
-  reviewOnly: boolean;
-  levelPages: number;
-  isLastLevel: boolean;
-}
-
-export function courseOf(
-  student: { planType: PlanType; dailyAmount: number; reviewOnly: boolean },
-  level: { sizePages: number; isLast: boolean },
-  levelsFollow: Direction | null,
-): Course {
-  const { planType, dailyAmount, reviewOnly } = student;
-  const { weighed } = measureOf(planType, levelsFollow);
-  return { planType, dailyAmount, reviewOnly, weighed, levelPages: level.sizePages, isLastLevel: level.isLast };
-}
-
-/** A range, and the pages that reciting it is credited as. */
-export interface Portion {
-  range: Passage | null;
-  pages: number;
-}
-
-/** The portion for an amount in the plan's own unit. */
-export function portionOfAmount(bookmark: Bookmark, amount: number, measure: Measure): Portion {
-  const pages = amountToPages(measure.planType, amount);
-  if (!bookmark.next || pages === 0) return { range: null, pages };
-  if (measure.planType !== 'verses') return { range: rangeOfPages(bookmark, pages, measure), pages };
-  const range = rangeOfAyahs(bookmark.next, bookmark.direction, Math.round(amount));
-  return { range, pages: pagesOfRange(range, bookmark.direction, measure) };
-}
-
-/** What the plan proposes next. The mushaf's last portion is credited at what is really left. */
-export function proposedPortion(bookmark: Bookmark, course: Course): Portion {
-  const portion = portionOfAmount(bookmark, course.dailyAmount, course);
-  const { range } = portion;
-  if (!range || course.planType === 'verses' || ayahAfter(range.to, bookmark.direction)) return portion;
-  const left = toUnits(measureRange(range, bookmark.direction).pages) - bookmark.remainder;
-  return { range, pages: toPages(Math.max(UNITS_PER_LINE, left)) };
-}
+import { toPages, toUnits } from './amounts';
+import { rungsFrom, type Course } from './course';
+import { lessonStart, portionOfAmount } from './lessons';
+import type { LevelFacts, Rung } from './levels';
+import {
+  countAyahs,
+  holdsAll,
+  intersection,
+  pagesOfSet,
+  unitsOfSet,
+  WHOLE_QURAN,
+  without,
+  type AyahSet,
+} from './mushaf/ayah-sets';
+import type { Passage } from './mushaf/ayahs';
+import { orderOf } from './mushaf/paths';
+import { isHafiz, nextReviews, roundProgress, type ReviewPortions } from './review';
+import type { Tally } from './tally';
 
 export interface Standing {
   positionPages: number;
+  /** The level's size for this student. */
+  levelPages: number;
+  /** The level's ayahs in the student's order, where levels follow the mushaf. */
+  levelStretch: Passage | null;
   pagesLeft: number;
   /** Unrounded; show it rounded down. */
   progressPct: number;
   /** In study days. */
   daysLeft: number;
+  /** `progressPct` and `daysLeft` are those of a hafiz's round, and not of the level. */
+  showsRound: boolean;
   canPromote: boolean;
+  /** Where promotion leads, past the levels that are already whole. */
+  nextLevel: LevelFacts | null;
   completed: boolean;
+  hafiz: boolean;
   /** New pages expected in the next lesson: 0 on review only, or once completed. */
   plannedPages: number;
   nextPortion: Passage | null;
+  nextReviews: ReviewPortions;
+  roundsDone: number;
+  memorisedPages: number;
+  /** Study days to the end of the whole Quran. Null in a primer. */
+  quranDaysLeft: number | null;
 }
 
-function daysToCover(unitsLeft: number, { next, direction }: Bookmark, course: Course): number {
-  if (unitsLeft === 0) return 0;
-  if (!course.weighed || !next)
-    return Math.ceil(unitsLeft / toUnits(amountToPages(course.planType, course.dailyAmount)));
-  const order = readingOrder(direction);
-  const first = order.placeOf(next);
-  return Math.ceil((order.placeReaching(order.unitsBefore(first) + unitsLeft) - first + 1) / course.dailyAmount);
+/** The position within a rung: its memorised weight, with what carries over once it is whole, or else the sum. */
+export function climb({ units, memorised, bookmark }: Tally, course: Course) {
+  const [rung, ...above] = rungsFrom(course, bookmark);
+  const isWhole = ({ stretch }: Rung) => stretch !== null && holdsAll(memorised, stretch.ayahs);
+  const unitsIn = ({ stretch }: Rung) => (stretch ? unitsOfSet(intersection(stretch.ayahs, memorised)) : 0);
+  const next = above.find((each) => !isWhole(each)) ?? above.at(-1) ?? null;
+  const carried = next && isWhole(rung) ? above.slice(0, above.indexOf(next) + 1) : [];
+  const position = rung.stretch ? [rung, ...carried].reduce((sum, each) => sum + unitsIn(each), 0) : Math.max(0, units);
+  return { rung, next, position };
 }
 
-export function standingOf({ units, bookmark }: Tally, course: Course): Standing {
-  const position = Math.max(0, units);
-  const size = toUnits(course.levelPages);
-  const unitsLeft = Math.max(0, size - position);
-  const completed = unitsLeft === 0 && course.isLastLevel;
-  const portion = portionOfAmount(bookmark, course.dailyAmount, course);
-  const dailyPages = course.weighed ? portion.pages : amountToPages(course.planType, course.dailyAmount);
+function daysToLearn(ayahs: AyahSet, { planType, dailyAmount, dailyPages }: Course): number {
+  return Math.ceil(planType === 'verses' ? countAyahs(ayahs) / dailyAmount : unitsOfSet(ayahs) / toUnits(dailyPages));
+}
+
+export function standingOf(tally: Tally, course: Course): Standing {
+  const { memorised, bookmark } = tally;
+  const { rung, next, position } = climb(tally, course);
+  const unitsLeft = Math.max(0, rung.units - position);
+  const completed = unitsLeft === 0 && !next;
+  const hafiz = isHafiz(tally);
+  const round = hafiz ? roundProgress(tally, course.reviewPlan) : null;
+  const portion = portionOfAmount(lessonStart(tally, course), course.dailyAmount, course);
+  const hasNoLesson = course.reviewOnly || completed || hafiz || (course.weighed && !portion.range);
+  const levelDaysLeft = rung.stretch
+    ? daysToLearn(without(rung.stretch.ayahs, memorised), course)
+    : Math.ceil(unitsLeft / toUnits(course.dailyPages));
   return {
     positionPages: toPages(position),
+    levelPages: toPages(rung.units),
+    levelStretch: rung.stretch && orderOf(bookmark).passage(rung.stretch.first, rung.stretch.end),
     pagesLeft: toPages(unitsLeft),
-    progressPct: Math.min(100, (position * 100) / size),
-    daysLeft: daysToCover(unitsLeft, bookmark, course),
-    canPromote: unitsLeft === 0 && !course.isLastLevel,
+    progressPct: round?.progressPct ?? Math.min(100, (position * 100) / rung.units),
+    daysLeft: round?.lessonsLeft ?? levelDaysLeft,
+    showsRound: round !== null,
+    canPromote: unitsLeft === 0 && next !== null,
+    nextLevel: next?.level ?? null,
     completed,
-    plannedPages: course.reviewOnly || completed ? 0 : dailyPages,
+    hafiz,
+    plannedPages: hasNoLesson ? 0 : portion.pages,
     nextPortion: portion.range,
+    nextReviews: nextReviews(tally, course.reviewPlan),
+    roundsDone: tally.round.done,
+    memorisedPages: pagesOfSet(memorised),
+    quranDaysLeft: course.level.primer ? null : daysToLearn(without(WHOLE_QURAN, memorised), course),
   };
-}
-
-/** Where the lesson of `date` starts and what it is planned at, leaving out that day's own recitation. */
-export function lessonOn(history: History, course: Course, date: Day): { bookmark: Bookmark; plannedPages: number } {
-  // Both figures start from the days before this one, which are folded once.
-  const rest = date > history.baseline.before ? { ...history, baseline: baselineBefore(history, date) } : history;
-  const bookmark = bookmarkOn(rest, date);
-  const ownUnits = toUnits(creditedPages(history.days.find((day) => day.date === date)));
-  const { plannedPages } = standingOf({ units: tally(rest).units - ownUnits, bookmark }, course);
-  return { bookmark, plannedPages };
-}
-
-/** Lays study days on the circle's meetings, from `today` unless that is already recited or missed. */
-export function finishDate(daysLeft: number, schedule: Schedule, today: StudentDay): Day | null {
-  const spent = heardOn(today) !== null || isAway(today);
-  return nthMeeting(schedule, spent ? addDays(today.date, 1) : today.date, daysLeft);
 }

@@ -1,7 +1,18 @@
 import { toPages, toUnits } from './amounts';
 import { addDays, daysFromTo, type Day } from './days';
 import { expectedPages } from './outlook';
-import { attendanceOn, creditedPages, heardOn, isAttending, lessonGrade, type StudentDay } from './records';
+import {
+  attendanceOn,
+  creditedPages,
+  heardOn,
+  isAttending,
+  isAway,
+  lessonGrade,
+  passedReviews,
+  reviewGrade,
+  reviewsOn,
+  type StudentDay,
+} from './records';
 
 export interface Period {
   from: Day;
@@ -41,11 +52,48 @@ function gradeOn(day: StudentDay): number | null {
   return heard && isAttending(attendanceOn(day)!.status) ? lessonGrade(heard) : null;
 }
 
+function reviewQuantitiesOf(days: readonly StudentDay[]) {
+  return {
+    plannedReviewPages: toPages(total(days.map((day) => toUnits(expectedPages(day, 'plannedReviewPages'))))),
+    reviewedPages: toPages(total(days.flatMap(passedReviews).map(({ pages }) => toUnits(pages)))),
+  };
+}
+
+/** The same shortfall for review. */
+export function reviewShortfallOf(days: readonly StudentDay[]): number {
+  const { plannedReviewPages, reviewedPages } = reviewQuantitiesOf(days);
+  return toPages(Math.max(0, toUnits(plannedReviewPages) - toUnits(reviewedPages)));
+}
+
+const reviewGradesOn = (day: StudentDay) =>
+  isAway(day) ? [] : reviewsOn(day).flatMap((review) => reviewGrade(review) ?? []);
+
+/** A day as every figure takes it once its lesson is cancelled: it plans nothing, and nobody missed it. */
+export function asCancelled<Recorded extends StudentDay>(day: Recorded): Recorded {
+  const nothing = { plannedPages: 0, plannedReviewPages: 0 };
+  const { mark, recitation, reviews } = day;
+  return {
+    ...day,
+    mark: mark && { ...mark, ...nothing, status: isAway(day) ? 'excused' : mark.status },
+    recitation: recitation && { ...recitation, ...nothing },
+    reviews: reviews.map((review) => ({ ...review, ...nothing })),
+  };
+}
+
+/** One circle's days, given the dates on which it cancelled its lesson. */
+export const discountCancelled = <Recorded extends StudentDay>(
+  days: readonly Recorded[],
+  cancelled: readonly Day[],
+): readonly Recorded[] =>
+  cancelled.length === 0 ? days : days.map((day) => (cancelled.includes(day.date) ? asCancelled(day) : day));
+
 /** The figures of any students' days. */
 export const totalsOf = (days: readonly StudentDay[]) => ({
   attendanceRate: mean(expectedMarks(days).map(({ status }) => (isAttending(status) ? 100 : 0))),
   averageGrade: mean(days.flatMap((day) => gradeOn(day) ?? [])),
   ...quantitiesOf(days),
+  averageReviewGrade: mean(days.flatMap(reviewGradesOn)),
+  ...reviewQuantitiesOf(days),
 });
 
 /** The same for days within `period`, in all and for each date. */

@@ -1,6 +1,6 @@
 import type { Day } from './days';
 import type { Slips } from './grades';
-import { isSameAyah, readingOrder, type Ayah } from './mushaf/ayahs';
+import { indexOfAyah, isSameAyah, type Ayah } from './mushaf/ayahs';
 import table from './mushaf/table.generated.json';
 
 /** In the order that taps on one word go through. */
@@ -22,7 +22,7 @@ export interface WeakPlace extends Ayah {
   lastMarkedOn: Day;
 }
 
-export const wordsInAyah = (ayah: Ayah): number => table.wordCounts[readingOrder('forward').placeOf(ayah)] ?? 0;
+export const wordsInAyah = (ayah: Ayah): number => table.wordCounts[indexOfAyah(ayah)] ?? 0;
 
 /** The marks after a tap on a word: it takes the next kind, or is cleared after the last. */
 export function cycleMark(marks: readonly WordMark[], { surah, ayah, word }: Word): WordMark[] {

@@ -1,44 +1,75 @@
-import { toPages, toUnits, UNITS_PER_PAGE } from '../amounts';
-import { AYAH_COUNT, readingOrder, type Ayah, type Direction } from './ayahs';
+import { toPages, UNITS_PER_PAGE } from '../amounts';
+import { holdsAll, unitsOfSet, without, type AyahSet } from './ayah-sets';
+import {
+  AYAH_COUNT,
+  ayahAtIndex,
+  indexOfAyah,
+  passageOfSpan,
+  surahSpan,
+  unitsOfSpan,
+  type Ayah,
+  type Direction,
+  type Passage,
+  type Span,
+} from './ayahs';
 import table from './table.generated.json';
 
-/** Going backward, Al-Fatihah's page comes before the levels begin, and the last level ends with Al-Baqarah. */
-const unitsOutsideLevels = (direction: Direction) => (direction === 'backward' ? UNITS_PER_PAGE : 0);
+const spansFrom = (starts: number[]) => starts.map((first, index): Span => [first, starts[index + 1] ?? AYAH_COUNT]);
 
-export function juzOf(ayah: Ayah): number {
-  const place = readingOrder('forward').placeOf(ayah);
-  return table.juzStarts.filter((start) => start <= place).length;
-}
+export const JUZ_SPANS: readonly Span[] = spansFrom(table.juzStarts);
+export const HIZB_SPANS: readonly Span[] = spansFrom(table.hizbStarts);
+export const JUZ_NUMBERS: readonly number[] = JUZ_SPANS.map((_, index) => index + 1);
 
-/** The 30 juz at their true sizes, in the order that `direction` meets them. */
+/** The customary sizes, in which a review plan is entered. */
+export const PAGES_PER_HIZB = 10;
+export const PAGES_PER_JUZ = 20;
+
+export const juzSpan = (juz: number): Span => JUZ_SPANS[juz - 1]!;
+export const juzOf = (ayah: Ayah): number => JUZ_SPANS.findIndex(([, end]) => indexOfAyah(ayah) < end) + 1;
+
+/** The preset's 30 levels. Going backward, Al-Fatihah's page comes before the levels begin. */
 export function juzLevels(direction: Direction): { juz: number; sizePages: number }[] {
-  const printed = readingOrder('forward');
-  const levels = table.juzStarts.map((start, index) => {
-    const units = printed.unitsBefore(table.juzStarts[index + 1] ?? AYAH_COUNT) - printed.unitsBefore(start);
-    return { juz: index + 1, sizePages: toPages(units - (index === 0 ? unitsOutsideLevels(direction) : 0)) };
+  const levels = JUZ_NUMBERS.map((juz) => {
+    const outside = juz === 1 && direction === 'backward' ? UNITS_PER_PAGE : 0;
+    return { juz, sizePages: toPages(unitsOfSpan(juzSpan(juz)) - outside) };
   });
   return direction === 'forward' ? levels : levels.reverse();
 }
 
-/** The level and pages done of a student about to recite `start`, where levels follow the mushaf. */
-export function placeInLevels<Level extends { sizePages: number }>(
-  levels: readonly Level[],
-  start: Ayah,
-  levelsFollow: Direction,
-): { level: Level; positionPages: number } | null {
-  const order = readingOrder(levelsFollow);
-  let units = Math.max(0, order.unitsBefore(order.placeOf(start)) - unitsOutsideLevels(levelsFollow));
-  for (const [index, level] of levels.entries()) {
-    if (units < toUnits(level.sizePages) || index === levels.length - 1)
-      return { level, positionPages: toPages(units) };
-    units -= toUnits(level.sizePages);
-  }
-  return null;
+const wholeJuzIn = (set: AyahSet) => JUZ_NUMBERS.filter((juz) => holdsAll(set, [juzSpan(juz)]));
+
+/** A total as a teacher says it, "4 juz and 6 pages". Whole juz count as such, whatever their pages. */
+export function juzAndPages(set: AyahSet): { juz: number; pages: number } {
+  const whole = wholeJuzIn(set);
+  const rest = unitsOfSet(without(set, whole.map(juzSpan)));
+  const juzUnits = PAGES_PER_JUZ * UNITS_PER_PAGE;
+  // Only the whole Quran is 30.
+  const more = Math.min(Math.floor(rest / juzUnits), Math.max(0, JUZ_NUMBERS.length - 1 - whole.length));
+  return { juz: whole.length + more, pages: toPages(rest - more * juzUnits) };
 }
 
-/** The ayah at which a level begins, where levels follow the mushaf. */
-export function startOfLevel(levels: readonly { sizePages: number }[], index: number, levelsFollow: Direction): Ayah {
-  const order = readingOrder(levelsFollow);
-  const before = levels.slice(0, index).reduce((units, level) => units + toUnits(level.sizePages), 0);
-  return order.ayahAt(order.placeReaching(unitsOutsideLevels(levelsFollow) + before + 1));
+export type NamedPart = { kind: 'juz' | 'surahs'; first: number; last: number } | { kind: 'ayahs'; passage: Passage };
+
+function surahPartsOf([first, end]: Span): NamedPart[] {
+  const [from, to] = [ayahAtIndex(first), ayahAtIndex(end - 1)];
+  const lowest = from.surah + Number(from.ayah > 1);
+  const highest = to.surah - Number(surahSpan(to.surah)[1] > end);
+  const ayahs = (span: Span): NamedPart[] =>
+    span[0] < span[1] ? [{ kind: 'ayahs', passage: passageOfSpan(span) }] : [];
+  if (lowest > highest) return ayahs([first, end]);
+  return [
+    ...ayahs([first, surahSpan(lowest)[0]]),
+    { kind: 'surahs', first: lowest, last: highest },
+    ...ayahs([surahSpan(highest)[1], end]),
+  ];
+}
+
+/** A set in few words: runs of whole juz, then runs of whole surahs and the ayahs left over. */
+export function namedParts(set: AyahSet): NamedPart[] {
+  const whole = wholeJuzIn(set);
+  const lasts = whole.filter((juz) => !whole.includes(juz + 1));
+  const runs = whole
+    .filter((juz) => !whole.includes(juz - 1))
+    .map((first, index): NamedPart => ({ kind: 'juz', first, last: lasts[index]! }));
+  return [...runs, ...without(set, whole.map(juzSpan)).flatMap(surahPartsOf)];
 }
