@@ -1,6 +1,6 @@
-import { amountToPages, DAILY_AMOUNT_RANGE, pagesToAmount, type PlanType } from './amounts';
-import type { Ayah, Direction } from './mushaf/ayahs';
-import { placeInLevels, startOfLevel } from './mushaf/juz';
+import { amountToPages, DAILY_AMOUNT_RANGE, isDailyAmount, pagesToAmount, type PlanType } from './amounts';
+import { readingOrder, type Ayah, type Direction } from './mushaf/ayahs';
+import { juzOf, placeInLevels, startOfLevel } from './mushaf/juz';
 import type { Gender } from './teaching';
 
 /** What a teacher sets once for the rows of a class list that lack it. */
@@ -21,6 +21,25 @@ interface Syllabus {
   levelsFollow: Direction | null;
 }
 
+/** A row's amount without a unit is in the default one. Only pages come in fractions. */
+function unitFor({ planType, dailyAmount }: Listed, defaults: ListDefaults): PlanType | undefined {
+  if (planType || dailyAmount === undefined) return planType ?? defaults.planType;
+  return [defaults.planType, Number.isInteger(dailyAmount) ? undefined : ('pages' as const)].find(
+    (unit) => unit && isDailyAmount(unit, dailyAmount),
+  );
+}
+
+/** Whether a row's own amount fits no unit, once the defaults are filled in. Such a row is left out alone. */
+export const lacksUnit = (row: Listed, filled: Listed): boolean => row.dailyAmount !== undefined && !filled.planType;
+
+export function firstAyahOfJuz(juz: number, direction: Direction): Ayah {
+  const order = readingOrder(direction);
+  // Going backward, Al-Fatihah stands before the path.
+  let place = direction === 'backward' ? order.placeOf({ surah: 114, ayah: 1 }) : 0;
+  while (juzOf(order.ayahAt(place)) !== juz) place++;
+  return order.ayahAt(place);
+}
+
 /** A row that names a unit and no amount takes as much as the default plan, in its own unit. */
 function amountFor(row: Listed, { planType, dailyAmount }: ListDefaults): number | undefined {
   if (row.dailyAmount !== undefined) return row.dailyAmount;
@@ -29,11 +48,10 @@ function amountFor(row: Listed, { planType, dailyAmount }: ListDefaults): number
   return Math.max(DAILY_AMOUNT_RANGE[row.planType].min, row.planType === 'pages' ? amount : Math.round(amount));
 }
 
-/** Where levels follow the mushaf, a start position gives the level, and a level the start position. */
+/** Where levels follow the mushaf, a start position decides the level, and a level alone the start position. */
 function placeFor(row: Listed, defaults: ListDefaults, { levels, levelsFollow }: Syllabus): Listed {
   const placed = levelsFollow && row.start && placeInLevels(levels, row.start, levelsFollow);
-  if (placed && (row.levelId ?? placed.level.id) === placed.level.id)
-    return { levelId: placed.level.id, positionPages: placed.positionPages };
+  if (placed) return { levelId: placed.level.id, positionPages: placed.positionPages };
   const levelId = row.levelId ?? defaults.levelId;
   const index = levels.findIndex(({ id }) => id === levelId);
   if (row.start || !levelsFollow || index < 0) return { levelId };
@@ -44,7 +62,7 @@ export function withListDefaults<Row extends Listed>(row: Row, defaults: ListDef
   return {
     ...row,
     gender: row.gender ?? defaults.gender,
-    planType: row.planType ?? defaults.planType,
+    planType: unitFor(row, defaults),
     dailyAmount: amountFor(row, defaults),
     ...placeFor(row, defaults, syllabus),
   };

@@ -1,11 +1,14 @@
-import { ayah, name, planProblem, studentFields, type Level, type ListedStudent } from '@tasmee/contract';
-import { findSurah, looseText, parseNumber, PLAN_TYPES, westernDigits, type Ayah, type PlanType } from '@tasmee/rules';
-import { parsed, Refusal } from '../http/refusal';
-import type { Fields } from './entries';
-import { DAILY, genderIn, meaningOf, UNITS, whole } from './words';
+import { name, studentFields, type Level, type ListedStudent } from '@tasmee/contract';
+import { looseText, westernDigits, type Direction } from '@tasmee/rules';
+import { parsed } from '../http/refusal';
+import { refuse, type Fields } from './entry';
+import { planOf } from './plan';
+import { juzIn, startOf } from './start';
+import { genderIn } from './words';
 
-function refuse(key: Refusal['key'], value = ''): never {
-  throw new Refusal(key, { values: { value: value.slice(0, 60) } });
+export interface Syllabus {
+  levels: Level[];
+  levelsFollow: Direction | null;
 }
 
 /** What is left of Arabic that was saved in, or read as, another encoding. */
@@ -21,71 +24,26 @@ function studentNameIn(text: string): string {
   return personIn(text);
 }
 
-/** Spreadsheets guard a phone number as '0500 or ="0500", and spoil one as 9.66E+11. */
+/** Spreadsheets guard a phone number as '0500 or ="0500", and spoil one as 9.66E+11. Contacts join two by :::. */
 function contactIn(text: string): string {
-  const contact = westernDigits(text).replace(/^'|^="(.*)"$|(?<=^\d+)[.,]0+$/, '$1');
+  const contact = westernDigits(text).replace(/^'| ?:::.*|^="(.*)"$|(?<=^\d+)[.,]0+$/g, '$1');
   if (/^\d([.,]\d+)?e\+?\d+$/i.test(contact)) refuse('row_rounded_phone', contact);
   return parsed(studentFields.shape.parentContact, contact) ?? '';
 }
 
-/** By its name, or by the number in its name: 30 for "Juz 30". */
+/** By its name, or by the number in its name: 30 or "جزء عم" for "Juz 30". */
 function levelIn(text: string, levels: Level[]): string {
   const wanted = looseText(text);
   const named = levels.filter((level) => looseText(level.name) === wanted);
-  const matches =
-    named.length > 0 ? named : levels.filter((level) => looseText(level.name).match(/\d+/)?.[0] === wanted);
+  const number = String(juzIn(text) ?? wanted);
+  const numberOf = ({ name }: Level) =>
+    juzIn(name)?.toString() ?? (juzIn(text) ? null : /\d+/.exec(looseText(name))?.[0]);
+  const matches = named.length > 0 ? named : levels.filter((level) => numberOf(level) === number);
   return matches.length === 1 ? matches[0]!.id : refuse('row_level', text);
 }
 
-const UNIT_WORDS = {
-  pages: whole(`${UNITS.pages}${DAILY}?`),
-  lines: whole(`${UNITS.lines}${DAILY}?`),
-  verses: whole(`${UNITS.verses}${DAILY}?`),
-};
-
-const AMOUNT_WORDS: [RegExp, string][] = [
-  [/^(نصف|half( an?)?|setengah|1[/⁄]2)/i, '0.5'],
-  [/^(ربع|(a )?quarter|seperempat|1[/⁄]4)/i, '0.25'],
-  [/^(صفحتان|صفحتين|وجهان|وجهين)/, '2 صفحة'],
-  [/^(صفحة|وجه) واحدة?/, '1 صفحة'],
-];
-
-interface Plan {
-  planType?: PlanType;
-  dailyAmount?: number;
-}
-
-/** A unit, an amount or both: "lines", "5", "5 lines", "نصف وجه". */
-function planIn(text: string | undefined): Plan {
-  if (!text) return {};
-  const figured = AMOUNT_WORDS.reduce((each, [words, figure]) => each.replace(words, figure), westernDigits(text));
-  const [, figure = '', unit = ''] = /^([\d.,٫]*)\s*(.*)$/.exec(figured)!;
-  const planType = unit ? (meaningOf(unit, UNIT_WORDS) ?? refuse('row_plan', text)) : undefined;
-  return { planType, dailyAmount: figure ? (parseNumber(figure) ?? refuse('row_plan', text)) : undefined };
-}
-
-function planOf(fields: Fields): Plan {
-  const headedUnit = PLAN_TYPES.find((unit) => fields[unit]);
-  const [amount, plan] = [planIn(fields[headedUnit ?? 'amount']), planIn(fields.plan)];
-  const planType = amount.planType ?? headedUnit ?? plan.planType;
-  // "صفحة" as the amount is one page.
-  const dailyAmount = amount.dailyAmount ?? plan.dailyAmount ?? (amount.planType === 'pages' ? 1 : undefined);
-  const problem = planType && dailyAmount !== undefined && planProblem(planType, dailyAmount);
-  return problem ? refuse(problem) : { planType, dailyAmount };
-}
-
-/** The surah's cell may hold the ayah too: "الملك 5", "67:5". */
-function startOf(fields: Fields): Ayah | undefined {
-  if (!fields.surah) return fields.ayah ? refuse('row_ayah_alone') : undefined;
-  const text = westernDigits(fields.surah).replace(/^(\d+)\.0+$|^\d+[-. ]+(?=\p{L})/u, '$1');
-  const [, named = text, verse = '1'] =
-    /^(\d+(?= ?:)|(?!(?:sura[ht]?|سورة) \d+$).*\p{L})[\s:,،(-]+(\d+)\)?$/iu.exec(text) ?? [];
-  const surah = findSurah(named) ?? refuse('row_surah', fields.surah);
-  return parsed(ayah, { surah, ayah: parseNumber(fields.ayah || verse) });
-}
-
 /** Throws the reason where the row cannot be a student. */
-export function studentOf(row: number, fields: Fields, levels: Level[]): ListedStudent {
+export function studentOf(row: number, fields: Fields, { levels, levelsFollow }: Syllabus): ListedStudent {
   const { gender, parentName, parentContact, level } = fields;
   return {
     row,
@@ -95,6 +53,6 @@ export function studentOf(row: number, fields: Fields, levels: Level[]): ListedS
     parentContact: parentContact ? contactIn(parentContact) : undefined,
     levelId: level ? levelIn(level, levels) : undefined,
     ...planOf(fields),
-    start: startOf(fields),
+    start: startOf(fields, levelsFollow ?? 'forward'),
   };
 }

@@ -7,7 +7,15 @@ import {
   type Reader,
   type RosterResult,
 } from '@tasmee/contract';
-import { defaultStudentGender, mayEnrol, utcDay, withListDefaults, type Day } from '@tasmee/rules';
+import {
+  defaultStudentGender,
+  lacksUnit,
+  mayEnrol,
+  utcDay,
+  withListDefaults,
+  type Day,
+  type ListDefaults,
+} from '@tasmee/rules';
 import { randomUUID } from 'node:crypto';
 import { reachCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
@@ -16,18 +24,34 @@ import { readLevels } from '../facility/lists';
 import type { Handlers } from '../http/handlers';
 import { found, parsed, Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { checkRoom, enrolStudents } from '../students/enrol';
+import { checkRoom } from '../students/enrol';
+import { storeList } from './enrol';
+import { refusalOf } from './entry';
+import type { Syllabus } from './fields';
 import { newcomersOf } from './newcomers';
-import { readClassList, type ClassList } from './read';
+import { readClassList, type ClassList, type Skip } from './read';
+import { levelWarning } from './warnings';
 
 type CircleCall = Services & { caller: Member; reader: Reader; params: { id: string } };
+type Try = { date?: Day; withdrawn?: string[] };
 
-function replyOf({ students, skipped, sheet }: ClassList, reader: Reader): RosterResult {
-  const worded = skipped.map(({ row, skip }) => ({
-    row,
-    message: describeProblem(skip.key, reader, skip.details).message,
-  }));
-  return { students, skipped: worded.sort((a, b) => a.row - b.row), sheet };
+function replyOf({ skipped, warnings = [], ...list }: ClassList, reader: Reader): RosterResult {
+  const worded = (remarks: Skip[]) =>
+    remarks
+      .map(({ row, skip }) => ({ row, message: describeProblem(skip.key, reader, skip.details).message }))
+      .sort((a, b) => a.row - b.row);
+  const rows = new Set(list.students.map(({ row }) => row));
+  return { ...list, skipped: worded(skipped), warnings: worded(warnings.filter(({ row }) => rows.has(row))) };
+}
+
+function withDefaults(list: ClassList, defaults: ListDefaults, syllabus: Syllabus): ClassList {
+  const filled: ClassList = { ...list, students: [], skipped: [...list.skipped] };
+  for (const listed of list.students) {
+    const student = withListDefaults(listed, defaults, syllabus);
+    if (!lacksUnit(listed, student)) filled.students.push(student);
+    else filled.skipped.push({ row: listed.row, skip: refusalOf('row_unit', String(listed.dailyAmount)) });
+  }
+  return filled;
 }
 
 function withinAudience(list: ClassList, { audience }: Circle): ClassList {
@@ -50,18 +74,18 @@ function completed(student: ListedStudent, reader: Reader): Enrolment {
   }
 }
 
-function enrolNewcomers(call: CircleCall, list: ClassList<Enrolment>, date: Day = utcDay(call.now())) {
+function enrolNewcomers(call: CircleCall, list: ClassList<Enrolment>, { date, withdrawn = [] }: Try) {
   return changeFacility(call, async (tx, caller) => {
     const reached = await reachCircle(tx, { caller, now: call.now }, call.params.id, 'manage');
-    const newcomers = await newcomersOf(tx, reached.circle, list);
-    const students = newcomers.students.map((student) => ({
+    const newcomers = await newcomersOf(tx, reached.circle, list, withdrawn);
+    const rows = newcomers.students.map((student) => ({
       ...student,
-      id: randomUUID(),
+      id: student.id ?? randomUUID(),
       parentName: student.parentName ?? undefined,
       parentContact: student.parentContact ?? undefined,
     }));
-    await enrolStudents(tx, caller, reached, students, date);
-    return replyOf({ ...newcomers, students }, call.reader);
+    await storeList(tx, caller, reached, { rows, withdrawn, date: date ?? utcDay(call.now()) });
+    return replyOf({ ...newcomers, students: rows }, call.reader);
   });
 }
 
@@ -73,20 +97,19 @@ export const rosterHandlers = {
     const levels = await readLevels(database, facility.id);
     if (query.levelId) found(levels.find(({ id }) => id === query.levelId));
 
-    const read = await readClassList(call.body, levels);
-    const gender = query.gender ?? defaultStudentGender(facility.type, reached.circle.audience) ?? undefined;
     const syllabus = { levels, levelsFollow: facility.levelsFollow };
+    const read = await readClassList(call.body, syllabus, query.gender);
+    read.warnings = read.students.flatMap((student) => levelWarning(student, syllabus, reader.locale));
+    const gender = query.gender ?? defaultStudentGender(facility.type, reached.circle.audience) ?? undefined;
     // Asked for no defaults, a preview shows only what the file says, so that the app can fill in the rest.
     const asRead =
       query.preview && [query.levelId, query.planType, query.dailyAmount, query.gender].every((each) => !each);
-    const students = asRead
-      ? read.students
-      : read.students.map((row) => withListDefaults(row, { ...query, gender }, syllabus));
-    const list = await newcomersOf(database, reached.circle, withinAudience({ ...read, students }, reached.circle));
+    const filled = asRead ? read : withDefaults(read, { ...query, gender }, syllabus);
+    const list = await newcomersOf(database, reached.circle, withinAudience(filled, reached.circle));
     checkRoom(reached, list.students.length);
     if (query.preview) return replyOf(list, reader);
-    return enrolNewcomers(call, { ...list, students: list.students.map((row) => completed(row, reader)) }, query.date);
+    return enrolNewcomers(call, { ...list, students: list.students.map((row) => completed(row, reader)) }, query);
   },
 
-  enrolMany: (call) => enrolNewcomers(call, { students: call.body.students, skipped: [] }, call.body.date),
+  enrolMany: (call) => enrolNewcomers(call, { students: call.body.students, skipped: [] }, call.body),
 } satisfies Handlers;

@@ -4,6 +4,7 @@ import { Refusal } from '../http/refusal';
 import type { ClassList } from './read';
 
 interface Person {
+  id?: string;
   name: string;
   gender?: Gender;
   parentName?: string | null;
@@ -31,14 +32,15 @@ function reasonFor(known: Known, name: string): Refusal {
   return new Refusal(key, { about: known.gender, values: { name } });
 }
 
-/** Skips whoever is in the circle already, or earlier in the list. This is also what makes a retry safe. */
+/** Skips whoever is in the circle already, or earlier in the list. Those whom an earlier try stored, by their ids, stay. */
 export async function newcomersOf<Student extends Person & { row: number }>(
   session: Session,
   circle: { id: string; facilityId: string },
   list: ClassList<Student>,
+  withdrawn: string[] = [],
 ): Promise<ClassList<Student>> {
   const enrolled = await session.query<Known>(
-    `select name, gender, parent_name as "parentName", parent_contact as "parentContact", status
+    `select id, name, gender, parent_name as "parentName", parent_contact as "parentContact", status
      from students where facility_id = $1 and circle_id = $2 order by status`,
     [circle.facilityId, circle.id],
   );
@@ -47,7 +49,8 @@ export async function newcomersOf<Student extends Person & { row: number }>(
     const key = looseText(name) || name;
     return byName.get(key) ?? byName.set(key, []).get(key)!;
   };
-  for (const student of enrolled) named(student).push(student);
+  const own = new Set([...withdrawn, ...list.students.map(({ id }) => id)]);
+  for (const student of enrolled) if (!own.has(student.id)) named(student).push(student);
 
   const skipped = [...list.skipped];
   const students = list.students.filter((student) => {

@@ -1,8 +1,11 @@
-import type { Level, ListedStudent } from '@tasmee/contract';
-import { LIMITS } from '@tasmee/rules';
+import type { ListedStudent } from '@tasmee/contract';
+import { LIMITS, type Gender } from '@tasmee/rules';
 import { Refusal } from '../http/refusal';
-import { entriesOf } from './entries';
-import { studentOf } from './fields';
+import type { Entries } from './entry';
+import { studentOf, type Syllabus } from './fields';
+import { headedEntries } from './headed';
+import { findHeader } from './header';
+import { pastedEntries } from './pasted';
 import type { Sheet } from './sheet';
 
 export interface Skip {
@@ -14,6 +17,8 @@ export interface ClassList<Student = ListedStudent> {
   students: Student[];
   skipped: Skip[];
   sheet?: string;
+  unread?: string[];
+  warnings?: Skip[];
 }
 
 /** Each reader is loaded when a file first needs it, to keep the server’s start quick. */
@@ -25,15 +30,32 @@ async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
   return [(await import('./text')).readText(bytes)];
 }
 
-/** The students of a workbook, a CSV file or pasted names, with the rows that are none. */
-export async function readClassList(bytes: Buffer, levels: Level[]): Promise<ClassList> {
-  const { sheet, entries } = entriesOf(await sheetsOf(bytes));
+/** The entries of the first sheet that has headings or, failing one, of the first as a plain list of names. */
+function entriesOf(sheets: Sheet[]): Entries & { sheet?: string } {
+  for (const sheet of sheets) {
+    const header = findHeader(sheet.rows);
+    if (header) return { sheet: sheet.name, ...headedEntries(sheet, header) };
+  }
+  const [first] = sheets;
+  if (!first?.rows.length) throw new Refusal('roster_empty');
+  return { sheet: first.name, ...pastedEntries(first) };
+}
+
+/**
+ * The students of a workbook, a CSV file or pasted names, with the rows that are none.
+ * A subheading such as "Girls" gives the gender of those below it, unless `gender` is given for the whole list.
+ */
+export async function readClassList(bytes: Buffer, syllabus: Syllabus, gender?: Gender): Promise<ClassList> {
+  const { entries, ...about } = entriesOf(await sheetsOf(bytes));
   if (entries.length === 0) throw new Refusal('roster_empty');
-  const list: ClassList = { sheet, students: [], skipped: [] };
+  const list: ClassList = { ...about, students: [], skipped: [] };
+  let headed: Gender | undefined;
   for (const entry of entries) {
+    if ('heads' in entry) headed = entry.heads ?? undefined;
     try {
       if ('skip' in entry) throw entry.skip;
-      list.students.push(studentOf(entry.row, entry.fields, levels));
+      const fields = { ...entry.fields, gender: entry.fields.gender || (gender ?? headed) };
+      list.students.push(studentOf(entry.row, fields, syllabus));
     } catch (skip) {
       if (!(skip instanceof Refusal)) throw skip;
       list.skipped.push({ row: entry.row, skip });

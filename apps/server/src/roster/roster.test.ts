@@ -85,6 +85,46 @@ test('previewed rows are enrolled all or none, and once however often they are s
   expect(await enrolled(centre.admin, circle)).toMatchObject([{ nextPortion: { from: bilal.start } }]);
 });
 
+test('a level that disagrees with the start is flagged, and a juz is entered where the path enters it', async () => {
+  const admin = await server.signUp();
+  await ok(admin.post('/facilities', { name: 'Centre', type: 'centre', gradingMode: 'both' }));
+  const levels = await ok(admin.post('/levels/juz', { direction: 'backward' }));
+  const circle = await ok(admin.post('/circles', { name: 'Circle', weekdays: [0], remote: false }));
+  const list = 'Name,Level,Surah,Juz,Notes\nA,30,Nuh,,shy\nB,29,Nuh,,\nC,,,29,';
+  const { students, warnings, unread } = await ok(upload(admin, circle, list, usual({ levels })));
+  expect(warnings).toEqual([{ row: 2, message: 'The list says Juz 30, but Nuh 1 is in Juz 29. The start is used.' }]);
+  expect(unread).toEqual(['Notes']);
+  expect(students.map(({ levelId }) => levelId)).toEqual([levels[1].id, levels[1].id, levels[1].id]);
+  expect(students[2].start).toEqual({ surah: 77, ayah: 1 });
+});
+
+test('an amount that fits no unit skips its row alone', async () => {
+  const centre = await server.centre();
+  const query = { ...usual(centre), planType: 'lines', dailyAmount: 15 };
+  const { students, skipped } = await ok(upload(centre.admin, centre.circle, 'Name,Amount\nA,7\nB,0.5\nC,2', query));
+  expect(students.map(({ planType, dailyAmount }) => `${dailyAmount} ${planType}`)).toEqual(['7 lines', '0.5 pages']);
+  expect(skipped).toEqual([{ row: 4, message: 'Its daily amount, 2, needs a unit: pages, lines or verses.' }]);
+});
+
+test('a retry stores the list as it is now, once, and says whom it added', async () => {
+  const centre = await server.centre();
+  const send = (body) => ok(centre.admin.post(`/circles/${centre.circle.id}/students`, body));
+  const [bilal, hind, zayd] = ['Bilal', 'Hind', 'Zayd'].map((name, index) => ({
+    ...usual(centre),
+    id: crypto.randomUUID(),
+    row: index + 1,
+    name,
+  }));
+  await send({ students: [bilal, hind], withdrawn: [zayd.id] });
+  const changed = { ...hind, gender: 'female', dailyAmount: 2, start: { surah: 67, ayah: 5 } };
+  const retry = await send({ students: [changed, zayd], withdrawn: [bilal.id] });
+  expect(retry).toMatchObject({ students: [{ id: hind.id }, { id: zayd.id }], skipped: [] });
+  expect(await enrolled(centre.admin, centre.circle)).toMatchObject([
+    { name: 'Hind', gender: 'female', dailyAmount: 2, nextPortion: { from: changed.start } },
+    { name: 'Zayd' },
+  ]);
+});
+
 test('limits and reach', async () => {
   const centre = await server.centre();
   const { admin, circle } = centre;

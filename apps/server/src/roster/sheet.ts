@@ -19,11 +19,13 @@ export const COLUMNS_READ = 100;
 const CELL_LENGTH = 300;
 
 /** A dash, or the like, is how people write "nothing". */
-const NOTHING = /^([-–—_./]+|n\/a|null|none|#N\/A|لا يوجد|بدون|tidak ada)$/i;
+const NOTHING = /^([-–—_./]+|n\/a|null|none|unspecified|tiada|#N\/A|لا يوجد|بدون|tidak ada)$/i;
 
 /** Text copied from a PDF holds Arabic's joined letter shapes, which NFKC turns back into letters. */
 function tidyCell(text: string): string {
-  const cell = tidyName(text.trim().slice(0, CELL_LENGTH).replace(/\s+/g, ' ')).normalize('NFKC');
+  // It would also turn 1½ into 11⁄2.
+  const spaced = text.trim().slice(0, CELL_LENGTH).replace(/[¼-¾]/g, ' $&');
+  const cell = tidyName(spaced.replace(/\s+/g, ' ')).normalize('NFKC');
   return NOTHING.test(cell) ? '' : cell;
 }
 

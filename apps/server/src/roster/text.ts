@@ -1,19 +1,29 @@
 import { LIMITS } from '@tasmee/rules';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { Refusal } from '../http/refusal';
-import { findHeader, HEADER_WITHIN } from './headings';
+import { findHeader, HEADER_WITHIN } from './header';
 import { sheetRow, type Sheet } from './sheet';
 
-/** What Arabic, English and Indonesian systems save. A few names are too little to tell more encodings apart. */
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1256', 'windows-1252'];
 const SEPARATORS = ['\t', ';', ',', '|', '؛'];
 
+/** In a Windows file an Arabic name has no ASCII letter, where a name such as José has. */
+const ARABIC_WORD = /(?<![a-z\xc0-\xff])[\xc0-\xff]{2,}(?![a-z\xc0-\xff])/i;
+
+/** One name is too little for a detector that goes by the frequency of letters. */
+function encodingOf(bytes: Buffer): string {
+  const raw = bytes.toString('latin1');
+  if (/^(\xff\xfe|\xfe\xff)|\0/.test(raw)) return 'utf-16';
+  return isUtf8(bytes) ? 'utf-8' : ARABIC_WORD.test(raw) ? 'windows-1256' : 'windows-1252';
+}
+
+const NO_TEXT = /^(%PDF|\{\\rtf|BEGIN:VCARD)|[^\P{Cc}\s\x1a]/u;
+
 function decode(bytes: Buffer): string {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  if (!encoding) throw new Refusal('roster_format');
-  return iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, encodingOf(bytes));
+  if (NO_TEXT.test(text)) throw new Refusal('roster_format');
+  return text.replace(/\r\n?/g, '\n');
 }
 
 const rowsOf = (data: string[][]) => data.flatMap((texts, index) => sheetRow(index + 1, texts));

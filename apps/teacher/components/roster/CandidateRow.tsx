@@ -1,7 +1,7 @@
 import { useDirectory } from '@/contexts/SessionContext';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
-import { RoundButton, Row } from '../kit';
+import { Column, Notice, RoundButton, Row } from '../kit';
 import type { Candidate } from './useEnrolment';
 
 /** Where a student starts unless the list or the teacher says otherwise. */
@@ -27,23 +27,26 @@ export function CandidateRow({
       planType && !!dailyAmount && t('units.perDay', { amount: format.amount(planType, dailyAmount) }),
       words.ayah(student.start ?? USUAL_START),
     ),
-    // Within Arabic text, the parts of a phone number would run backwards.
-    format.line(student.parentName, student.parentContact && `\u2066${student.parentContact}\u2069`),
+    format.line(student.parentName, student.parentContact),
   ];
+  const warning = student.lacksUnit ? t('roster.needsUnit', { amount: dailyAmount, about: gender }) : student.warning;
   return (
-    <Row
-      title={name}
-      icon={leftOut ? 'slash' : undefined}
-      detail={leftOut ? t('roster.leftOut', { about: gender }) : detail.filter(Boolean).join('\n')}
-      onPress={leftOut ? undefined : onStart}
-      trailing={
-        <RoundButton
-          kind="bare"
-          icon={leftOut ? 'rotate-ccw' : 'x'}
-          label={t(leftOut ? 'roster.putBack' : 'roster.leaveOut', { name })}
-          onPress={onToggle}
-        />
-      }
-    />
+    <Column gap={0}>
+      <Row
+        title={name}
+        icon={leftOut ? 'slash' : undefined}
+        detail={leftOut ? t('roster.leftOut', { about: gender }) : detail.filter(Boolean).join('\n')}
+        onPress={leftOut ? undefined : onStart}
+        trailing={
+          <RoundButton
+            kind="bare"
+            icon={leftOut ? 'rotate-ccw' : 'x'}
+            label={t(leftOut ? 'roster.putBack' : 'roster.leaveOut', { name })}
+            onPress={onToggle}
+          />
+        }
+      />
+      {!leftOut && !!warning && <Notice tone="warn" text={warning} />}
+    </Column>
   );
 }

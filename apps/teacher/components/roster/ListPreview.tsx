@@ -22,7 +22,7 @@ import {
 import { AyahSheet } from '../mushaf/AyahSheet';
 import { CandidateRow } from './CandidateRow';
 import { ListDefaults } from './ListDefaults';
-import { useEnrolment, type Candidate } from './useEnrolment';
+import { isToAdd, useEnrolment, type Candidate } from './useEnrolment';
 
 const SKIPS_SHOWN = 3;
 
@@ -61,7 +61,7 @@ interface Props {
 }
 
 export function ListPreview({ circle, assumed, list, onBack }: Props) {
-  const { t } = useText();
+  const { t, format } = useText();
   const leaving = useLeaving();
   const [placing, setPlacing] = useState<Candidate | null>(null);
   const genderOf = (students: { gender?: Gender }[]) =>
@@ -70,14 +70,19 @@ export function ListPreview({ circle, assumed, list, onBack }: Props) {
     toast(t('roster.added', { count: added.length, about: genderOf(added) }));
     leaving.leave();
   });
-  const chosen = candidates.filter(({ leftOut }) => !leftOut);
+  const chosen = candidates.filter(isToAdd);
   const about = genderOf(chosen);
+  const doubted = candidates.filter((each) => !each.leftOut && (each.warning || each.lacksUnit)).length;
   const back = async () => (!dirty || (await mayDiscard(t))) && onBack();
 
   const header = (
     <Column gap={16}>
       <Button compact kind="soft" icon="edit-2" label={t('roster.anotherList')} onPress={() => void back()} />
       {!!list.sheet && <Notice text={t('roster.sheet', { sheet: list.sheet })} />}
+      {!!list.unread?.length && (
+        <Notice tone="warn" text={t('roster.unread', { names: format.line(...list.unread) })} />
+      )}
+      {doubted > 0 && <Notice tone="warn" text={t('roster.doubted', { count: doubted })} />}
       {list.skipped.length > 0 && <SkippedRows skipped={list.skipped} />}
       <ListDefaults circle={circle} listed={list.students} form={form} />
       {candidates.length > 0 && (

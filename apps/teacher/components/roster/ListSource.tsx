@@ -56,7 +56,13 @@ export function ListSource({ circle, about, names, onNames, onRead }: Props) {
   return (
     <Page title={t('roster.addMany', { about })} subtitle={circle.name} footer={footer}>
       <LeaveGuard dirty={names.trim() !== ''} leaving={leaving} />
-      <Field kind="list" label={t('roster.names')} hint={t('roster.namesHint')} value={names} onChange={onNames} />
+      <Field
+        kind="list"
+        label={t('roster.names')}
+        hint={t('roster.namesHint', { about })}
+        value={names}
+        onChange={onNames}
+      />
       <Button kind="soft" icon="clipboard" label={t('roster.paste')} {...readsFrom('clipboard')} />
       <Section title={t('roster.fromFile')}>
         <Button kind="soft" icon="file-text" label={t('roster.chooseFile')} {...readsFrom('file')} />

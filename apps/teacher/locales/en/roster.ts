@@ -1,16 +1,21 @@
 export const roster = {
   addMany: 'Add many students',
   names: 'Names, one on each line',
-  namesHint: 'From a message or a spreadsheet. Numbers and bullets are dropped.',
+  namesHint: 'From a message or a spreadsheet. A phone or a start may follow a name: “Bilal - Al-Mulk 5”.',
   paste: 'Paste',
   nothingCopied: 'Nothing could be pasted. Copy the names, then paste them into the box.',
   fromFile: 'Or from a file',
   chooseFile: 'Choose an Excel or CSV file',
   fileHint:
-    'It needs a column headed “Name”. Gender, parent, phone, level, plan, daily amount, surah and ayah are read too.',
+    'It needs a column headed “Name”. Gender, parent, phone, level, plan, daily amount, juz, surah and ayah are read too.',
   preview: 'Preview',
   anotherList: 'Use another list',
   sheet: 'Read from the sheet “{sheet}”.',
+  unread: 'Not read: {names}',
+  doubted_one: '{count} row below needs a look.',
+  doubted_other: '{count} rows below need a look.',
+  needsUnit:
+    'The daily amount, {amount}, does not fit the plan chosen above. Choose its unit, or this student is left out.',
   defaults: 'Where the list does not say',
   toAdd: 'To be added',
   startHint: 'Tap a student to set the start position.',

@@ -38,11 +38,11 @@ const listProblems = {
   roster_row: invalid('Row {row}: {message}', 'الصف {row}: {message}'),
 };
 
-/** Why one row is skipped. */
+/** Why one row is skipped or doubted. */
 const rowProblems = {
   row_no_name: invalid('It has no name.', 'ليس فيه اسم.'),
   row_not_a_name: invalid('“{value}” is not one student’s name.', '«{value}» ليس اسم شخص واحد.'),
-  row_title: invalid('“{value}” is a heading.', '«{value}» عنوان.'),
+  row_title: invalid('“{value}” was taken for a heading or a greeting.', 'عُدّ «{value}» عنوانًا أو تحية.'),
   row_total: invalid('It is a total.', 'هذا صف مجموع.'),
   row_extra_cells: invalid(
     'It has more cells than there are headings. Put a name that holds a comma in quotation marks.',
@@ -55,7 +55,7 @@ const rowProblems = {
   row_gender: invalid('“{value}” is neither male nor female.', '«{value}» ليس ذكرًا ولا أنثى.'),
   row_rounded_phone: invalid(
     'The phone number was saved as {value}, without its last digits. Format the column as text and type it again.',
-    'حُفظ رقم الهاتف هكذا {value} وضاعت أرقامه الأخيرة. [اجعل|اجعلي] تنسيق العمود نصًّا ثم [اكتبه|اكتبيه] من جديد.',
+    'سُجِّل رقم الهاتف هكذا {value} وضاعت أرقامه الأخيرة. [اجعل|اجعلي] تنسيق العمود نصًّا ثم [اكتبه|اكتبيه] من جديد.',
   ),
   row_level: invalid('There is no level named “{value}”.', 'لا يوجد مستوى باسم «{value}».'),
   row_plan: invalid(
@@ -66,6 +66,11 @@ const rowProblems = {
     '“{value}” does not name one surah. Give its number.',
     '«{value}» لا يدل على سورة بعينها. [اكتب|اكتبي] رقمها.',
   ),
+  row_unit: invalid(
+    'Its daily amount, {value}, needs a unit: pages, lines or verses.',
+    'المقدار اليومي {value} بلا وحدة: صفحات أو أسطر أو آيات.',
+  ),
+  row_juz: invalid('“{value}” is not a juz from 1 to 30.', '«{value}» ليس جزءًا من 1 إلى 30.'),
   row_ayah_alone: invalid('It has an ayah and no surah.', 'فيه آية بلا سورة.'),
   row_males_only: invalid('{name} is female, and this circle is for males.', '{name} طالبة، وهذه الحلقة للذكور.'),
   row_females_only: invalid('{name} is male, and this circle is for females.', '{name} طالب، وهذه الحلقة للإناث.'),
@@ -73,6 +78,14 @@ const rowProblems = {
   row_archived: invalid(
     '{name} is in this circle’s archive, and can be restored from there.',
     '{name} في أرشيف الحلقة، ويمكن <إعادته|إعادتها> منه.',
+  ),
+  row_placed_by_start: invalid(
+    'The list says {level}, but {start} is in {placed}. The start is used.',
+    'في القائمة «{level}»، وموضع البداية ({start}) في «{placed}». اعتُمد موضع البداية.',
+  ),
+  row_level_apart: invalid(
+    'The list says {level}, but {start} is not in that juz.',
+    'في القائمة «{level}»، وموضع البداية ({start}) ليس في هذا الجزء.',
   ),
   row_repeated: invalid('{name} is already in row {row}.', 'سبق اسم {name} في الصف {row}.'),
 };

@@ -1,0 +1,10 @@
+import type { Circle } from '@tasmee/contract';
+import { fetchRegister, type RegisterQuery } from '@/services/api/files';
+import { useServerWrite, type Api } from './useServer';
+
+export const useEnrolMany = (circleId: string) =>
+  useServerWrite((api, body: Parameters<Api['enrolMany']>[1]) => api.enrolMany(circleId, body));
+
+/** The register must hold what was recorded on this phone a moment ago. */
+export const useRegisterFile = (circle: Circle) =>
+  useServerWrite((_, query: RegisterQuery) => fetchRegister(circle, query), { afterPending: true });
