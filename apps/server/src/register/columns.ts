@@ -20,9 +20,8 @@ import {
   type StudentDay,
 } from '@tasmee/rules';
 import type { RegisterStudent } from './read';
+import type { Cell } from './sheet';
 import type { Word } from './wording';
-
-export type Cell = string | number | null;
 
 export interface Style {
   locale: Locale;
@@ -59,7 +58,8 @@ export function totalColumns({ gradingMode }: Style): Column<Summary>[] {
     ...ATTENDANCE_STATUSES.map((status) =>
       column<Summary>(status, 9, ({ statuses }) => statuses.filter((each) => each === status).length),
     ),
-    figure('attendanceRate', 12),
+    // As Statistics shows it: rounded down, so that one absence never reads 100.
+    column<Summary>('attendanceRate', 12, ({ attendanceRate: rate }) => (rate === null ? null : Math.floor(rate))),
     ...(showsQuantity(gradingMode) ? [figure('plannedPages')] : []),
     figure('achievedPages'),
     figure('reviewedPages'),

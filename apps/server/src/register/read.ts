@@ -3,6 +3,7 @@ import { studentDays, students, type Session } from '@tasmee/db';
 import {
   addDays,
   attendanceOn,
+  isAway,
   rangesByDay,
   type Passage,
   type Day,
@@ -14,7 +15,8 @@ import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import { baselineFor, readHistories } from '../records/histories';
 
 export interface RegisterStudent {
-  name: string;
+  /** Null once they are in a circle whose students the reader may not see. */
+  name: string | null;
   gender: Gender;
   /** Why they are no longer in the circle. */
   gone: 'archived' | 'moved' | null;
@@ -26,8 +28,16 @@ export interface RegisterStudent {
 /** Histories come a few at a time, so that a large register lets other requests through. */
 const STUDENTS_AT_ONCE = 25;
 
+interface Scope extends Period {
+  today: Day;
+  seenCircles: Set<string>;
+}
+
 /** Everyone with a record in the circle within the period, wherever they are now. */
-export async function readRegister(tx: Session, circle: Circle, { from, to }: Period): Promise<RegisterStudent[]> {
+export async function readRegister(tx: Session, circle: Circle, scope: Scope): Promise<RegisterStudent[]> {
+  const { from, to, today, seenCircles } = scope;
+  // Leave is marked ahead of its days.
+  const hasHappened = (day: StudentDay) => attendanceOn(day) && (day.date <= today || !isAway(day));
   const { facilityId } = circle;
   const recorded = await tx.orm
     .select({
@@ -56,9 +66,10 @@ export async function readRegister(tx: Session, circle: Circle, { from, to }: Pe
     const histories = await readHistories(tx, facilityId, starts);
     some.forEach(({ id, name, gender, status, circleId }, index) => {
       const history = histories[index]!;
-      const days = history.days.filter((day) => datesOf.get(id)!.has(day.date) && attendanceOn(day));
+      const days = history.days.filter((day) => datesOf.get(id)!.has(day.date) && hasHappened(day));
       const gone = status === 'archived' ? 'archived' : circleId === circle.id ? null : 'moved';
-      if (days.length > 0) register.push({ name, gender, gone, days, ranges: rangesByDay(history) });
+      const shown = seenCircles.has(circleId) ? name : null;
+      if (days.length > 0) register.push({ name: shown, gender, gone, days, ranges: rangesByDay(history) });
     });
   }
   return register;

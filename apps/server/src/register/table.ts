@@ -1,19 +1,11 @@
 import { phrase, type Circle, type Facility } from '@tasmee/contract';
-import { genderOfAll, toHijri, weekdayOf, type Day, type Locale, type Period } from '@tasmee/rules';
+import { genderOfAll, type Locale, type Period } from '@tasmee/rules';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { dayColumns, reachedBy, summarise, totalColumns, type Cell, type Style } from './columns';
+import { dayColumns, reachedBy, summarise, totalColumns, type Style } from './columns';
+import { datesIn } from './dates';
 import type { RegisterStudent } from './read';
+import type { Cell, Table } from './sheet';
 import { WORDING, type Word } from './wording';
-
-/** The register as either format writes it. */
-export interface Table {
-  name: string;
-  title: string;
-  rightToLeft: boolean;
-  /** Columns under a shared heading. A day's group has its date. */
-  groups: { heading: string; date?: Day; columns: { heading: string; width: number }[] }[];
-  rows: AsyncIterable<{ cells: Cell[]; isTotal: boolean }>;
-}
 
 interface Subject {
   circle: Circle;
@@ -28,17 +20,12 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
     phrase(WORDING[locale][word], { locale }, { about, values });
   const style = { locale, gradingMode: facility.gradingMode, say };
   const [totals, daily] = [totalColumns(style), dayColumns(style)];
-  const dates = [...new Set(students.flatMap(({ days }) => days.map(({ date }) => date)))].sort();
+  const named = students.filter(({ name }) => name !== null);
+  const dates = [...new Set(named.flatMap(({ days }) => days.map(({ date }) => date)))].sort();
 
   const headed = (columns: { heading: Word; width: number }[]) =>
     columns.map(({ heading, width }) => ({ heading: say(heading), width }));
-  // Slashes keep a date in one piece within Arabic text, where hyphens would turn it round.
-  const slashed = (date: Day) => date.replaceAll('-', '/');
-  function dayHeading(date: Day) {
-    const { year, month, day } = toHijri(date, facility.hijriOffset);
-    const weekday = say('weekdays').split(',')[weekdayOf(date)];
-    return `${weekday} ${slashed(date)} (${say('hijri', { date: `${year}/${month}/${day}` })})`;
-  }
+  const calendar = datesIn(period, facility.hijriOffset, say);
 
   function totalCells(group: RegisterStudent[]) {
     const summary = summarise(group.flatMap(({ days }) => days));
@@ -57,14 +44,22 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
 
   async function* rows() {
     const { compare } = new Intl.Collator(locale, { numeric: true });
-    for (const student of students.toSorted((a, b) => compare(a.name, b.name))) {
+    for (const student of named.toSorted((a, b) => compare(a.name!, b.name!))) {
       yield { cells: studentCells(student), isTotal: false };
       await letOthersRun();
     }
     const totalRow = (word: Word, group: RegisterStudent[]) => ({
-      cells: [say(word), null, null, ...totalCells(group), ...dates.flatMap(() => daily.map(() => null))],
+      cells: [
+        say(word, { count: group.length }),
+        null,
+        null,
+        ...totalCells(group),
+        ...dates.flatMap(() => daily.map(() => null)),
+      ],
       isTotal: true,
     });
+    const unnamed = students.filter(({ name }) => name === null);
+    if (unnamed.length > 0) yield { ...totalRow('unnamed', unnamed), isTotal: false };
     yield totalRow('everyone', students);
     // Statistics leaves archived students out.
     const unarchived = students.filter(({ gone }) => gone !== 'archived');
@@ -73,9 +68,7 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
 
   return {
     name: say('register'),
-    title: [facility.name, circle.name, say('period', { from: slashed(period.from), to: slashed(period.to) })].join(
-      ' - ',
-    ),
+    title: [facility.name, circle.name, calendar.period].join(' - '),
     rightToLeft: locale === 'ar',
     groups: [
       { heading: '', columns: headed([{ heading: 'name', width: 28 }]) },
@@ -83,7 +76,7 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
         heading: say('totals'),
         columns: headed([{ heading: 'now', width: 10 }, { heading: 'reached', width: 18 }, ...totals]),
       },
-      ...dates.map((date) => ({ heading: dayHeading(date), date, columns: headed(daily) })),
+      ...dates.map((date) => ({ ...calendar.headingsOf(date), columns: headed(daily) })),
     ],
     rows: rows(),
   };

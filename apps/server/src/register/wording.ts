@@ -33,12 +33,13 @@ const en = {
   repeat: 'repeat',
   notCounted: 'not counted',
   unprepared: 'Not prepared',
+  unnamed: 'Moved to other circles ({count})',
   everyone: 'Total',
   unarchived: 'Total without the archived',
 };
 
 const ar: typeof en = {
-  register: 'السجل',
+  register: 'كشف المتابعة',
   period: 'من {from} إلى {to}',
   hijri: '{date} هـ',
   weekdays: 'الأحد,الاثنين,الثلاثاء,الأربعاء,الخميس,الجمعة,السبت',
@@ -63,13 +64,14 @@ const ar: typeof en = {
   quantity: 'من المقرر %',
   grade: 'الدرجة',
   review: 'المراجعة',
-  recent: 'القريبة',
-  older: 'البعيدة',
+  recent: 'الصغرى',
+  older: 'الكبرى',
   reviewPages: '{pages} ص',
   reviewGrade: 'الدرجة {grade}',
   repeat: 'إعادة',
   notCounted: 'غير محتسب',
   unprepared: '<لم يحفظ|لم تحفظ>',
+  unnamed: '<المنقولون|المنقولات> إلى حلقات أخرى ({count})',
   everyone: 'المجموع',
   unarchived: 'المجموع دون <المؤرشفين|المؤرشفات>',
 };

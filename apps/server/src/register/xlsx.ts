@@ -1,11 +1,10 @@
 import ExcelJS, { type Style, type Worksheet } from 'exceljs';
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { Cell } from './columns';
-import type { Table } from './table';
+import type { Cell, Table } from './sheet';
 
 const A4 = 9;
-const HEADING_ROWS = 3;
+const TITLE_COLUMNS = 12;
 const PRINT_SCALE = 65;
 
 const rule = { style: 'thin', color: { argb: 'FFC8C0B0' } } as const;
@@ -48,14 +47,28 @@ function rowAdder(sheet: Worksheet, widths: number[], rightToLeft: boolean) {
   };
 }
 
+function addGroupHeadings(sheet: Worksheet, groups: Table['groups'], addRow: ReturnType<typeof rowAdder>) {
+  const headings = groups.flatMap(({ heading, columns }) =>
+    columns.map((_, index) => (index === 0 && heading) || null),
+  );
+  addRow(headings, true).height = LINE_POINTS + 4;
+  let last = 0;
+  for (const { columns } of groups) {
+    if (columns.length > 1) sheet.mergeCells(2, last + 1, 2, last + columns.length);
+    last += columns.length;
+  }
+}
+
 export async function write({ name, title, rightToLeft, groups, rows }: Table): Promise<Buffer> {
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
   workbook.creator = workbook.lastModifiedBy = 'Tasmee';
   const margins = { left: 0.3, right: 0.3, top: 0.4, bottom: 0.4, header: 0.2, footer: 0.2 };
+  const isGrouped = groups.some(({ heading }) => heading);
+  const headingRows = isGrouped ? 3 : 2;
   const sheet = workbook.addWorksheet(name, {
-    views: [{ state: 'frozen', xSplit: 1, ySplit: HEADING_ROWS, rightToLeft }],
+    views: [{ state: 'frozen', xSplit: 1, ySplit: headingRows, rightToLeft }],
     pageSetup: { orientation: 'landscape', paperSize: A4, scale: PRINT_SCALE, margins },
   });
   const columns = groups.flatMap((group) => group.columns);
@@ -66,7 +79,11 @@ export async function write({ name, title, rightToLeft, groups, rows }: Table): 
     rightToLeft,
   );
   // Names and headings repeat on each printed page. The streaming writer has no option for it.
-  const printTitles = { name: '_xlnm.Print_Titles', localSheetId: 0, ranges: [`'${name}'!$A:$A`, `'${name}'!$2:$3`] };
+  const printTitles = {
+    name: '_xlnm.Print_Titles',
+    localSheetId: 0,
+    ranges: [`'${name}'!$A:$A`, `'${name}'!$2:$${headingRows}`],
+  };
   Object.defineProperty(workbook.definedNames, 'model', { value: [printTitles] });
 
   const titleRow = sheet.addRow([null, title]);
@@ -76,18 +93,8 @@ export async function write({ name, title, rightToLeft, groups, rows }: Table): 
     font: { name: 'Arial', size: 13, bold: true },
     border: {},
   };
-  sheet.mergeCells(1, 2, 1, 1 + groups[1]!.columns.length);
-  const groupHeadings = groups.flatMap((group) =>
-    group.columns.map((_, index) => (index === 0 && group.heading) || null),
-  );
-  addRow(groupHeadings, true).height = LINE_POINTS + 4;
-  let last = 0;
-  for (const {
-    columns: { length },
-  } of groups) {
-    if (length > 1) sheet.mergeCells(2, last + 1, 2, last + length);
-    last += length;
-  }
+  sheet.mergeCells(1, 2, 1, TITLE_COLUMNS);
+  if (isGrouped) addGroupHeadings(sheet, groups, addRow);
   addRow(
     columns.map(({ heading }) => heading),
     true,

@@ -2,11 +2,10 @@ import type { Circle } from '@tasmee/contract';
 import { gregorianMonthOf } from '@tasmee/rules';
 import { Platform } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerWrite } from '@/hooks/data/useServer';
+import { useRegisterFile } from '@/hooks/data/useRoster';
 import { useToday } from '@/hooks/data/useToday';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
-import { fetchRegister, type RegisterQuery } from '@/services/api/files';
 import { handOverFile } from '@/services/device/files';
 import { circleGender } from '@/services/records/people';
 import type { StudentFile } from '@/services/records/students';
@@ -21,8 +20,7 @@ function Register({ circle, students }: { circle: Circle; students: StudentFile[
   const { t } = useText();
   const { facility } = useDirectory();
   const today = useToday();
-  // The register must hold what was recorded on this phone a moment ago.
-  const register = useServerWrite((_, query: RegisterQuery) => fetchRegister(circle, query), { afterPending: true });
+  const register = useRegisterFile(circle);
   const form = useForm({
     initial: {
       period: 'gregorian' as (typeof PERIODS)[number],
@@ -31,8 +29,11 @@ function Register({ circle, students }: { circle: Circle; students: StudentFile[
       from: gregorianMonthOf(today).from,
       to: today,
     },
-    toBody: ({ period, day, ...query }) =>
-      period === 'range' ? query : { ...query, ...monthHolding(day, period, facility.hijriOffset) },
+    toBody: ({ period, day, ...query }) => ({
+      ...query,
+      ...(period !== 'range' && monthHolding(day, period, facility.hijriOffset)),
+      date: today,
+    }),
     schema: ({ registerQuery }) => registerQuery,
     send: (query) => register.mutateAsync(query).then(handOverFile),
   });
