@@ -5,6 +5,8 @@ export * from './edits';
 export * from './grades';
 export * from './hijri';
 export * from './history';
+export { LANGUAGES, localeOf } from './languages';
+export * from './level-edits';
 export * from './limits';
 export * from './mushaf/ayahs';
 export * from './mushaf/juz';

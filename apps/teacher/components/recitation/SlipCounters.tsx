@@ -19,6 +19,7 @@ const Counter = memo(function Counter({ label, spoken: name, kind, value, onChan
   return (
     <Box style={styles.counter}>
       <Press
+        repeats
         role="button"
         label={t('recitation.addOne', { name, value, label })}
         onPress={() => onChange({ [kind]: Math.min(LIMITS.slips, value + 1) })}
@@ -33,6 +34,7 @@ const Counter = memo(function Counter({ label, spoken: name, kind, value, onChan
         </Text>
       </Press>
       <Press
+        repeats
         role="button"
         label={t('recitation.removeOne', { name })}
         disabled={value === 0}
