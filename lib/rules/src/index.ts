@@ -11,6 +11,8 @@ export * from './grades';
 export * from './hijri';
 export * from './lessons';
 export * from './levels';
+export { LANGUAGES, localeOf } from './languages';
+export * from './level-edits';
 export * from './limits';
 export * from './mushaf/ayah-sets';
 export * from './mushaf/ayahs';
