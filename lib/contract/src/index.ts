@@ -10,3 +10,4 @@ export * from './schemas/records';
 export * from './schemas/roster';
 export * from './schemas/statistics';
 export * from './schemas/students';
+export * from './schemas/sync';

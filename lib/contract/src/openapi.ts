@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { routes, type Route } from './routes';
 import { day, id } from './schemas/fields';
+import { reviewKind } from './schemas/records';
 
 const problem = z
   .object({ code: z.string(), message: z.string(), field: z.string().optional() })
@@ -18,6 +19,7 @@ function operationOf(name: string, route: Route): ZodOpenApiOperationObject {
   const path = z.object({
     ...(route.path.includes(':id') && { id }),
     ...(route.path.includes(':date') && { date: day }),
+    ...(route.path.includes(':kind') && { kind: reviewKind }),
   });
   return {
     operationId: name,

@@ -1,4 +1,4 @@
-import { refusal, type Wording } from './wording';
+import { invalid, refusal, type Wording } from './wording';
 
 export const recordProblems = {
   batch_too_large: {
@@ -7,6 +7,13 @@ export const recordProblems = {
     en: 'A sync holds at most 500 records.',
     ar: 'لا تزيد الدفعة على 500 سجل.',
   },
+  unknown_change: refusal(
+    'The server does not know this kind of change. It needs updating.',
+    'لا يعرف الخادم هذا النوع من التعديل، ويلزم تحديثه.',
+  ),
+  no_such_word: invalid('There is no such word in that ayah.', 'لا توجد كلمة بهذا الرقم في الآية.'),
+  word_marked_twice: invalid('A word takes one mark.', 'للكلمة الواحدة علامة واحدة.'),
+  too_many_marks: invalid('A hearing holds at most 200 marks.', 'لا تزيد علامات التسميع الواحد على 200 علامة.'),
   clock_ahead: refusal(
     'This phone’s clock is ahead. Set it to the right time.',
     'ساعة الهاتف متقدمة. [اضبطها|اضبطيها] على الوقت الصحيح.',

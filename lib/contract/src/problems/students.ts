@@ -1,4 +1,4 @@
-import { refusal, type Wording } from './wording';
+import { invalid, refusal, type Wording } from './wording';
 
 export const studentProblems = {
   not_for_audience: refusal(
@@ -13,6 +13,11 @@ export const studentProblems = {
   is_archived: refusal(
     '{name} is archived. Restore them first.',
     '{name} في الأرشيف. [استعد|استعيدي] <سجله|سجلها> أولًا.',
+  ),
+  below_zero: refusal('That correction would take {name} below 0 pages.', 'هذا التصحيح يُنزل موضع {name} عن الصفر.'),
+  too_many_ranges: invalid(
+    'What is memorised is listed in at most 1,000 ranges.',
+    'لا يزيد المحفوظ على 1000 مقطع في المرة الواحدة.',
   ),
   not_archived: refusal('Archive {name} before erasing them.', '[أرشف|أرشفي] {name} قبل المحو النهائي.'),
 } satisfies Record<string, Wording>;

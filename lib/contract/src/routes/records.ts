@@ -3,13 +3,17 @@ import { changes, changesQuery } from '../schemas/changes';
 import {
   attendanceBody,
   attendanceRecord,
+  cancellation,
+  cancellationBody,
+  reviewBody,
+  reviewRecord,
+  weakPlace,
   historyQuery,
   recitationBody,
   recitationRecord,
   studentDay,
-  syncBody,
-  syncReply,
 } from '../schemas/records';
+import { syncBody, syncReply } from '../schemas/sync';
 import type { Route } from './route';
 
 export const recordRoutes = {
@@ -29,6 +33,22 @@ export const recordRoutes = {
     body: recitationBody,
     reply: recitationRecord,
   },
+  putReview: {
+    method: 'put',
+    path: '/students/:id/reviews/:date/:kind',
+    summary: 'Record a recent or older review; answers the record now stored',
+    openTo: 'member',
+    body: reviewBody,
+    reply: reviewRecord,
+  },
+  putCancellation: {
+    method: 'put',
+    path: '/circles/:id/cancellations/:date',
+    summary: "Cancel a day's lesson, or take that back; answers the record now stored",
+    openTo: 'member',
+    body: cancellationBody,
+    reply: cancellation,
+  },
   listAttendance: {
     method: 'get',
     path: '/students/:id/attendance',
@@ -45,10 +65,25 @@ export const recordRoutes = {
     query: historyQuery,
     reply: z.array(recitationRecord),
   },
+  listReviews: {
+    method: 'get',
+    path: '/students/:id/reviews',
+    summary: 'Reviews, newest first, without the removed ones',
+    openTo: 'member',
+    query: historyQuery,
+    reply: z.array(reviewRecord),
+  },
+  listWeakPlaces: {
+    method: 'get',
+    path: '/students/:id/weak-places',
+    summary: 'Marked ayahs that have not since been passed clean twice, in mushaf order',
+    openTo: 'member',
+    reply: z.array(weakPlace),
+  },
   listDays: {
     method: 'get',
     path: '/students/:id/days',
-    summary: 'Marks and recitations together, newest first, with every range filled in',
+    summary: 'Marks, recitations and reviews together, newest first',
     openTo: 'member',
     query: historyQuery,
     reply: z.array(studentDay),
@@ -56,7 +91,7 @@ export const recordRoutes = {
   pushRecords: {
     method: 'post',
     path: '/sync',
-    summary: 'Send up to 500 records, each judged on its own',
+    summary: 'Send up to 500 changes, each judged on its own',
     openTo: 'teacher',
     body: syncBody,
     reply: syncReply,

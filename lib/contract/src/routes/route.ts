@@ -9,7 +9,7 @@ type Callers = 'anyone' | 'bearer' | 'teacher' | 'member' | 'admin';
 
 export interface Route {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
-  /** Its parameters are `:id` and `:date`. */
+  /** Its parameters are `:id`, `:date` and a review's `:kind`. */
   path: string;
   summary: string;
   openTo: Callers;

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { teacher } from './accounts';
 import { circle } from './circles';
-import { branch, facility, level } from './facility';
-import { ayah, day, direction, gender, id } from './fields';
-import { studentDay } from './records';
+import { branch, colleague, facility, level } from './facility';
+import { ayah, day, direction, id, passage } from './fields';
+import { cancellation, protocol, studentDay, weakPlace } from './records';
 import { adjustment, studentProfile } from './students';
 
 export const directory = z
@@ -11,7 +11,7 @@ export const directory = z
     teacher,
     facility: facility.nullable(),
     staff: z
-      .array(z.object({ id, name: z.string(), gender, isAdmin: z.boolean() }))
+      .array(colleague)
       .describe('For an admin, everyone. For others, the admins and whoever has had a part in their circles'),
     branches: z.array(branch),
     levels: z.array(level).describe('In order'),
@@ -20,11 +20,31 @@ export const directory = z
   .meta({ id: 'Directory' });
 export type Directory = z.infer<typeof directory>;
 
-const baseline = z.object({
-  before: z.string(),
-  units: z.int(),
-  bookmark: z.object({ next: ayah.nullable(), direction, remainder: z.int() }),
-});
+const ayahSet = z
+  .array(z.tuple([z.int(), z.int()]))
+  .describe("Spans of the mushaf's ayahs, counted from 0: the first, and the one after the last");
+
+const baseline = z
+  .object({
+    before: z.string(),
+    units: z.int(),
+    bookmark: z.object({
+      next: ayah.nullable(),
+      direction,
+      juzOrder: z.array(z.int()),
+      isSet: z.boolean(),
+      last: ayah.nullable(),
+      remainder: z.int(),
+    }),
+    memorised: ayahSet,
+    skipped: ayahSet,
+    hasBegun: z.boolean(),
+    round: z.object({ last: ayah.nullable(), direction, done: z.int() }),
+    givenReview: passage.nullable(),
+    weakPlaces: z.array(weakPlace.extend({ cleanPasses: z.int() })),
+    heard: z.array(z.tuple([z.int(), z.int(), z.int()])).describe('Day number, first page and last page'),
+  })
+  .meta({ id: 'Baseline' });
 
 const studentChange = z
   .object({
@@ -41,10 +61,16 @@ const circleChange = z.object({
   id,
   studentIds: z.array(id).describe('All of its active students: any other has left it'),
   students: z.array(studentChange).describe('Those who changed'),
+  archivedIds: z.array(id).describe('All who were archived in the last 60 days'),
+  archived: z.array(studentChange).describe('Those of them who changed'),
+  erasedIds: z.array(id).describe('All who were erased for good'),
+  cancellations: z.array(cancellation).describe('All that can still be changed, those taken back included'),
+  reviewWeek: z.object({ on: z.boolean(), editedAt: z.string(), teacherId: id }).nullable(),
 });
 
 export const changes = z
   .object({
+    protocol,
     cursor: z.string(),
     more: z.boolean().describe('Another page is waiting at `cursor`'),
     serverTime: z.string(),

@@ -9,6 +9,7 @@ import {
   toUnits,
   westernDigits,
   withoutDirectionMarks,
+  type Ayah,
 } from '@tasmee/rules';
 import * as z from 'zod';
 import type { ProblemKey } from '../problems';
@@ -26,6 +27,8 @@ export const freeText = (limit: number, tooLong: ProblemKey) =>
     .string()
     .refine(fitsIn(limit), says(tooLong))
     .refine((text) => !text.includes('\0') && !/\p{Cs}/u.test(text), says('control_characters'));
+
+export const note = freeText(LIMITS.noteLength, 'note_length');
 
 export const optionalName = z
   .string(says('name_length'))
@@ -51,7 +54,13 @@ export const ayah = z
   .object({ surah: z.int(says('no_such_ayah')), ayah: z.int(says('no_such_ayah')) })
   .refine(isAyah, says('no_such_ayah'))
   .meta({ id: 'Ayah' });
-export const passage = z.object({ from: ayah, to: ayah }).meta({ id: 'Passage' });
+
+/** Between surahs a range may run either way. */
+export const endsAfterStart = ({ from, to }: { from?: Ayah | null; to?: Ayah | null }) =>
+  !from || !to || from.surah !== to.surah || from.ayah <= to.ayah;
+export const rangeOrder = { ...says('range_order'), path: ['to'] };
+export const passage = z.object({ from: ayah, to: ayah }).refine(endsAfterStart, rangeOrder).meta({ id: 'Passage' });
+export const passages = z.array(passage).max(LIMITS.passages, says('too_many_ranges'));
 
 export const pages = z.number(says('pages_range')).min(0, says('pages_range')).max(LIMITS.pages, says('pages_range'));
 export const levelSize = z

@@ -1,42 +1,93 @@
-import { ATTENDANCE_STATUSES, LIMITS, REVIEW_KINDS, type Ayah } from '@tasmee/rules';
+import { ATTENDANCE_STATUSES, LIMITS, MARK_KINDS, REVIEW_KINDS, wordsInAyah, isAyah } from '@tasmee/rules';
 import * as z from 'zod';
-import { ayah, day, freeText, id, pages, penalty, planType, says, slips, stamp } from './fields';
+import {
+  ayah,
+  day,
+  endsAfterStart,
+  id,
+  note,
+  pages,
+  penalty,
+  planType,
+  rangeOrder,
+  says,
+  slips,
+  stamp,
+} from './fields';
+
+/** Raised when a phone must know that the server can take more than before. */
+export const PROTOCOL = 2;
+export const protocol = z.int().describe('2 where the server takes reviews and every other teaching change');
 
 const status = z.enum(ATTENDANCE_STATUSES);
-const reviewKind = z.enum(REVIEW_KINDS);
+export const reviewKind = z.enum(REVIEW_KINDS);
 
-export const attendanceBody = z.object({ status, editedAt: stamp, plannedPages: pages.optional() });
+const wordMark = z
+  .object({ ...ayah.shape, word: z.int(says('no_such_word')), kind: z.enum(MARK_KINDS) })
+  .refine(isAyah, { ...says('no_such_ayah'), abort: true })
+  .refine((mark) => mark.word >= 1 && mark.word <= wordsInAyah(mark), says('no_such_word'))
+  .meta({ id: 'WordMark' });
 
-const rangeEnds = { from: ayah.nullish(), to: ayah.nullish() };
-const endsAfterStart = ({ from, to }: { from?: Ayah | null; to?: Ayah | null }) =>
-  !from || !to || from.surah !== to.surah || from.ayah <= to.ayah;
-const rangeOrder = { ...says('range_order'), path: ['to'] };
+const wordMarks = z
+  .array(wordMark)
+  .max(LIMITS.wordMarks, says('too_many_marks'))
+  .refine(
+    (marks) =>
+      marks.length < 2 || new Set(marks.map((at) => `${at.surah}:${at.ayah}:${at.word}`)).size === marks.length,
+    says('word_marked_twice'),
+  );
+
+const recordFields = {
+  editedAt: stamp,
+  plannedPages: pages.optional(),
+  plannedReviewPages: pages.optional(),
+  deleted: z.boolean().optional(),
+};
+
+export const attendanceBody = z
+  .object({ status: status.optional().describe('Needed unless `deleted` clears the mark'), ...recordFields })
+  .refine((edit) => edit.status ?? edit.deleted, { path: ['status'] });
+
+const heardFields = {
+  mistakes: slips,
+  hesitations: slips,
+  from: ayah.nullish(),
+  to: ayah.nullish(),
+  marks: wordMarks.optional(),
+  repeat: z.boolean().optional(),
+  unprepared: z.boolean().optional(),
+};
+
+const hearingFields = {
+  ...heardFields,
+  ...recordFields,
+  mistakePenalty: penalty.optional(),
+  hesitationPenalty: penalty.optional(),
+  enteredAt: stamp.optional().describe('When it was first saved'),
+};
+
+export const listedReview = z.object({ kind: reviewKind, pages, ...heardFields }).refine(endsAfterStart, rangeOrder);
 
 export const reviewBody = z
-  .object({ kind: reviewKind, pages, mistakes: slips, hesitations: slips, ...rangeEnds })
+  .object({ pages, ...hearingFields, reviewGradePages: pages.min(1).optional(), recentPages: pages.optional() })
   .refine(endsAfterStart, rangeOrder);
 
 export const recitationBody = z
   .object({
     achievedPages: pages,
-    mistakes: slips,
-    hesitations: slips,
-    editedAt: stamp,
-    plannedPages: pages.optional(),
+    ...hearingFields,
     planType: planType.optional(),
     weighed: z.boolean().optional(),
-    mistakePenalty: penalty.optional(),
-    hesitationPenalty: penalty.optional(),
-    note: freeText(LIMITS.noteLength, 'note_length').optional(),
+    dailyPages: pages.optional(),
+    proposed: z.boolean().optional().describe('Nobody picked the range, so a forgotten day may move it on'),
+    primer: z.boolean().optional(),
+    note: note.optional(),
     praise: z.boolean().optional(),
-    repeat: z.boolean().optional(),
-    unprepared: z.boolean().optional(),
-    deleted: z.boolean().optional(),
-    ...rangeEnds,
     reviews: z
-      .array(reviewBody)
+      .array(listedReview)
       .refine((reviews) => new Set(reviews.map(({ kind }) => kind)).size === reviews.length, says('review_twice'))
-      .optional(),
+      .optional()
+      .describe("The sender's own reviews that it leaves out are removed. Without a list, all are left alone"),
   })
   .refine(endsAfterStart, rangeOrder)
   .refine((edit) => !edit.unprepared || edit.achievedPages === 0, {
@@ -44,63 +95,72 @@ export const recitationBody = z
     path: ['achievedPages'],
   });
 
-const recordKey = { studentId: id, date: day };
-export const syncedAttendance = attendanceBody.extend(recordKey);
-export const syncedRecitation = recitationBody.safeExtend(recordKey);
+export const cancellationBody = z.object({ editedAt: stamp, reason: note.optional(), deleted: z.boolean().optional() });
 
-/** The records are left unchecked here, because a malformed one is refused on its own. */
-export const syncBody = z.object({
-  attendance: z.array(z.unknown()).default([]).describe('Attendance bodies, each with studentId and date'),
-  recitations: z.array(z.unknown()).default([]).describe('Recitation bodies, each with studentId and date'),
-});
+const stamped = { editedAt: z.string(), teacherId: id };
+const planned = { plannedPages: z.number(), plannedReviewPages: z.number() };
 
-const mark = z.object({ status, plannedPages: z.number(), editedAt: z.string(), teacherId: id });
+const mark = z.object({ status, ...planned, ...stamped });
 
-const review = z.object({
-  kind: reviewKind,
-  pages: z.number(),
-  mistakes: z.int(),
-  hesitations: z.int(),
-  from: ayah.nullable(),
-  to: ayah.nullable(),
-});
-
-const recitation = z.object({
-  achievedPages: z.number(),
-  plannedPages: z.number(),
-  planType,
-  weighed: z.boolean(),
+const hearing = z.object({
+  ...planned,
   mistakes: z.int(),
   hesitations: z.int(),
   mistakePenalty: z.number(),
   hesitationPenalty: z.number(),
   from: ayah.nullable(),
   to: ayah.nullable(),
-  reviews: z.array(review),
-  note: z.string(),
-  praise: z.boolean(),
+  marks: z.array(wordMark),
   repeat: z.boolean(),
   unprepared: z.boolean(),
   deleted: z.boolean(),
   enteredOn: day,
-  editedAt: z.string(),
-  teacherId: id,
+  enteredAt: z.string(),
+  ...stamped,
+});
+
+const review = hearing.extend({
+  kind: reviewKind,
+  pages: z.number(),
+  reviewGradePages: z.number(),
+  recentPages: z.number(),
+});
+const gradedReview = review.extend({ qualityGrade: z.number().nullable() });
+
+const recitation = hearing.extend({
+  achievedPages: z.number(),
+  planType,
+  weighed: z.boolean(),
+  dailyPages: z.number(),
+  proposed: z.boolean(),
+  rangeDerived: z.boolean().describe('The range follows from the amount, as none was sent'),
+  primer: z.boolean(),
+  note: z.string(),
+  praise: z.boolean(),
+  reviews: z.array(gradedReview).describe("Its day's reviews, without the removed ones"),
 });
 
 export const studentDay = z
-  .object({ date: day, mark: mark.nullable(), recitation: recitation.nullable() })
+  .object({
+    date: day,
+    mark: mark.nullable(),
+    clearedMark: mark.nullable().describe('The clearing of the mark, in its place'),
+    recitation: recitation.nullable(),
+    reviews: z.array(review).describe('Removed ones included'),
+  })
   .meta({ id: 'StudentDay' });
+export type DayEntry = z.infer<typeof studentDay>;
 
-const stored = { id, ...recordKey, circleId: id, syncState: z.literal('synced') };
+const stored = { id, studentId: id, date: day, circleId: id, syncState: z.literal('synced') };
 
-export const attendanceRecord = mark.extend({ ...stored, automatic: z.boolean() }).meta({ id: 'AttendanceRecord' });
+export const attendanceRecord = mark
+  .extend({ ...stored, automatic: z.boolean(), deleted: z.boolean().describe('The mark was cleared') })
+  .meta({ id: 'AttendanceRecord' });
 export type AttendanceRecord = z.infer<typeof attendanceRecord>;
 
 export const recitationRecord = recitation
   .extend({
     ...stored,
-    reviews: z.array(review.extend({ qualityGrade: z.number() })),
-    rangeDerived: z.boolean().describe('The range follows from the amount, as none was sent'),
     counted: z.boolean(),
     qualityGrade: z.number().nullable(),
     quantityPct: z.number().nullable(),
@@ -109,20 +169,16 @@ export const recitationRecord = recitation
   .meta({ id: 'RecitationRecord' });
 export type RecitationRecord = z.infer<typeof recitationRecord>;
 
-const resultOf = <Stored extends z.ZodType>(record: Stored) =>
-  z.union([
-    z.object({ outcome: z.enum(['applied', 'superseded']), record }),
-    z.object({ outcome: z.literal('refused'), code: z.string(), message: z.string() }),
-  ]);
+export const reviewRecord = gradedReview
+  .extend({ ...stored, counted: z.boolean().describe('It was passed, on a day attended') })
+  .meta({ id: 'ReviewRecord' });
+export type ReviewRecord = z.infer<typeof reviewRecord>;
 
-export const syncReply = z
-  .object({
-    serverTime: z.string(),
-    attendance: z.array(resultOf(attendanceRecord)),
-    recitations: z.array(resultOf(recitationRecord)),
-  })
-  .meta({ id: 'SyncReply' });
-export type SyncReply = z.infer<typeof syncReply>;
+export const cancellation = z
+  .object({ date: day, reason: z.string(), deleted: z.boolean().describe('It takes place after all'), ...stamped })
+  .meta({ id: 'Cancellation' });
+
+export const weakPlace = z.object({ ...ayah.shape, words: z.array(z.int()), lastMarkedOn: day });
 
 export const historyQuery = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(100),
