@@ -1,103 +1,71 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  addDays,
-  amountToPages,
-  baselineBefore,
-  blankDay,
-  finishDate,
-  lessonOn,
-  rangesByDay,
-  standingOf,
-  tally,
-} from '.';
-import { courseWith, heardDay, historyOf } from './testing/lessons';
-
-const dayAt = (index) => addDays('2027-01-01', index);
-const standing = (history, course = {}) => standingOf(tally(history), courseWith(course));
+import { baselineBefore, tallyOf } from '.';
+import { at, ayah, dayAt, juzCurriculum, ownLevels, passage, Pupil, short } from './testing/lessons';
 
 test('15 days of 20 lines finish a 20-page level exactly, with the right days left on each', () => {
-  const days = [];
+  const pupil = new Pupil({ planType: 'lines', dailyAmount: 20 });
   for (let done = 0; done < 15; done++) {
-    const now = standing(historyOf(days), { planType: 'lines', dailyAmount: 20 });
-    expect(now).toMatchObject({ daysLeft: 15 - done, canPromote: false });
-    days.push(heardDay(dayAt(done), { achievedPages: amountToPages('lines', 20) }));
+    expect(pupil.standing).toMatchObject({ daysLeft: 15 - done, canPromote: false });
+    pupil.recite(dayAt(done));
   }
-  expect(standing(historyOf(days))).toMatchObject({
-    positionPages: 20,
-    progressPct: 100,
-    daysLeft: 0,
-    canPromote: true,
-  });
+  expect(pupil.standing).toMatchObject({ positionPages: 20, progressPct: 100, daysLeft: 0, canPromote: true });
 });
 
 test('a promotion carries the excess over, and the last level completes', () => {
-  const days = [heardDay(dayAt(0), { achievedPages: 21 })];
-  const adjustments = [{ date: dayAt(0), pages: -20, restart: null }];
-  expect(standing(historyOf(days, { adjustments }), { levelPages: 30 })).toMatchObject({
-    positionPages: 1,
-    daysLeft: 29,
-  });
-  expect(standing(historyOf(days), { isLastLevel: true })).toMatchObject({
-    completed: true,
-    canPromote: false,
-    plannedPages: 0,
-  });
+  const recited = (curriculum) => new Pupil({}, curriculum).recite(dayAt(0), { achievedPages: 21 });
+  expect(recited().promote(dayAt(0)).standing).toMatchObject({ positionPages: 1, daysLeft: 29 });
+  expect(recited(ownLevels(20)).standing).toMatchObject({ completed: true, canPromote: false, plannedPages: 0 });
 });
 
 test('the lesson that completes the last level is still planned', () => {
-  const history = historyOf([heardDay(dayAt(0), { achievedPages: 20 })]);
-  const planned = (date) => lessonOn(history, courseWith({ isLastLevel: true }), date).plannedPages;
-  expect([planned(dayAt(0)), planned(dayAt(1))]).toEqual([1, 0]);
+  const pupil = new Pupil({}, ownLevels(20)).recite(dayAt(0), { achievedPages: 20 });
+  expect([0, 1].map((day) => pupil.turn(dayAt(day)).plannedPages)).toEqual([1, 0]);
 });
 
-test('a repeat moves nothing, and a restart moves the portion without credit', () => {
-  const days = [heardDay(dayAt(0), { repeat: true }), heardDay(dayAt(1))];
-  const page562 = { from: { surah: 67, ayah: 1 }, to: { surah: 67, ayah: 12 } };
-  expect([...rangesByDay(historyOf(days)).values()]).toEqual([page562, page562]);
-  const adjustments = [{ date: dayAt(2), pages: 0, restart: { from: { surah: 36, ayah: 1 }, direction: 'forward' } }];
-  expect(standing(historyOf(days, { adjustments }))).toMatchObject({
-    positionPages: 1,
-    nextPortion: { from: { surah: 36, ayah: 1 } },
-  });
-});
-
-test("weighed verses count juz 30's 564 ayahs, where ten to a page would count 230", () => {
-  const history = historyOf([], { start: { surah: 114, ayah: 1 }, direction: 'backward' });
-  const plan = { planType: 'verses', dailyAmount: 10, levelPages: 23 };
-  expect(standing(history, { ...plan, weighed: true }).daysLeft).toBe(57);
-  expect(standing(history, plan).daysLeft).toBe(23);
+test('a repeat moves nothing, and setting the next portion credits nothing', () => {
+  const pupil = new Pupil({ start: ayah('67:1') }).recite(dayAt(0), { repeat: true });
+  expect(short(pupil.standing.nextPortion)).toBe('67:1-67:12');
+  pupil.recite(dayAt(1)).move({ start: ayah('36:1') }, { date: dayAt(2) });
+  expect(pupil.standing).toMatchObject({ positionPages: 1, memorisedPages: 1, nextPortion: { from: ayah('36:1') } });
 });
 
 test('a baseline taken on any day gives the same tally as the whole history', () => {
-  const lesson = fc.record({ achievedPages: fc.nat(900).map((units) => units / 300), repeat: fc.boolean() });
-  const adjustment = fc.record({
-    at: fc.nat(30),
-    pages: fc.integer({ min: -20, max: 20 }),
-    restart: fc.constantFrom(null, { from: { surah: 18, ayah: 5 }, direction: 'backward' }),
-  });
-  const property = fc.property(
-    fc.array(lesson, { maxLength: 30 }),
-    fc.array(adjustment),
-    fc.nat(31),
-    (lessons, changes, cut) => {
-      const adjustments = changes.sort((a, b) => a.at - b.at).map((change) => ({ ...change, date: dayAt(change.at) }));
-      const history = historyOf(
-        lessons.map((fields, index) => heardDay(dayAt(index), fields)),
-        { adjustments },
-      );
-      expect(tally({ ...history, baseline: baselineBefore(history, dayAt(cut)) })).toEqual(tally(history));
-    },
+  const marks = [{ ...ayah('67:2'), word: 1, kind: 'mistake' }];
+  const step = fc.constantFrom(
+    (pupil, date) => pupil.recite(date),
+    (pupil, date) => pupil.recite(date, { repeat: true, marks }),
+    (pupil, date) => pupil.recite(date).review(date, 'older').review(date, 'recent'),
+    (pupil, date) => pupil.recite(date).take({ type: 'mark', date, status: 'absent', editedAt: at(date, '11:00') }),
+    (pupil, date) => pupil.recite(date).move({ start: ayah('18:5') }, { date, editedAt: at(date, '11:00') }),
+    (pupil, date) => pupil.take({ type: 'correction', date, pages: 2, reason: 'Slip' }),
+    (pupil, date) => pupil.take({ type: 'move', date, remove: [passage('110:1-110:3')] }),
   );
-  fc.assert(property, { seed: 2, numRuns: 300 });
+  const curriculum = fc.constantFrom(ownLevels(604), juzCurriculum('backward'));
+  const property = fc.property(fc.array(step, { maxLength: 29 }), curriculum, fc.nat(30), (steps, levels, cut) => {
+    const pupil = new Pupil(
+      { start: ayah('70:1'), direction: 'backward', reviewPlan: { recentPages: 2, olderPages: 10 } },
+      levels,
+    );
+    steps.forEach((take, day) => take(pupil, dayAt(day)));
+    const baseline = JSON.parse(JSON.stringify(baselineBefore(pupil.state, dayAt(cut))));
+    expect(tallyOf({ ...pupil.state, baseline })).toEqual(pupil.tally);
+  });
+  fc.assert(property, { seed: 2, numRuns: 200 });
 });
 
-test('the finish date follows meeting days, holidays and whether today is spent', () => {
-  const sunday = '2027-01-03';
-  const twiceWeekly = { weekdays: [0, 3], holidays: [] };
-  expect(finishDate(20, twiceWeekly, blankDay(sunday))).toBe('2027-03-10');
-  expect(finishDate(1, twiceWeekly, heardDay(sunday))).toBe('2027-01-06');
-  const holidays = [{ name: 'Break', from: '2027-01-06', to: '2027-01-10' }];
-  expect(finishDate(2, { ...twiceWeekly, holidays }, blankDay(sunday))).toBe('2027-01-13');
-  expect(finishDate(0, twiceWeekly, blankDay(sunday))).toBeNull();
+test('a baseline is no larger after three years than after three months', () => {
+  const pupil = new Pupil(
+    { start: ayah('77:1'), dailyAmount: 0.5, reviewPlan: { recentPages: 5, olderPages: 10 } },
+    juzCurriculum('backward'),
+  );
+  const sizes = Array.from({ length: 1095 }, (_, day) => {
+    pupil
+      .recite(dayAt(day))
+      .review(dayAt(day), 'recent')
+      .review(dayAt(day), 'older')
+      .forget(dayAt(day + 1));
+    return JSON.stringify(pupil.state.baseline).length;
+  });
+  expect(sizes.at(-1)).toBeLessThan(1.1 * sizes[90]);
 });

@@ -13,7 +13,7 @@ export interface Opening {
 export interface Extent {
   ayahs: number;
   units: number;
-  /** A jump or a gap ended it before its amount. */
+  /** It ends at a jump or a gap, so its weight is not held against the plan. */
   cutShort: boolean;
 }
 
@@ -44,7 +44,7 @@ export function extentOfUnits({ order, first, open }: Opening, amount: number, r
     ayahs += piece[1] - piece[0];
     unitsBefore += pieceUnits;
   }
-  return { ayahs: best.ayahs, units: best.units, cutShort: best.ayahs === ayahs && best.units < aim };
+  return { ayahs: best.ayahs, units: best.units, cutShort: best.ayahs === ayahs };
 }
 
 /** Exactly `count` ayahs, or as many as come before a jump or a gap. */
