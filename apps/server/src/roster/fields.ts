@@ -20,7 +20,7 @@ function personIn(text: string): string {
 }
 
 function studentNameIn(text: string): string {
-  if (!GARBLED.test(text) && (!/\p{L}/u.test(text) || /[:،]|,.*,/.test(text))) refuse('row_not_a_name', text);
+  if (!GARBLED.test(text) && (!/\p{L}/u.test(text) || /[:،<>]|,.*,/.test(text))) refuse('row_not_a_name', text);
   return personIn(text);
 }
 

@@ -42,6 +42,7 @@ describe('one list, saved many ways', () => {
     ['a byte-order mark', `\ufeff${csv(ROWS)}`],
     ['Windows-1256', iconv.encode(csv(ROWS, ';'), 'windows-1256')],
     ['UTF-16', iconv.encode(csv(ROWS, '\t'), 'utf-16')],
+    ['cells padded with NULs', csv(ROWS, '\0,')],
     ['columns reversed', csv(ROWS.map((row) => row.toReversed()))],
     ['quoted and padded cells', csv(ROWS.map((row) => row.map((cell) => `" ${cell} "`)))],
     [

@@ -14,14 +14,14 @@ const ARABIC_WORD = /(?<![a-z\xc0-\xff])[\xc0-\xff]{2,}(?![a-z\xc0-\xff])/i;
 /** One name is too little for a detector that goes by the frequency of letters. */
 function encodingOf(bytes: Buffer): string {
   const raw = bytes.toString('latin1');
-  if (/^(\xff\xfe|\xfe\xff)|\0/.test(raw)) return 'utf-16';
+  if (/^(\xff\xfe|\xfe\xff|\0.\0|.\0.\0)/s.test(raw)) return 'utf-16';
   return isUtf8(bytes) ? 'utf-8' : ARABIC_WORD.test(raw) ? 'windows-1256' : 'windows-1252';
 }
 
-const NO_TEXT = /^(%PDF|\{\\rtf|BEGIN:VCARD)|[^\P{Cc}\s\x1a]/u;
+const NO_TEXT = /^(%PDF|\{\\rtf|BEGIN:VCARD)|[^\P{Cc}\s]/u;
 
 function decode(bytes: Buffer): string {
-  const text = iconv.decode(bytes, encodingOf(bytes));
+  const text = iconv.decode(bytes, encodingOf(bytes)).replaceAll('\0', '');
   if (NO_TEXT.test(text)) throw new Refusal('roster_format');
   return text.replace(/\r\n?/g, '\n');
 }

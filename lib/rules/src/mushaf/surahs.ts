@@ -1,10 +1,10 @@
+import { LOCALES, type Locale } from '../languages';
 import { pageOf, type Passage } from './ayahs';
 import names from './surah-names.json';
 
 export { findSurah, surahsMatching } from './surah-search';
 
-export const LOCALES = ['ar', 'en'] as const;
-export type Locale = (typeof LOCALES)[number];
+export { LOCALES, type Locale };
 
 export const surahName = (surah: number, locale: Locale): string => names[surah - 1]?.[locale] ?? '';
 
