@@ -1,10 +1,18 @@
-const { readFileSync } = require('node:fs');
+const { execFileSync } = require('node:child_process');
+const { existsSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
+
+// The Quran's text is an asset that is not committed. The npm scripts make it, and a store build runs none of them.
+config.resolver.assetExts.push('txt');
+if (!existsSync(join(__dirname, 'assets/quran/pages.txt'))) {
+  execFileSync(process.execPath, [join(__dirname, '../../scripts/build-quran.js')], { stdio: 'inherit' });
+}
 
 // The app's settings are compiled into a library's file, so a cached copy must not outlive them.
 config.cacheVersion = [readFileSync(require.resolve('./app.config.ts'), 'utf8'), process.env.TASMEE_API_URL].join();

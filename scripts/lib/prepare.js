@@ -28,7 +28,7 @@ async function ifStale({ name, inputs, output }, work) {
   writeFileSync(stamp, digest);
 }
 
-export function install() {
+function installPackages() {
   const { packageManager } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   const inputs = ['pnpm-lock.yaml', 'pnpm-workspace.yaml'];
   return ifStale({ name: 'install', inputs, output: 'node_modules/expo' }, () => {
@@ -38,6 +38,19 @@ export function install() {
     const env = { TASMEE_INSTALLING: '1', npm_config_global: 'false', npm_config_dry_run: 'false' };
     return run(['npx', '--yes', packageManager, 'install', ...flags], { env });
   });
+}
+
+function buildQuranText() {
+  const assets = 'apps/teacher/assets/quran';
+  const sources = ['lines.txt', 'NOTICE.txt', 'AmiriQuran-Regular.ttf'].map((name) => `${assets}/${name}`);
+  const inputs = [...sources, 'pnpm-lock.yaml', 'scripts/build-quran.js'];
+  return ifStale({ name: 'quran', inputs, output: `${assets}/pages.txt` }, () => run(['node', 'scripts/build-quran.js']));
+}
+
+/** What every task needs: the packages, and the Quran's text, which is taken from one of them. */
+export async function install() {
+  await installPackages();
+  await buildQuranText();
 }
 
 const shared = ['pnpm-lock.yaml', 'tsconfig.base.json', 'lib/rules', 'lib/contract'];

@@ -1,0 +1,35 @@
+import type { WordMark } from '@tasmee/rules';
+import type { ViewStyle } from 'react-native';
+import { RADIUS } from '@/constants/metrics';
+import { themed } from '@/hooks/useLook';
+import { Box, Icon } from '../kit';
+
+export type Flag = WordMark['kind'] | 'weak';
+
+const ICONS = { mistake: 'x', hesitation: 'more-horizontal', tajweed: 'volume-2' } as const;
+
+/** Lies behind a word. Each kind has its own line and sign, as well as its colour. */
+export function MarkFrame({ flag, style }: { flag: Flag; style: ViewStyle }) {
+  const styles = useStyles();
+  return (
+    <Box style={[styles.frame, styles[flag], style]}>
+      {flag !== 'weak' && (
+        <Box style={[styles.badge, styles[`${flag}Badge`]]}>
+          <Icon name={ICONS[flag]} size={10} colour="page" />
+        </Box>
+      )}
+    </Box>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  frame: { position: 'absolute', top: 1, bottom: 1, alignSelf: 'center', borderRadius: 7, pointerEvents: 'none' },
+  mistake: { backgroundColor: palette.badWash, borderColor: palette.bad, borderWidth: 1.5 },
+  hesitation: { backgroundColor: palette.warnWash, borderColor: palette.warn, borderWidth: 1.5, borderStyle: 'dashed' },
+  tajweed: { backgroundColor: palette.calmWash, borderColor: palette.calm, borderWidth: 1.5, borderStyle: 'dotted' },
+  weak: { backgroundColor: `${palette.gold}1F`, borderColor: palette.gold, borderBottomWidth: 2 },
+  badge: { position: 'absolute', bottom: -7, alignSelf: 'center', padding: 1.5, borderRadius: RADIUS.pill },
+  mistakeBadge: { backgroundColor: palette.bad },
+  hesitationBadge: { backgroundColor: palette.warn },
+  tajweedBadge: { backgroundColor: palette.calm },
+}));
