@@ -32,6 +32,12 @@ const words = verses.flatMap(({ surah, ayah, text }) =>
   })),
 );
 
+// Each spelling is stored once, the commonest first, which saves a third of the download.
+const uses = new Map();
+for (const piece of words.flatMap(({ pieces }) => pieces)) uses.set(piece, (uses.get(piece) ?? 0) + 1);
+const spellings = [...uses.keys()].sort().sort((a, b) => uses.get(b) - uses.get(a));
+const indexes = new Map(spellings.map((spelling, index) => [spelling, index]));
+
 let taken = 0;
 const pages = readFileSync(asset('lines.txt'), 'utf8')
   .match(/^[^#\s].*/gm)
@@ -40,11 +46,11 @@ const pages = readFileSync(asset('lines.txt'), 'utf8')
     const lines = row.split(' ').map((line) => {
       if (line === 'T') return { kind: 'title', surah: words[taken].surah };
       if (line === 'B') return { kind: 'basmala', surah: words[taken].surah };
-      return words.slice(taken, (taken += Number(line))).flatMap(({ pieces }) => pieces);
+      return words.slice(taken, (taken += Number(line))).flatMap(({ pieces }) => pieces.map((piece) => indexes.get(piece)));
     });
-    return { surah, ayah, lines, widths: lines.filter(Array.isArray).flat().map(widthOf) };
+    return { surah, ayah, lines };
   });
 if (taken !== words.length) throw new Error(`The line table has ${taken} words, and the text ${words.length}.`);
 
-const head = { notice: readFileSync(asset('NOTICE.txt'), 'utf8'), basmala: verses[0].text };
+const head = { notice: readFileSync(asset('NOTICE.txt'), 'utf8'), basmala: verses[0].text, spellings, widths: spellings.map(widthOf) };
 writeFileSync(asset('pages.txt'), [head, ...pages].map((row) => JSON.stringify(row)).join('\n'));

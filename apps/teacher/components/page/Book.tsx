@@ -30,7 +30,7 @@ export function Book({ pages, stop, onStop, detail, tool, bar, ...marking }: Pro
   const styles = useStyles();
   const { data: text, error, refetch } = useQuran();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const [largerSize, toggleLarger] = useLargerText((problem) => toast(failure(problem)));
+  const [largerSize, toggleLarger] = useLargerText((problem) => toast(failure(problem), { failed: true }));
   const [explaining, setExplaining] = useState(false);
   const page = pages[stop]!;
   const turn = (by: number) => pages[stop + by] && onStop(stop + by);

@@ -38,11 +38,6 @@ export function RecitingPage({ portion, direction: likely = 'forward', marks, we
   const [stop, setStop] = useState(first);
   const [steps, setSteps] = useState<{ stop: number; marks: WordMark[]; to?: Ayah }[]>([]);
 
-  function refuse(reason: string) {
-    haptics.refusal();
-    toast(reason);
-  }
-
   const mark = useSteady(({ surah, ayah, word }: Piece) => {
     const next = cycleMark(marks, { surah, ayah, word: word! });
     haptics.tap();
@@ -54,7 +49,7 @@ export function RecitingPage({ portion, direction: likely = 'forward', marks, we
     const to = { surah, ayah };
     if (isSameAyah(to, portion.to)) return;
     const holds = within({ ...portion, to }, direction);
-    if (!holds(to)) return refuse(t('page.beforeStart'));
+    if (!holds(to)) return toast(t('page.beforeStart'), { failed: true });
     haptics.success();
     setSteps([...steps, { stop, marks, to: portion.to }]);
     onEnd?.(to, marks.filter(holds));

@@ -20,30 +20,40 @@ export interface Heading {
 
 export type Line = Heading | { kind: 'text'; pieces: Piece[] };
 
-/** As scripts/build-quran.js writes it. A page begins with the first word of an ayah. */
-interface StoredPage extends Ayah {
-  lines: (Heading | string[])[];
+interface Head {
+  basmala: string;
+  spellings: string[];
   widths: number[];
 }
 
-/** The asset holds a page in each row, and only a page that is asked for is parsed. */
+/** A page begins with the first word of an ayah. A line of text lists places in `spellings`. */
+interface StoredPage extends Ayah {
+  lines: (Heading | number[])[];
+}
+
+/** Reads what scripts/build-quran.js writes: a head, then a page in each row, which is parsed when it is asked for. */
 export class QuranText {
-  readonly basmala: string;
+  private readonly head: Head;
   private readonly rows: string[];
 
   constructor(asset: string) {
     this.rows = asset.split('\n');
-    this.basmala = (JSON.parse(this.rows[0]!) as { basmala: string }).basmala;
+    this.head = JSON.parse(this.rows[0]!) as Head;
+  }
+
+  get basmala(): string {
+    return this.head.basmala;
   }
 
   linesOn(page: number): Line[] {
     const stored = JSON.parse(this.rows[page]!) as StoredPage;
     let next = { surah: stored.surah, ayah: stored.ayah, word: 1 };
-    let count = 0;
+    const { spellings, widths } = this.head;
 
-    function pieceOf(text: string): Piece {
+    function pieceOf(index: number): Piece {
+      const text = spellings[index]!;
       const ends = text.startsWith(AYAH_SIGN);
-      const piece = { ...next, word: ends ? null : next.word, text, ems: stored.widths[count++]! / 100 };
+      const piece = { ...next, word: ends ? null : next.word, text, ems: widths[index]! / 100 };
       next = ends ? { ...next, ayah: next.ayah + 1, word: 1 } : { ...next, word: next.word + 1 };
       return piece;
     }
