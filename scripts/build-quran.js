@@ -46,11 +46,18 @@ const pages = readFileSync(asset('lines.txt'), 'utf8')
     const lines = row.split(' ').map((line) => {
       if (line === 'T') return { kind: 'title', surah: words[taken].surah };
       if (line === 'B') return { kind: 'basmala', surah: words[taken].surah };
-      return words.slice(taken, (taken += Number(line))).flatMap(({ pieces }) => pieces.map((piece) => indexes.get(piece)));
+      return words
+        .slice(taken, (taken += Number(line)))
+        .flatMap(({ pieces }) => pieces.map((piece) => indexes.get(piece)));
     });
     return { surah, ayah, lines };
   });
 if (taken !== words.length) throw new Error(`The line table has ${taken} words, and the text ${words.length}.`);
 
-const head = { notice: readFileSync(asset('NOTICE.txt'), 'utf8'), basmala: verses[0].text, spellings, widths: spellings.map(widthOf) };
+const head = {
+  notice: readFileSync(asset('NOTICE.txt'), 'utf8'),
+  basmala: verses[0].text,
+  spellings,
+  widths: spellings.map(widthOf),
+};
 writeFileSync(asset('pages.txt'), [head, ...pages].map((row) => JSON.stringify(row)).join('\n'));

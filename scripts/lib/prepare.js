@@ -44,7 +44,9 @@ function buildQuranText() {
   const assets = 'apps/teacher/assets/quran';
   const sources = ['lines.txt', 'NOTICE.txt', 'AmiriQuran-Regular.ttf'].map((name) => `${assets}/${name}`);
   const inputs = [...sources, 'pnpm-lock.yaml', 'scripts/build-quran.js'];
-  return ifStale({ name: 'quran', inputs, output: `${assets}/pages.txt` }, () => run(['node', 'scripts/build-quran.js']));
+  return ifStale({ name: 'quran', inputs, output: `${assets}/pages.txt` }, () =>
+    run(['node', 'scripts/build-quran.js']),
+  );
 }
 
 /** What every task needs: the packages, and the Quran's text, which is taken from one of them. */

@@ -29,7 +29,7 @@ export function turningOrder(direction: Direction) {
   const order = readingOrder(direction);
   const pages: number[] = [];
   const offsets: number[] = [];
-  for (let place = 0; place < AYAH_COUNT; ) {
+  for (let place = 0; place < AYAH_COUNT;) {
     const { surah } = order.ayahAt(place);
     const [first, last] = [pageOf({ surah, ayah: 1 }), pageOf({ surah, ayah: ayahsInSurah(surah) })];
     if (pages.at(-1) === first) pages.pop();
