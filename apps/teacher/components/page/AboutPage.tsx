@@ -14,7 +14,7 @@ export function AboutPage({ marking, onClose }: { marking: boolean; onClose: () 
         {[...MARK_KINDS, 'weak' as const].map((flag) => (
           <Inline key={flag} gap={12}>
             <Box style={styles.sample}>
-              <MarkFrame flag={flag} style={styles.frame} />
+              <MarkFrame flag={flag} />
             </Box>
             <Text fills>{t(`page.flag_${flag}`)}</Text>
           </Inline>
@@ -28,4 +28,4 @@ export function AboutPage({ marking, onClose }: { marking: boolean; onClose: () 
   );
 }
 
-const styles = StyleSheet.create({ sample: { width: 48, height: 32 }, frame: { width: 48 } });
+const styles = StyleSheet.create({ sample: { width: 48, height: 32 } });

@@ -42,7 +42,7 @@ function HeadingRow(props: Heading & { basmala: string; fontSize: number; dimmed
   const styles = useStyles();
   const style = [script(fontSize), styles.inside, useInks()[dimmed ? 'dimmed' : 'word']];
   return (
-    <Box style={[rowHeight(fontSize), kind === 'title' && styles.title]}>
+    <Box style={[rowHeight((kind === 'title' ? 1.5 : ROW_EMS) * fontSize), kind === 'title' && styles.title]}>
       <Words {...(kind === 'title' && { role: 'heading', 'aria-level': 2 })} allowFontScaling={false} style={style}>
         {kind === 'title' ? `${SURAH} ${surahName(surah, 'ar')}` : basmala}
       </Words>
@@ -60,13 +60,14 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
     const lines = text.linesOn(page);
     return largerSize ? setLarger(lines, width, largerSize) : setAsPrinted(page, lines, width);
   }, [text, page, width, largerSize]);
+  const pitch = (largerSize ? 2.1 : ROW_EMS) * fontSize;
   const flags = flagsOf(marks, weak);
   const isDimmed = (ayah: Ayah) => !!isInPortion && !isInPortion(ayah);
 
   function showPortion() {
     const first = rows.findIndex((row) => row.kind === 'text' && !row.cells.every(isDimmed));
     // Two rows before it stay in sight, which may be its title and basmala.
-    if (first > 2) scroller.current?.scrollTo({ y: (first - 2) * ROW_EMS * fontSize, animated: false });
+    if (first > 2) scroller.current?.scrollTo({ y: (first - 2) * pitch, animated: false });
   }
 
   return (
@@ -74,7 +75,7 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
       <Box role="group" aria-label={t('page.number', { page })} style={[styles.leaf, headroom(fontSize)]}>
         {rows.map((row, index) =>
           row.kind === 'text' ? (
-            <Box key={index} style={[rowHeight(fontSize), rightToLeft, styles.words]}>
+            <Box key={index} style={[rowHeight(pitch), rightToLeft, styles.words]}>
               {row.cells.map((cell, place) => (
                 <Word
                   key={place}
@@ -101,7 +102,7 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
   );
 }
 
-const rowHeight = stylesBy((size) => ({ flexGrow: 1, minHeight: ROW_EMS * size, maxHeight: 2.6 * size }));
+const rowHeight = stylesBy((least) => ({ flexGrow: 1, minHeight: least, maxHeight: 1.5 * least }));
 
 /** For the signs above the first row and below the last. */
 const headroom = stylesBy((size) => ({ paddingTop: 0.7 * size, paddingBottom: 0.5 * size }));
@@ -114,9 +115,10 @@ const useStyles = themed((palette) => ({
   inside: { left: 0, right: 0 },
   title: {
     marginHorizontal: 10,
+    marginVertical: 3,
     borderWidth: 1,
     borderRadius: 8,
     borderColor: palette.gold,
-    backgroundColor: palette.band,
+    backgroundColor: `${palette.gold}1A`,
   },
 }));

@@ -10,7 +10,7 @@ const SIGNS: Record<Shade, { path: string; colour: keyof Palette }> = {
   stale: { path: 'm1 5a4 4 0 1 0 8 0a4 4 0 1 0 -8 0zm1.5 0a2.5 2.5 0 1 1 5 0a2.5 2.5 0 1 1 -5 0z', colour: 'warn' },
   partial: { path: 'm1 1v8h8v-8zm1 1h6v3.5h-6z', colour: 'good' },
   weak: { path: 'm5 0.5l4.5 8.5h-9z', colour: 'bad' },
-  unlearnt: { path: 'm3.75 3.75h2.5v2.5h-2.5z', colour: 'lead' },
+  unlearnt: { path: 'm4.25 4.25h1.5v1.5h-1.5z', colour: 'quiet' },
 };
 
 /** A sign for each page, in reading order. All of one shade are one path, so that 604 pages draw quickly. */

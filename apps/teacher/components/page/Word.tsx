@@ -23,11 +23,12 @@ export const Word = memo(function Word({ cell, fontSize, flag, dimmed, onTap }: 
   const label = isNumber
     ? t(onTap ? 'page.endAt' : 'page.ayah', { ayah })
     : flag && t('page.flagged', { word: text, flag: t(`page.flag_${flag}`) });
+  const inset = (width - ems * fontSize) / 2 - 3;
   const moved = shift === 0 ? undefined : { transform: [{ translateX: shift }] };
 
   const drawn = (
     <>
-      {flag && <MarkFrame flag={flag} style={{ width: ems * fontSize + 6, ...moved }} />}
+      {flag && <MarkFrame flag={flag} style={{ left: inset, right: inset, ...moved }} />}
       <Words
         {...(label && !onTap && { role: 'img', 'aria-label': label })}
         allowFontScaling={false}
