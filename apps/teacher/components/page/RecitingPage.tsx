@@ -73,7 +73,14 @@ export function RecitingPage({ portion, direction: likely = 'forward', marks, we
       onWord={mark}
       onNumber={onEnd && end}
       tool={
-        <RoundButton kind="bare" icon="rotate-ccw" label={t('common.undo')} disabled={!steps.length} onPress={undo} />
+        <RoundButton
+          repeats
+          kind="bare"
+          icon="rotate-ccw"
+          label={t('common.undo')}
+          disabled={!steps.length}
+          onPress={undo}
+        />
       }
     />
   );
