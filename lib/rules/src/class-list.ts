@@ -1,6 +1,10 @@
 import { amountToPages, DAILY_AMOUNT_RANGE, isDailyAmount, pagesToAmount, type PlanType } from './amounts';
-import { readingOrder, type Ayah, type Direction } from './mushaf/ayahs';
-import { juzOf, placeInLevels, startOfLevel } from './mushaf/juz';
+import type { Curriculum } from './levels';
+import { ayahsOfAll, holdsAll, passagesOf, union, without } from './mushaf/ayah-sets';
+import { indexOfAyah, surahSpan, type Ayah, type Passage } from './mushaf/ayahs';
+import { juzSpan } from './mushaf/juz';
+import { ayahsBefore, FATIHAH, NAMED_PATHS, orderOf, pathFor, type Path } from './mushaf/paths';
+import { placeStudent, type PlaceWish } from './placement';
 import type { Gender } from './teaching';
 
 /** What a teacher sets once for the rows of a class list that lack it. */
@@ -11,15 +15,7 @@ export interface ListDefaults {
   dailyAmount?: number;
 }
 
-interface Listed extends ListDefaults {
-  start?: Ayah;
-  positionPages?: number;
-}
-
-interface Syllabus {
-  levels: readonly { id: string; sizePages: number }[];
-  levelsFollow: Direction | null;
-}
+type Listed = ListDefaults & PlaceWish;
 
 /** A row's amount without a unit is in the default one. Only pages come in fractions. */
 function unitFor({ planType, dailyAmount }: Listed, defaults: ListDefaults): PlanType | undefined {
@@ -32,12 +28,11 @@ function unitFor({ planType, dailyAmount }: Listed, defaults: ListDefaults): Pla
 /** Whether a row's own amount fits no unit, once the defaults are filled in. Such a row is left out alone. */
 export const lacksUnit = (row: Listed, filled: Listed): boolean => row.dailyAmount !== undefined && !filled.planType;
 
-export function firstAyahOfJuz(juz: number, direction: Direction): Ayah {
-  const order = readingOrder(direction);
-  // Going backward, Al-Fatihah stands before the path.
-  let place = direction === 'backward' ? order.placeOf({ surah: 114, ayah: 1 }) : 0;
-  while (juzOf(order.ayahAt(place)) !== juz) place++;
-  return order.ayahAt(place);
+/** Where a path enters a juz. Al-Fatihah opens every path, so it enters juz 1 only where Al-Baqarah follows it. */
+export function firstAyahOfJuz(juz: number, path: Path): Ayah {
+  const order = orderOf(path);
+  const place = order.firstIn(without([juzSpan(juz)], FATIHAH))!;
+  return order.ayahAt(juz === 1 && place === FATIHAH[0]![1] ? 0 : place);
 }
 
 /** A row that names a unit and no amount takes as much as the default plan, in its own unit. */
@@ -48,22 +43,39 @@ function amountFor(row: Listed, { planType, dailyAmount }: ListDefaults): number
   return Math.max(DAILY_AMOUNT_RANGE[row.planType].min, row.planType === 'pages' ? amount : Math.round(amount));
 }
 
-/** Where levels follow the mushaf, a start position decides the level, and a level alone the start position. */
-function placeFor(row: Listed, defaults: ListDefaults, { levels, levelsFollow }: Syllabus): Listed {
-  const placed = levelsFollow && row.start && placeInLevels(levels, row.start, levelsFollow);
-  if (placed) return { levelId: placed.level.id, positionPages: placed.positionPages };
-  const levelId = row.levelId ?? defaults.levelId;
-  const index = levels.findIndex(({ id }) => id === levelId);
-  if (row.start || !levelsFollow || index < 0) return { levelId };
-  return { levelId, start: startOfLevel(levels, index, levelsFollow) };
+/**
+ * A list names what is memorised in short. Where that leads up to the start on some path, the student is on that path.
+ * Otherwise it is what they know beside the path before their start.
+ */
+function completeMemorised(row: Listed, listed: readonly Passage[], curriculum: Curriculum): PlaceWish {
+  const { start } = row;
+  const known = union(ayahsOfAll(listed), FATIHAH, start ? [[surahSpan(start.surah)[0], indexOfAyah(start)]] : []);
+  if (!start) return { memorised: passagesOf(known) };
+  const paths = [pathFor(row, start, curriculum), ...(row.direction ? [] : Object.values(NAMED_PATHS))];
+  const path = paths.find((each) => holdsAll(known, ayahsBefore(each, start)));
+  if (path) return { ...path, memorised: passagesOf(known) };
+  const before = placeStudent({ ...row, memorised: undefined }, curriculum)?.cameWith ?? [];
+  return { memorised: passagesOf(union(known, ayahsOfAll(before))) };
 }
 
-export function withListDefaults<Row extends Listed>(row: Row, defaults: ListDefaults, syllabus: Syllabus): Row {
+/** Where levels follow the mushaf, whatever a row says of its place decides its level, and a level alone its start. */
+function placeFor(row: Listed, defaults: ListDefaults, curriculum: Curriculum): PlaceWish {
+  const follows = curriculum.levelsFollow !== null;
+  const placesItself = follows && (row.start ?? row.memorised ?? row.direction) !== undefined;
+  const levelled = { ...row, levelId: row.levelId ?? (placesItself ? undefined : defaults.levelId) };
+  const wish = { ...levelled, ...(row.memorised && completeMemorised(levelled, row.memorised, curriculum)) };
+  const placed = follows && (wish.levelId || placesItself) && placeStudent(wish, curriculum);
+  if (!placed) return wish;
+  const { levelId, start, direction, juzOrder } = placed;
+  return { ...wish, levelId, start, direction, juzOrder };
+}
+
+export function withListDefaults<Row extends Listed>(row: Row, defaults: ListDefaults, curriculum: Curriculum): Row {
   return {
     ...row,
+    ...placeFor(row, defaults, curriculum),
     gender: row.gender ?? defaults.gender,
     planType: unitFor(row, defaults),
     dailyAmount: amountFor(row, defaults),
-    ...placeFor(row, defaults, syllabus),
   };
 }
