@@ -18,7 +18,7 @@ import { Book } from './Book';
 
 interface Props {
   portion: Passage;
-  /** The way that the portion runs, where its ends allow both. */
+  /** Which surah follows a portion that lies within one. */
   direction?: Direction;
   marks: WordMark[];
   weak?: readonly WeakPlace[];
