@@ -5,7 +5,7 @@ export * from './edits';
 export * from './grades';
 export * from './hijri';
 export * from './history';
-export { LANGUAGES, localeOf } from './languages';
+export * from './languages';
 export * from './level-edits';
 export * from './limits';
 export * from './mushaf/ayahs';

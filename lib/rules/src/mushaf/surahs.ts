@@ -4,8 +4,6 @@ import names from './surah-names.json';
 
 export { findSurah, surahsMatching } from './surah-search';
 
-export { LOCALES, type Locale };
-
 export const surahName = (surah: number, locale: Locale): string => names[surah - 1]?.[locale] ?? '';
 
 /** "Al-Mulk 1–12", or "An-Nas 1 – Al-Ikhlas 4" across surahs. */
