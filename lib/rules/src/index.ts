@@ -9,9 +9,14 @@ export * from './course';
 export * from './days';
 export * from './grades';
 export * from './hijri';
+<<<<<<< HEAD
 export * from './lessons';
 export * from './levels';
 export { LANGUAGES, localeOf } from './languages';
+=======
+export * from './history';
+export * from './languages';
+>>>>>>> main
 export * from './level-edits';
 export * from './limits';
 export * from './mushaf/ayah-sets';
