@@ -1,34 +1,37 @@
 import {
+  amountOfPortion,
+  gradeBand,
   isAway,
-  lessonGrade,
   lessonQuantity,
+  pagesToAmount,
   rangeLabel,
+  rangeOf,
   rangePages,
-  reviewGrade,
+  REVIEW_KINDS,
+  reviewsOn,
   showsQuality,
   showsQuantity,
   surahName,
   type Ayah,
-  type Passage,
   type Direction,
   type Gender,
   type Measure,
+  type Passage,
   type Portion,
-  type Recitation,
   type StudentDay,
 } from '@tasmee/rules';
 import { use } from 'react';
 import { DirectoryContext } from '@/contexts/SessionContext';
 import { percent } from '@/services/i18n/format';
-import { amountOf } from '@/services/records/lesson';
+import { gradeOf, isReview, pagesIn, type Part, type PartRecord } from '@/services/records/lesson';
+import type { StudentFile } from '@/services/records/students';
+import { spokenAmount } from '@/services/turn/amounts';
 import { useText } from './useText';
 
 interface Learner {
   gender: Gender;
-  direction: Direction;
+  direction?: Direction;
 }
-
-const rangeOf = ({ from, to }: { from: Ayah | null; to: Ayah | null }) => from && to && { from, to };
 
 /** Portions and results in words, showing only what the facility's grading mode shows. */
 export function useRecordText() {
@@ -37,6 +40,9 @@ export function useRecordText() {
   const gradingMode = use(DirectoryContext)?.facility.gradingMode ?? 'both';
 
   const range = (ayahs: Passage) => rangeLabel(ayahs, locale);
+  const partName = (part: Part) => t(`recitation.${part}`);
+  const band = (grade: number) => t(`recitation.band_${gradeBand(grade)}`);
+  const reviewPages = (pages: number) => format.amount('pages', spokenAmount('pages', pages));
 
   function pagesOf(ayahs: Passage) {
     const { first, last } = rangePages(ayahs);
@@ -44,50 +50,86 @@ export function useRecordText() {
     return first === last ? t('recitation.page', { first }) : t('recitation.pageSpan', { first, last });
   }
 
-  const amount = (portion: Portion, measure: Measure, direction: Direction) =>
-    format.amount(measure.planType, amountOf(portion, measure, direction));
+  function amount(portion: Portion, measure: Measure, direction: Direction = 'backward') {
+    const exact = amountOfPortion(portion, { direction, juzOrder: [] }, measure);
+    return format.amount(measure.planType, spokenAmount(measure.planType, exact));
+  }
 
-  /** The grade and the share of the plan. */
-  function marks(record: Recitation) {
-    const grade = showsQuality(gradingMode) ? lessonGrade(record) : null;
-    const quantity = showsQuantity(gradingMode) && record.achievedPages > 0 ? lessonQuantity(record) : null;
+  function primerPages(done: number, pages: number, size: number) {
+    const [first, last] = [Math.floor(done) + 1, Math.ceil(done + pages)].map((page) =>
+      Math.min(page, Math.ceil(size)),
+    );
+    return first! < last!
+      ? t('recitation.primerPages', { first, last, size })
+      : t('recitation.primerPage', { first, size });
+  }
+
+  /** The grade with its customary word, and a lesson's share of the plan. */
+  function marks(record: PartRecord) {
+    const grade = showsQuality(gradingMode) ? gradeOf(record) : null;
+    const hasQuantity = showsQuantity(gradingMode) && !isReview(record) && record.achievedPages > 0;
+    const quantity = hasQuantity ? lessonQuantity(record) : null;
     return format.line(
-      grade !== null && t('recitation.gradeIs', { grade }),
+      grade !== null && t('recitation.gradeIs', { grade, band: band(grade) }),
       quantity !== null && t('recitation.quantityIs', { percent: percent(quantity) }),
     );
+  }
+
+  /** A lesson's or review's heading, and its line of detail. With its `day`, that says if it does not count. */
+  function result(record: PartRecord, day: StudentDay | undefined, { gender: about, direction }: Learner) {
+    const [ayahs, pages] = [rangeOf(record), pagesIn(record)];
+    const size =
+      pages > 0 && (isReview(record) ? reviewPages(pages) : amount({ range: ayahs, pages }, record, direction));
+    const nothing = t(record.unprepared ? 'recitation.unprepared' : 'recitation.noLesson', { about });
+    return {
+      title: size ? (ayahs ? range(ayahs) : size) : nothing,
+      detail: format.line(
+        ayahs && size,
+        marks(record),
+        record.repeat && t('recitation.repeat'),
+        isAway(day) && t('recitation.notCounted'),
+      ),
+    };
   }
 
   return {
     range,
     pagesOf,
     amount,
-    marks,
+    reviewPages,
+    /** "Page 12 of 32", for `pages` more of a primer of which `done` are behind. */
+    primerPages,
+    partName,
+    band,
+    result,
     ayah: ({ surah, ayah }: Ayah) => `${surahName(surah, locale)} ${ayah}`,
     portion: (ayahs: Passage) => format.list([range(ayahs), pagesOf(ayahs)]),
     /** Pages, marked as an estimate for a plan that takes ten verses to a page. */
     pages: (pages: number, { planType, weighed }: Measure) =>
       (planType === 'verses' && !weighed ? '≈ ' : '') + format.amount('pages', pages),
 
-    /** A recitation's heading, its line of detail, and a line for each review. */
-    result(record: Recitation, day: StudentDay, { gender, direction }: Learner, ayahs = rangeOf(record)) {
-      const { achievedPages: pages } = record;
-      const size = pages > 0 && amount({ range: ayahs, pages }, record, direction);
-      const absent = record.unprepared ? t('recitation.unprepared', { about: gender }) : t('recitation.noLesson');
-      return {
-        title: size ? (ayahs ? range(ayahs) : size) : absent,
-        detail: format.line(
-          ayahs && size,
-          marks(record),
-          record.repeat && t('recitation.repeat'),
-          isAway(day) && t('recitation.notCounted'),
-        ),
-        reviews: record.reviews.map((review) => {
-          const reviewed = rangeOf(review);
-          const grade = showsQuality(gradingMode) && t('recitation.gradeIs', { grade: reviewGrade(review, record) });
-          const detail = format.line(reviewed && range(reviewed), format.amount('pages', review.pages), grade);
-          return `${t(`recitation.${review.kind}`)}: ${detail}`;
-        }),
-      };
+    /** Pages in the student's own unit. Weighed pages are no number of verses, and stay pages. */
+    inUnit(pages: number, { planType, weighed }: Measure) {
+      const unit = planType === 'verses' && weighed ? 'pages' : planType;
+      return format.amount(unit, spokenAmount(unit, pagesToAmount(unit, pages)));
+    },
+
+    /** A line for each of a day's reviews. */
+    reviews: (day: StudentDay, learner: Learner) =>
+      reviewsOn(day).map((review) => {
+        const { title, detail } = result(review, day, learner);
+        return `${partName(review.kind)}: ${format.line(title, detail)}`;
+      }),
+
+    /** What to prepare for the next lesson, part by part. */
+    homework({ standing, level }: Pick<StudentFile, 'standing' | 'level'>): { part: Part; portion: string }[] {
+      const { plannedPages, nextPortion, nextReviews, positionPages, pagesLeft } = standing;
+      const inPrimer = level.primer && pagesLeft > 0 && primerPages(positionPages, plannedPages, level.sizePages);
+      const lesson = plannedPages > 0 && (nextPortion ? range(nextPortion) : inPrimer);
+      return [
+        ...(lesson ? [{ part: 'lesson' as const, portion: lesson }] : []),
+        ...REVIEW_KINDS.flatMap((part) => (nextReviews[part] ? { part, portion: range(nextReviews[part]) } : [])),
+      ];
     },
   };
 }
