@@ -9,15 +9,10 @@ export * from './course';
 export * from './days';
 export * from './grades';
 export * from './hijri';
-<<<<<<< HEAD
-export * from './lessons';
-export * from './levels';
-export { LANGUAGES, localeOf } from './languages';
-=======
-export * from './history';
 export * from './languages';
->>>>>>> main
+export * from './lessons';
 export * from './level-edits';
+export * from './levels';
 export * from './limits';
 export * from './mushaf/ayah-sets';
 export * from './mushaf/ayahs';
@@ -30,8 +25,8 @@ export * from './placement';
 export * from './records';
 export * from './review';
 export * from './schedule';
-export * from './standing';
 export * from './stamps';
+export * from './standing';
 export * from './statistics';
 export * from './students';
 export * from './tally';
