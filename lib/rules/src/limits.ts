@@ -5,6 +5,7 @@ export const LIMITS = {
   passwordLength: { min: 8, max: 128 },
   /** Mistakes or hesitations in one hearing. */
   slips: 99,
+  wordMarks: 200,
   penalty: 10,
   pages: 604,
   syncBatch: 500,
