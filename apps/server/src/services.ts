@@ -1,6 +1,7 @@
 import type { webcrypto } from 'node:crypto';
-import type { Database } from '@tasmee/db';
+import type { Database, Journal } from '@tasmee/db';
 import type { Logger } from 'pino';
+import type { Quota } from './accounts/quota';
 
 export interface ServerOptions {
   database: Database;
@@ -11,6 +12,13 @@ export interface ServerOptions {
   smtpUrl?: string;
   /** Express's `trust proxy` setting. */
   trustProxy?: boolean | number | string;
+  /** From one address. */
+  signUpsPerHour?: number;
+  /** For one account. */
+  storedMbPerHour?: number;
+  closedToNewFacilities?: boolean;
+  /** Where the journal is kept. A server without one keeps nothing for a restore. */
+  journalFolder?: string;
   webDir?: string;
   /** The built page that a parent's or student's link opens. */
   familyDir?: string;
@@ -27,6 +35,8 @@ export interface Services {
   options: ServerOptions;
   now: () => number;
   signingKey: webcrypto.CryptoKey;
+  quota: Quota;
+  journal?: Journal;
   /** Where links in mail and to parents point: PUBLIC_URL, or else the listening address. */
   publicUrl: string;
 }

@@ -18,7 +18,19 @@ export interface Database extends Session {
   transaction<T>(work: (tx: Session) => Promise<T>, options?: { snapshot?: boolean }): Promise<T>;
   /** Hears `pg_notify`. `onResume` is called after a gap in which payloads may have been missed. */
   listen(channel: string, onPayload: (payload: string) => void, onResume?: () => void): Promise<() => Promise<void>>;
+  /** Grows whenever a statement of this process changes a journalled row, before that statement returns. */
+  journalNotices(): number;
   close(): Promise<void>;
 }
 
 export const SNAPSHOT_MODE = 'isolation level repeatable read, read only';
+
+export const JOURNAL_NOTICE = 'tasmee_journal';
+
+export function noticeCounter() {
+  let count = 0;
+  return {
+    onNotice: ({ message }: { message?: string }) => void (message === JOURNAL_NOTICE && count++),
+    journalNotices: () => count,
+  };
+}

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import { join } from 'node:path';
+import { open, rename, rm, type FileHandle } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 
 /** Where the embedded engine's own files are, within the data folder. */
 export const clusterIn = (dir: string) => join(dir, 'database');
@@ -14,5 +15,21 @@ export function syncPath(path: string): void {
     fs.fsyncSync(descriptor);
   } finally {
     fs.closeSync(descriptor);
+  }
+}
+
+/** The file appears whole and on the disk, or not at all. Only its owner can read it: it holds children's records. */
+export async function writeWhole(path: string, write: (file: FileHandle) => Promise<void>): Promise<void> {
+  const draft = `${path}.partial`;
+  try {
+    await rm(draft, { force: true });
+    const file = await open(draft, 'wx', 0o600);
+    await write(file)
+      .then(() => file.sync())
+      .finally(() => file.close());
+    await rename(draft, path);
+    syncPath(dirname(path));
+  } finally {
+    await rm(draft, { force: true });
   }
 }

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Database } from './database';
 import { clusterIn } from './files';
+import { dropOutdatedTriggers } from './journal/triggers';
 import { migrate } from './migrate';
 
 export type DatabaseLocation = { url: string } | { dir: string } | { memory: true };
@@ -16,7 +17,7 @@ async function connect(location: DatabaseLocation): Promise<Database> {
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
   const database = await connect(location);
   try {
-    await database.transaction((tx) => migrate(tx));
+    await database.transaction((tx) => dropOutdatedTriggers(tx).then(() => migrate(tx)));
     return database;
   } catch (error) {
     await database.close();

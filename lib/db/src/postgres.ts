@@ -1,6 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { SNAPSHOT_MODE, type Database, type Session } from './database';
+import { noticeCounter, SNAPSHOT_MODE, type Database, type Session } from './database';
 
 const RECONNECT_MS = 500;
 // Prepared statements live as long as their connection, so their number is bounded.
@@ -81,7 +81,10 @@ export function connectPostgres(url: string): Database {
     keepAliveInitialDelayMillis: 30_000,
   };
   const pool = new pg.Pool({ ...config, idleTimeoutMillis: 300_000 });
-  pool.on('error', ignoreLostConnection).on('connect', (client) => client.on('error', ignoreLostConnection));
+  const { onNotice, journalNotices } = noticeCounter();
+  pool
+    .on('error', ignoreLostConnection)
+    .on('connect', (client) => client.on('error', ignoreLostConnection).on('notice', onNotice));
   // One session a connection, so that Drizzle keeps its cache of column names.
   const sessions = new WeakMap<pg.PoolClient, Session>();
   const subscriptions = new Set<() => Promise<void>>();
@@ -89,6 +92,7 @@ export function connectPostgres(url: string): Database {
   return {
     kind: 'postgres',
     ...sessionOn(pool),
+    journalNotices,
     async transaction(work, options) {
       const client = await pool.connect();
       const session = sessions.get(client) ?? sessionOn(client);

@@ -98,6 +98,39 @@ test('sign-out ends every token of that sign-in, and no other', async () => {
   expect(await statusOfMe(tablet)).toBe(200);
 });
 
+test('a token that was long replaced still signs out', async () => {
+  const phone = await server.signUp();
+  const copy = await ok(refresh(await ok(refresh(phone))));
+  await ok(server.anonymous.post('/auth/sign-out', { refreshToken: phone.refreshToken }));
+  expect([await statusOfMe(copy), (await refresh(copy)).status]).toEqual([401, 401]);
+});
+
+test("a second device changes neither the first one's notifications nor its language", async () => {
+  const account = await server.signUp({ locale: 'ar' });
+  async function deviceShowing(locale) {
+    const reply = await fetch(`${server.url}/auth/sign-in`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-locale': locale },
+      body: JSON.stringify({ email: account.teacher.email, password: PASSWORD }),
+    });
+    const { accessToken, teacher } = await reply.json();
+    expect(teacher).toMatchObject({ locale, pushToken: null });
+    return clientOf(server.url, accessToken);
+  }
+  const phone = await deviceShowing('ar');
+  await ok(phone.put('/me/push-token', { token: 'phone' }));
+  const laptop = await deviceShowing('en');
+  await ok(laptop.put('/me/push-token', { token: null }));
+  await ok(laptop.patch('/me', { name: 'Renamed' }));
+  expect(await ok(account.get('/me'))).toMatchObject({ locale: 'ar', pushToken: null });
+
+  await ok(laptop.patch('/me', { locale: 'en' }));
+  expect(await ok(phone.get('/me'))).toMatchObject({ name: 'Renamed', locale: 'ar' });
+  expect(await ok(account.get('/me'))).toMatchObject({ locale: 'en' });
+  await ok(laptop.patch('/me', { locale: 'ar' }));
+  expect(await ok(laptop.get('/me'))).toMatchObject({ locale: 'ar', pushToken: null });
+});
+
 test('a sign-in unused for a year ends, and is swept at the next one', async () => {
   const account = await server.signUp();
   skew += 366 * 24 * 60 * MINUTE;

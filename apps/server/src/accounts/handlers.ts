@@ -1,33 +1,35 @@
-import { teachers } from '@tasmee/db';
-import { and, eq } from 'drizzle-orm';
+import { signIns, teachers } from '@tasmee/db';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { checkCircles, checkOwnGender } from '../facility/arrangement';
 import { changeAccount } from '../facility/change';
 import { depart } from '../facility/staff';
 import { loggable } from '../http/errors';
 import type { Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
-import { limitByAccount, limitByAddress, spend } from './attempts';
+import { addressOf, limitByAddress, limitGuesses, spend } from './attempts';
 import { isMember } from './caller';
 import { mailResetLink, resetPassword } from './reset';
 import { hashPassword, isPassword } from './secrets';
 import { endSignIn, rotateTokens, startSignIn } from './sign-ins';
-import { findAccount, teacherOf } from './teachers';
+import { findAccount } from './teachers';
 
-function checkPassword(call: Parameters<typeof limitByAccount>[0], email: string, password: string) {
-  return limitByAccount(call, 'password', email, async () => {
-    const account = await findAccount(call.database, email);
-    return (await isPassword(account?.passwordHash, password)) ? account! : null;
-  });
+async function checkPassword(call: Parameters<typeof limitGuesses>[0], email: string, password: string) {
+  const account = await findAccount(call.database, email);
+  // Failures count against the password that they missed, so a reset lifts them.
+  return limitGuesses(call, `${email} ${account?.passwordHash}`, async () =>
+    (await isPassword(account?.passwordHash, password)) ? account! : null,
+  );
 }
 
 export const accountHandlers = {
   async signUp(call) {
     const { password, ...profile } = call.body;
     const signedIn = await limitByAddress(call, async () => {
+      if (!(await spend(call, 'signUp', addressOf(call.request)))) throw new Refusal('too_many_sign_ups');
       const fields = { locale: call.reader.locale, ...profile, passwordHash: await hashPassword(password) };
       return call.database.transaction(async (tx) => {
         const [account] = await tx.orm.insert(teachers).values(fields).onConflictDoNothing().returning();
-        return account ? { ...(await startSignIn(tx, call, account.id)), teacher: teacherOf(account) } : null;
+        return account ? startSignIn(tx, call, account) : null;
       });
     });
     if (!signedIn) throw new Refusal('email_taken', { field: 'email' });
@@ -42,7 +44,7 @@ export const accountHandlers = {
       const unchanged = and(eq(teachers.id, checked.id), eq(teachers.passwordHash, checked.passwordHash));
       const [account] = await tx.orm.select().from(teachers).where(unchanged).for('share');
       if (!account) throw new Refusal('wrong_credentials');
-      return { ...(await startSignIn(tx, call, account.id)), teacher: teacherOf(account) };
+      return startSignIn(tx, call, account);
     });
   },
 
@@ -53,7 +55,7 @@ export const accountHandlers = {
   async requestReset(call) {
     const { smtpUrl } = call.options;
     if (!smtpUrl) return;
-    if (!(await spend(call.database, 'address', call.request.ip ?? ''))) throw new Refusal('too_many_attempts');
+    if (!(await spend(call, 'address', addressOf(call.request)))) throw new Refusal('too_many_attempts');
     // Not awaited: the time taken would tell which emails have accounts.
     mailResetLink(call, smtpUrl, call.body.email).catch((error: unknown) =>
       call.logger.error({ error: loggable(error) }, 'reset mail failed'),
@@ -70,17 +72,18 @@ export const accountHandlers = {
 
   updateProfile: (call) =>
     changeAccount(call, async (tx, caller) => {
-      const { id, name, gender, locale } = { ...caller.teacher, ...call.body };
-      const [account] = await tx.orm
-        .update(teachers)
-        .set({ name, gender, locale })
-        .where(eq(teachers.id, id))
-        .returning();
+      const profile = { ...caller.teacher, ...call.body };
+      const { id, name, gender } = profile;
+      const { locale } = call.body;
+      await tx.orm.update(teachers).set({ name, gender, locale }).where(eq(teachers.id, id));
+      // Other devices that have a language of their own keep it.
+      const ownLanguage = and(eq(signIns.id, caller.signInId), isNotNull(signIns.locale));
+      if (locale) await tx.orm.update(signIns).set({ locale }).where(ownLanguage);
       if (gender !== caller.teacher.gender && isMember(caller)) {
         await checkOwnGender(tx, caller, gender);
         await checkCircles(tx, caller.facility, call.now());
       }
-      return teacherOf(account!);
+      return profile;
     }),
 
   async deleteAccount(call) {

@@ -3,7 +3,8 @@ import { passwordResets, signIns, teachers, type Session } from '@tasmee/db';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { announceRights } from '../access/rights';
 import type { Services } from '../services';
-import { forgetFailures, spend } from './attempts';
+import { spend } from './attempts';
+import { sendMail } from './mail';
 import { digestOf, hashPassword, newToken } from './secrets';
 import { findAccount } from './teachers';
 
@@ -35,21 +36,13 @@ export async function createResetLink(database: Session, email: string, publicUr
   return account ? linkFor(database, account, publicUrl, Date.now()) : null;
 }
 
-export async function mailResetLink({ database, publicUrl, now }: Services, smtpUrl: string, email: string) {
+export async function mailResetLink(services: Services, smtpUrl: string, email: string) {
+  const { database, publicUrl, now } = services;
   const account = await findAccount(database, email);
-  if (!account || !(await spend(database, 'mail', email))) return;
+  if (!account || !(await spend(services, 'mail', email))) return;
   const link = await linkFor(database, account, publicUrl, now());
   const { subject, text } = MAIL[account.locale];
-  const { createTransport } = await import('nodemailer');
-  // Most mail servers send only from the address that signed in.
-  const user = decodeURIComponent(new URL(smtpUrl).username);
-  const sender = new URL(smtpUrl).searchParams.get('from') ?? (user.includes('@') ? user : undefined);
-  await createTransport(smtpUrl).sendMail({
-    from: { name: 'Tasmee', address: sender ?? `no-reply@${new URL(publicUrl).hostname}` },
-    to: { name: '', address: account.email },
-    subject,
-    text: phrase(text, account, { values: { link } }),
-  });
+  await sendMail(smtpUrl, publicUrl, { to: account.email, subject, text: phrase(text, account, { values: { link } }) });
 }
 
 /** Gives the teacher's id, or null if the link is unknown, used or expired. */
@@ -62,10 +55,9 @@ export async function resetPassword({ database, now }: Services, token: string, 
   return database.transaction(async (tx) => {
     const [account] = await tx.orm.select().from(teachers).where(eq(teachers.id, teacherId)).for('no key update');
     if (!account || (await tx.orm.$count(passwordResets, isLive)) === 0) return null;
-    await tx.orm.update(teachers).set({ passwordHash, pushToken: null }).where(eq(teachers.id, teacherId));
+    await tx.orm.update(teachers).set({ passwordHash }).where(eq(teachers.id, teacherId));
     await tx.orm.delete(passwordResets).where(eq(passwordResets.teacherId, teacherId));
     await tx.orm.delete(signIns).where(eq(signIns.teacherId, teacherId));
-    await forgetFailures(tx, 'password', account.email);
     await announceRights(tx, account.facilityId);
     return teacherId;
   });

@@ -1,10 +1,13 @@
-import type { Tokens } from '@tasmee/contract';
+import { id, type SignedIn, type Tokens } from '@tasmee/contract';
 import { refreshTokens, signIns, type Session } from '@tasmee/db';
+import type { Request } from 'express';
 import { announceRights } from '../access/rights';
+import { shownLocale } from '../http/reader';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { issueAccessToken } from './access-tokens';
 import { digestOf, newToken } from './secrets';
+import { teacherOf, type Account } from './teachers';
 
 const IDLE_LIFETIME_MS = 365 * 86_400_000;
 /** Each retry of a refresh whose reply was lost leaves a successor. Only the last few can still be on their way. */
@@ -13,20 +16,27 @@ const SUCCESSORS_KEPT = 20;
 const idleSince = ({ now }: Services) => new Date(now() - IDLE_LIFETIME_MS);
 
 async function issueTokens(tx: Session, services: Services, signInId: string, parentHash?: string): Promise<Tokens> {
-  const refreshToken = newToken();
+  // It names its sign-in, so that it can still end it after it has been replaced.
+  const refreshToken = `${signInId}.${newToken()}`;
   const createdAt = new Date(services.now());
   await tx.orm.insert(refreshTokens).values({ hash: digestOf(refreshToken), signInId, parentHash, createdAt });
   return { accessToken: await issueAccessToken(services, signInId), refreshToken };
 }
 
-export async function startSignIn(tx: Session, services: Services, teacherId: string): Promise<Tokens> {
+export async function startSignIn(
+  tx: Session,
+  call: Services & { request: Request },
+  account: Account,
+): Promise<SignedIn> {
   await tx.query(
     `delete from sign_ins s where teacher_id = $1
        and not exists (select from refresh_tokens r where r.sign_in_id = s.id and r.created_at > $2)`,
-    [teacherId, idleSince(services)],
+    [account.id, idleSince(call)],
   );
-  const [signIn] = await tx.orm.insert(signIns).values({ teacherId }).returning();
-  return issueTokens(tx, services, signIn!.id);
+  const locale = shownLocale(call.request);
+  const [signIn] = await tx.orm.insert(signIns).values({ teacherId: account.id, locale }).returning();
+  const teacher = { ...teacherOf(account), locale: locale ?? account.locale };
+  return { ...(await issueTokens(tx, call, signIn!.id)), teacher };
 }
 
 /** Using a token ends the one before it, and not itself: the reply that carries its successor may be lost. */
@@ -49,9 +59,10 @@ export const rotateTokens = (services: Services, refreshToken: string): Promise<
 export const endSignIn = ({ database }: Services, refreshToken: string): Promise<void> =>
   database.transaction(async (tx) => {
     const [ended] = await tx.query<{ facilityId: string | null }>(
-      `delete from sign_ins s using refresh_tokens r, teachers t
-       where r.hash = $1 and s.id = r.sign_in_id and t.id = s.teacher_id returning t.facility_id as "facilityId"`,
-      [digestOf(refreshToken)],
+      `delete from sign_ins s using teachers t
+       where s.id = coalesce((select sign_in_id from refresh_tokens where hash = $1), $2) and t.id = s.teacher_id
+       returning t.facility_id as "facilityId"`,
+      [digestOf(refreshToken), id.safeParse(refreshToken.split('.')[0]).data ?? null],
     );
     if (ended) await announceRights(tx, ended.facilityId);
   });

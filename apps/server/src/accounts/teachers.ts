@@ -4,14 +4,15 @@ import { eq } from 'drizzle-orm';
 
 export type Account = typeof teachers.$inferSelect;
 
-export const teacherOf = ({ id, facilityId, email, name, gender, isAdmin, pushToken, locale }: Account): Teacher => ({
+/** Without a push token, which belongs to one sign-in. */
+export const teacherOf = ({ id, facilityId, email, name, gender, isAdmin, locale }: Account): Teacher => ({
   id,
   facilityId,
   email,
   name,
   gender,
   isAdmin,
-  pushToken,
+  pushToken: null,
   locale,
 });
 

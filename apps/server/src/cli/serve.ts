@@ -22,7 +22,11 @@ const stopSignal = () =>
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
   });
 
-async function runUntilStopped(database: Database, { location, logLevel, server }: Settings, note: string) {
+async function runUntilStopped(
+  database: Database,
+  { location, backupFolder, logLevel, server }: Settings,
+  note: string,
+) {
   const logger = pino({ level: logLevel });
   const stopped = stopSignal();
   const { url, close } = await startServer({
@@ -31,6 +35,7 @@ async function runUntilStopped(database: Database, { location, logLevel, server 
     logger,
     webDir: existsSync(join(webDir, 'index.html')) ? webDir : undefined,
     familyDir,
+    journalFolder: server.demo ? undefined : backupFolder,
   });
   const address = server.publicUrl ?? url;
   const stops: (() => Promise<unknown>)[] = [close];
@@ -38,7 +43,7 @@ async function runUntilStopped(database: Database, { location, logLevel, server 
     if ('dir' in location) {
       stops.push(await acceptOperations(database, location.dir, address));
       stops.push(
-        keepDailyBackups(database, join(location.dir, 'backups'), (error) =>
+        keepDailyBackups(database, backupFolder, (error) =>
           logger.error({ error: loggable(error) }, 'daily backup failed'),
         ),
       );

@@ -9,6 +9,12 @@ const address = (protocol: RegExp, example: string) => z.url({ protocol, error: 
 const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const isCount = (text: string) => /^\d{1,2}$/.test(text);
 
+const allowance = z
+  .string()
+  .regex(/^[1-9]\d{0,8}$/, 'must be a whole number above 0')
+  .transform(Number)
+  .optional();
+
 const environment = z.object({
   PORT: z
     .string()
@@ -34,6 +40,9 @@ const environment = z.object({
     )
     .transform((text) => (isCount(text) ? Number(text) : text))
     .optional(),
+  NEW_FACILITIES: z.enum(['open', 'closed'], 'must be open or closed').default('open'),
+  SIGN_UPS_PER_HOUR: allowance,
+  STORED_MB_PER_HOUR: allowance,
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
@@ -41,6 +50,8 @@ const environment = z.object({
 
 export interface Settings {
   location: DatabaseLocation;
+  /** Holds the journal, and the embedded database's daily backups. */
+  backupFolder: string;
   logLevel: string;
   server: Omit<ServerOptions, 'database' | 'logger'>;
 }
@@ -56,6 +67,7 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
 
   return {
     location: data.DATABASE_URL ? { url: data.DATABASE_URL } : { dir: resolve(data.DATA_DIR) },
+    backupFolder: resolve(data.DATA_DIR, 'backups'),
     logLevel: data.LOG_LEVEL,
     server: {
       host: data.HOST,
@@ -63,6 +75,9 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
       publicUrl: data.PUBLIC_URL,
       smtpUrl: data.SMTP_URL,
       trustProxy: data.TRUST_PROXY,
+      closedToNewFacilities: data.NEW_FACILITIES === 'closed',
+      signUpsPerHour: data.SIGN_UPS_PER_HOUR,
+      storedMbPerHour: data.STORED_MB_PER_HOUR,
     },
   };
 }

@@ -1,5 +1,5 @@
 import { describeProblem, PROBLEMS, type Reader } from '@tasmee/contract';
-import { isDatabaseUnavailable } from '@tasmee/db';
+import { isDatabaseUnavailable, isDiskFull, StorageError } from '@tasmee/db';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { readerOf } from './reader';
@@ -10,12 +10,13 @@ export function loggable(error: unknown): object {
   if (!(error instanceof Error)) return { kind: typeof error };
   const frames = error.stack?.split('\n').filter((line) => /^\s+at .*:\d+:\d+\)?$/.test(line));
   const code = 'code' in error ? error.code : undefined;
-  return { kind: error.constructor.name, code, frames, cause: error.cause ? loggable(error.cause) : undefined };
+  const reason = error instanceof StorageError ? error.message : isDiskFull(error) ? 'The disk is full.' : undefined;
+  return { kind: error.constructor.name, code, reason, frames, cause: error.cause ? loggable(error.cause) : undefined };
 }
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (isDatabaseUnavailable(error)) return new Refusal('unavailable');
+  if (isDatabaseUnavailable(error) || isDiskFull(error)) return new Refusal('unavailable');
   // Express and its body parsers mark the caller's mistakes with a status.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   if (status === 413) return new Refusal('body_too_large');

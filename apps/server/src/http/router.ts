@@ -1,15 +1,20 @@
 import { day, id, routes, type Route, type RouteName } from '@tasmee/contract';
 import { successStatus } from '@tasmee/contract/openapi';
-import { LIMITS } from '@tasmee/rules';
+import { LIMITS, REVIEW_KINDS } from '@tasmee/rules';
 import express, { Router, type Request, type Response } from 'express';
 import { promisify } from 'node:util';
+import * as z from 'zod';
 import { bearerToken, identifyCaller, type Caller } from '../accounts/caller';
 import type { Services } from '../services';
 import type { Download, Handlers } from './handlers';
 import { readerOf } from './reader';
 import { found, parsed, Refusal } from './refusal';
 
-const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+/** The size of each JSON body, once unpacked. */
+const jsonSizes = new WeakMap<object, number>();
+const readJson = promisify(
+  express.json({ limit: LIMITS.jsonBytes, verify: (request, _response, { length }) => jsonSizes.set(request, length) }),
+);
 const readFile = promisify(express.raw({ limit: LIMITS.rosterBytes, type: () => true }));
 
 function checkRole(route: Route, caller: Caller | null) {
@@ -25,9 +30,12 @@ async function readBody(route: Route, request: Request, response: Response): Pro
   return route.body === 'file' ? (request.body ?? Buffer.alloc(0)) : parsed(route.body, request.body ?? {});
 }
 
+const reviewParams = z.object({ kind: z.enum(REVIEW_KINDS) });
+
 const readParams = ({ params }: Request) => ({
   id: params.id && found(id.safeParse(params.id).data),
   date: params.date && parsed(day, params.date),
+  kind: params.kind && parsed(reviewParams, params).kind,
 });
 
 function send(route: Route, response: Response, reply: unknown) {
@@ -62,8 +70,16 @@ export function apiRouter(services: Services, handlers: Required<Handlers>): Rou
       checkRole(route, caller);
       const params = readParams(request);
       const query = route.query && parsed(route.query, request.query);
+      const writerId = route.body && caller?.teacher.id;
+      if (writerId) await services.quota.check(writerId);
       const body = await readBody(route, request, response);
-      send(route, response, await handler({ ...services, caller, reader, params, query, body, request }));
+      const notices = services.database.journalNotices();
+      const reply = await handler({ ...services, caller, reader, params, query, body, request });
+      // What is acknowledged must outlive the database. Most requests change nothing that the journal holds.
+      if (services.database.journalNotices() !== notices) await services.journal?.catchUp();
+      // A file's own size says little of what it stores, which its reply lists.
+      if (writerId) await services.quota.spend(writerId, jsonSizes.get(request) ?? JSON.stringify(reply ?? '').length);
+      send(route, response, reply);
     });
   }
   return router;

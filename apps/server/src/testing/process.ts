@@ -1,5 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { freePort } from '@tasmee/db/testing';
 
@@ -12,12 +15,17 @@ interface Launch {
 
 const fromSource = ['--import', 'tsx', fileURLToPath(new URL('../cli/main.ts', import.meta.url))];
 // A developer's own settings must never point a test at real data or real mail.
-const unset = { DATABASE_URL: '', DATA_DIR: '', PUBLIC_URL: '', SMTP_URL: '', TRUST_PROXY: '', HOST: '', PORT: '' };
+const unset = { DATABASE_URL: '', PUBLIC_URL: '', SMTP_URL: '', TRUST_PROXY: '', HOST: '', PORT: '' };
+// Tests and benchmarks do an hour's work in seconds.
+const unlimited = { SIGN_UPS_PER_HOUR: '1000000', STORED_MB_PER_HOUR: '1000000', NEW_FACILITIES: 'open' };
 
 function spawnCommand({ command = process.env.TASMEE_TEST_COMMAND, args = ['serve'], env }: Launch) {
+  // On PostgreSQL too, a server keeps its journal in DATA_DIR.
+  const scratch = mkdtempSync(join(tmpdir(), 'tasmee-process-'));
   const child = spawn(process.execPath, [...(command ? [command] : fromSource), ...args], {
-    env: { ...process.env, ...unset, ...env },
+    env: { ...process.env, ...unset, ...unlimited, DATA_DIR: scratch, ...env },
   });
+  child.once('close', () => rmSync(scratch, { recursive: true, force: true }));
   const printed = { output: '' };
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding('utf8').on('data', (text) => (printed.output += text));
@@ -35,6 +43,8 @@ export interface ServerProcess {
   url: string;
   /** Of the process now running. */
   pid(): number;
+  /** What it has printed since it last started. */
+  output(): string;
   /** Starts it again on the same port and data. Does nothing while it runs. */
   start(): Promise<void>;
   /** Gives the exit code. */
@@ -49,14 +59,16 @@ export async function launchServer(launch: Launch): Promise<ServerProcess> {
   const url = `http://127.0.0.1:${port}`;
   const env = { ...launch.env, PORT: String(port) };
   let running: ChildProcess | undefined;
+  let latest = { output: '' };
 
   const server: ServerProcess = {
     url,
     pid: () => running!.pid!,
+    output: () => latest.output,
     async start() {
       if (running) return;
       const { child, printed } = spawnCommand({ ...launch, env });
-      running = child;
+      [running, latest] = [child, printed];
       await new Promise<void>((resolve, reject) => {
         const watch = () =>
           printed.output.includes('Tasmee is running') && (child.stdout.off('data', watch), resolve());

@@ -21,10 +21,11 @@ export const generalProblems = {
     en: 'A request is at most 2 MB.',
     ar: 'لا يزيد الطلب على 2 ميغابايت.',
   },
-  failed: { status: 500, en: 'The server failed. Try again.', ar: 'حدث خلل في الخادم. [حاول|حاولي] مرة أخرى.' },
+  // These two are also read before signing in, so their Arabic needs no gender.
+  failed: { status: 500, en: 'The server failed. Try again.', ar: 'حدث خلل في الخادم. يمكن تكرار المحاولة.' },
   unavailable: {
     status: 503,
     en: 'The server’s database is not answering. Try again shortly.',
-    ar: 'قاعدة بيانات الخادم لا تستجيب. [حاول|حاولي] بعد قليل.',
+    ar: 'قاعدة بيانات الخادم لا تستجيب. يمكن تكرار المحاولة بعد قليل.',
   },
 } satisfies Record<string, Wording>;

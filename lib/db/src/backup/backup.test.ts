@@ -44,7 +44,7 @@ async function contents(database) {
     const rows = await database.query(`select to_jsonb(t.*) as row from ${name} t`);
     tables[name] = rows
       .map(({ row }) => JSON.stringify(row))
-      .filter((row) => !row.includes('"epoch"'))
+      .filter((row) => !/"(epoch|restoredAt|journalPosition)"/.test(row))
       .sort();
   }
   return tables;

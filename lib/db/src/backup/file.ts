@@ -1,13 +1,12 @@
 // A backup is gzipped text, one `name<TAB>json` a line: a header, then batches of a table's rows, then an end mark.
-import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import { pipeline as pipe } from 'node:stream';
+import { createReadStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
+import { PassThrough, pipeline as pipe, type Transform } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import split from 'split2';
 import { StorageError } from '../errors';
-import { syncPath } from '../files';
+import { writeWhole } from '../files';
 import type { Batch } from './rows';
 
 const HEADER = '#tasmee-backup';
@@ -20,30 +19,22 @@ export interface Header {
   takenAt: string;
 }
 
-/** The file appears whole and on the disk, or not at all. Only its owner can read it: it holds children's records. */
-export async function writeBackupFile(path: string, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
+export const lineOf = (name: string, json: string) => `${name}\t${json}\n`;
+
+export function writeBackupFile(path: string, header: Header, batches: AsyncIterable<Batch>): Promise<void> {
   async function* lines() {
-    yield `${HEADER}\t${JSON.stringify(header)}\n`;
-    for await (const { table, json } of batches) yield `${table}\t${json}\n`;
-    yield `${END}\t{}\n`;
+    yield lineOf(HEADER, JSON.stringify(header));
+    for await (const { table, json } of batches) yield lineOf(table, json);
+    yield lineOf(END, '{}');
   }
-  const draft = `${path}.partial`;
-  try {
-    await rm(draft, { force: true });
-    await pipeline(lines, createGzip(), createWriteStream(draft, { flags: 'wx', mode: 0o600 }));
-    syncPath(draft);
-    await rename(draft, path);
-    syncPath(dirname(path));
-  } finally {
-    await rm(draft, { force: true });
-  }
+  return writeWhole(path, (file) => pipeline(lines, createGzip(), (packed) => writeFile(file, packed)));
 }
 
-async function* readLines(path: string): AsyncGenerator<Batch> {
+export async function* readLines(path: string, unpack: Transform = new PassThrough()): AsyncGenerator<Batch> {
   // A failure in any part ends the last one with that error, which the loop below then throws.
   const lines: AsyncIterable<string> = pipe(
     createReadStream(path),
-    createGunzip(),
+    unpack,
     split({ maxLength: MAX_LINE }),
     () => undefined,
   );
@@ -54,17 +45,19 @@ async function* readLines(path: string): AsyncGenerator<Batch> {
 }
 
 /** Reads the file to its end, where gzip keeps its checksum, before anything is done with it. */
-export async function checkBackupFile(path: string): Promise<Header> {
+export async function checkBackupFile(path: string): Promise<Header & { settings: Record<string, string> }> {
   try {
     let header: Header | undefined;
     let last;
-    for await (const { table, json } of readLines(path)) {
+    const settings: Record<string, string> = {};
+    for await (const { table, json } of readLines(path, createGunzip())) {
       if (!header && table !== HEADER) throw new Error('no header');
       header ??= JSON.parse(json);
+      if (table === 'settings') for (const { key, value } of JSON.parse(json)) settings[key] = value;
       last = table;
     }
     if (!header || !Number.isInteger(header.dataVersion) || last !== END) throw new Error('incomplete');
-    return header;
+    return { ...header, settings };
   } catch (cause) {
     // A file that cannot be opened is not a damaged one.
     if (cause instanceof Error && 'syscall' in cause) throw cause;
@@ -75,5 +68,5 @@ export async function checkBackupFile(path: string): Promise<Header> {
 }
 
 export async function* readBackupFile(path: string): AsyncGenerator<Batch> {
-  for await (const line of readLines(path)) if (line.table !== HEADER && line.table !== END) yield line;
+  for await (const line of readLines(path, createGunzip())) if (line.table !== HEADER && line.table !== END) yield line;
 }

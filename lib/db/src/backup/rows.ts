@@ -11,6 +11,11 @@ export interface Batch {
   json: string;
 }
 
+export const batchOf = (table: string, rows: { json: string }[]): Batch => ({
+  table,
+  json: `[${rows.map((row) => row.json).join()}]`,
+});
+
 /** Every table, after the tables that it refers to. */
 function tablesInOrder(): PgTable[] {
   const seen = new Set<PgTable>();
@@ -22,11 +27,12 @@ function tablesInOrder(): PgTable[] {
   return Object.values<unknown>(schema).flatMap((value) => (is(value, PgTable) ? visit(value) : []));
 }
 
-const quote = (name: string) => `"${name.replaceAll('"', '""')}"`;
-export const tableNames = tablesInOrder().map(getTableName);
+export const quote = (name: string) => `"${name.replaceAll('"', '""')}"`;
+export const tables = tablesInOrder();
+export const tableNames = tables.map(getTableName);
 export const allTables = tableNames.map(quote).join(', ');
 // A server fills these just by running.
-const bookkeeping: string[] = [schema.settings, schema.rateLimits].map(getTableName);
+const bookkeeping: string[] = [schema.settings, schema.rateLimits, schema.journalMarks].map(getTableName);
 
 export async function holdsData(session: Session): Promise<boolean> {
   const probes = tableNames
@@ -35,16 +41,20 @@ export async function holdsData(session: Session): Promise<boolean> {
   return (await session.query(`select 1 where ${probes.join(' or ')}`)).length > 0;
 }
 
-export async function* readRows(tx: Session): AsyncGenerator<Batch> {
-  for (const table of tableNames) {
-    await tx.query(`declare dump no scroll cursor for select row_to_json(t.*)::text as json from ${quote(table)} t`);
-    for (;;) {
-      const rows = await tx.query<{ json: string }>(`fetch ${BATCH_ROWS} from dump`);
-      if (rows.length === 0) break;
-      yield { table, json: `[${rows.map((row) => row.json).join()}]` };
-    }
-    await tx.query('close dump');
+/** `select` gives each row as `json`. */
+export async function* readSelect(tx: Session, table: string, select: string): AsyncGenerator<Batch> {
+  await tx.query(`declare dump no scroll cursor for ${select}`);
+  for (;;) {
+    const rows = await tx.query<{ json: string }>(`fetch ${BATCH_ROWS} from dump`);
+    if (rows.length === 0) break;
+    yield batchOf(table, rows);
   }
+  await tx.query('close dump');
+}
+
+export async function* readRows(tx: Session): AsyncGenerator<Batch> {
+  for (const table of tableNames)
+    yield* readSelect(tx, table, `select row_to_json(t.*)::text as json from ${quote(table)} t`);
 }
 
 export async function writeRows(tx: Session, batches: AsyncIterable<Batch>): Promise<void> {
@@ -55,6 +65,11 @@ export async function writeRows(tx: Session, batches: AsyncIterable<Batch>): Pro
       [json],
     );
   }
+  await advanceCounters(tx);
+}
+
+/** Rows that came with their own numbers leave the counters behind. */
+export async function advanceCounters(tx: Session): Promise<void> {
   const counters = await tx.query<{ table: string; column: string; sequence: string }>(
     `select * from (
        select table_name::text as table, column_name::text as column,

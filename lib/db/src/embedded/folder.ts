@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { dropSliceTriggers } from '../backup/slices';
 import type { Database } from '../database';
 import { clusterIn, syncPath } from '../files';
-import { durableOptions } from './durable';
 import { databaseOn, startEngine } from './engine';
 import { lockFolder } from './lock';
+import { startRestarting } from './restarting';
 
 export const CHECKPOINT_MS = 60_000;
 export const VACUUM_MS = 3_600_000;
@@ -38,7 +39,8 @@ export async function openFolder(path: string): Promise<Database> {
   try {
     const cluster = clusterIn(dir);
     if (!existsSync(cluster)) await create(cluster);
-    const database = databaseOn(await startEngine(durableOptions(cluster)), 'embedded');
+    const database = databaseOn(await startRestarting(cluster), 'embedded');
+    await dropSliceTriggers(database);
     const stopUpkeep = scheduleUpkeep(database);
     let closing: Promise<void> | undefined;
     return {

@@ -1,3 +1,4 @@
+import type { Locale } from '@tasmee/rules';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment } from './columns';
 import { teachers } from './facility';
@@ -10,7 +11,15 @@ const teacherId = () =>
 /** One per device. Every token names its sign-in, and dies with it. */
 export const signIns = pgTable(
   'sign_ins',
-  { id: uuid('id').primaryKey().defaultRandom(), teacherId: teacherId(), createdAt: createdAt() },
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    teacherId: teacherId(),
+    /** Null while this device has notifications off. */
+    pushToken: text('push_token'),
+    /** The language that this device shows. Null follows the account's. */
+    locale: text('locale').$type<Locale>(),
+    createdAt: createdAt(),
+  },
   (table) => [index('sign_ins_by_teacher').on(table.teacherId)],
 );
 
