@@ -21,8 +21,9 @@ import { studentHandlers } from './students/handlers';
 import { webApp } from './web';
 
 const handlers: Required<Handlers> = {
-  async health({ database, options }) {
+  async health({ database, journal, options }) {
     await database.query('select 1');
+    await journal?.check();
     return { status: 'ok', mail: Boolean(options.smtpUrl), demo: options.demo ?? null };
   },
   ...accountHandlers,

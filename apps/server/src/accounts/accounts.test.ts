@@ -125,7 +125,7 @@ test("a second device changes neither the first one's notifications nor its lang
   expect(await ok(account.get('/me'))).toMatchObject({ locale: 'ar', pushToken: null });
 
   await ok(laptop.patch('/me', { locale: 'en' }));
-  expect(await ok(phone.get('/me'))).toMatchObject({ name: 'Renamed', locale: 'ar' });
+  expect(await ok(phone.get('/me'))).toMatchObject({ name: 'Renamed', locale: 'ar', pushToken: 'phone' });
   expect(await ok(account.get('/me'))).toMatchObject({ locale: 'en' });
   await ok(laptop.patch('/me', { locale: 'ar' }));
   expect(await ok(laptop.get('/me'))).toMatchObject({ locale: 'ar', pushToken: null });

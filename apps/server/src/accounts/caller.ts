@@ -20,7 +20,7 @@ export const isMember = (caller: Caller): caller is Member => caller.facility !=
 const CALLER = `
   select s.id as "signInId",
     json_build_object('id', t.id, 'facilityId', t.facility_id, 'email', t.email, 'name', t.name, 'gender', t.gender,
-      'isAdmin', t.is_admin, 'pushToken', coalesce(s.push_token, t.push_token), 'locale', coalesce(s.locale, t.locale)) as teacher,
+      'isAdmin', t.is_admin, 'pushToken', s.push_token, 'locale', coalesce(s.locale, t.locale)) as teacher,
     case when f.id is not null then json_build_object('id', f.id, 'name', f.name, 'type', f.type,
       'inviteCode', f.invite_code, 'gradingMode', f.grading_mode, 'mistakePenalty', f.mistake_hundredths / 100.0,
       'hesitationPenalty', f.hesitation_hundredths / 100.0, 'studyDays', f.study_days, 'holidays', f.holidays,

@@ -26,7 +26,7 @@ export const localPushSender = (
   },
 
   async registerToken(token) {
-    const [table, id] = member.role === 'teacher' ? ['teachers', member.senderId] : ['member_links', member.key];
-    await database.query(`update ${table} set push_token = $2 where id = $1`, [id, token]);
+    const table = member.role === 'teacher' ? 'sign_ins' : 'member_links';
+    await database.query(`update ${table} set push_token = $2 where id = $1`, [member.key, token]);
   },
 });

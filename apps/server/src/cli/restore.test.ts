@@ -129,8 +129,10 @@ test('attendance and recitation never wait for the journal, and a change that it
   for (const days of [40, 20, 0]) await ok(recite(admin, student, days));
   expect(server.database.journalNotices()).toBe(notices);
   expect((await admin.post('/branches', { name: 'North' })).status).toBe(503);
+  expect((await admin.get('/health')).status).toBe(503);
 
   rmSync(server.journalFolder);
+  await ok(admin.get('/health'));
   await ok(admin.post('/branches', { name: 'South' }));
   expect(journalOf(server)).toMatch(/North.*South/);
 });

@@ -6,7 +6,7 @@ export const fieldProblems = {
   name_length: invalid('Enter a name of 1–60 characters.', 'يلزم اسم من حرف إلى 60 حرفًا.'),
   control_characters: invalid(
     'This holds a hidden character that cannot be stored. Type it again.',
-    'في النص رمز خفي لا يمكن حفظه. [أعد|أعيدي] كتابته.',
+    'في النص رمز خفي لا يمكن تسجيله. تلزم إعادة كتابته.',
   ),
   gender_needed: invalid('Choose male or female.', 'يلزم اختيار الجنس.'),
   email_format: invalid('Enter an email such as name@example.com.', 'يُكتب البريد هكذا: name@example.com.'),

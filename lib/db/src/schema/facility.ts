@@ -57,7 +57,6 @@ export const teachers = pgTable(
     gender: text('gender').$type<Gender>().notNull(),
     locale: text('locale').$type<Locale>().notNull().default('en'),
     isAdmin: boolean('is_admin').notNull().default(false),
-    pushToken: text('push_token'),
     createdAt: createdAt(),
   },
   (table) => [index('teachers_by_facility').on(table.facilityId, table.isAdmin)],
