@@ -44,15 +44,17 @@ function amountFor(row: Listed, { planType, dailyAmount }: ListDefaults): number
 }
 
 /**
- * A list names what is memorised in short. Where that leads up to the start on some path, the student is on that path.
- * Otherwise it is what they know beside the path before their start.
+ * A list names what is memorised in short. The student is on the path that leads through most of it to their start.
+ * Where none leads there without a gap, it is what they know beside the path before their start.
  */
 function completeMemorised(row: Listed, listed: readonly Passage[], curriculum: Curriculum): PlaceWish {
   const { start } = row;
   const known = union(ayahsOfAll(listed), FATIHAH, start ? [[surahSpan(start.surah)[0], indexOfAyah(start)]] : []);
   if (!start) return { memorised: passagesOf(known) };
   const paths = [pathFor(row, start, curriculum), ...(row.direction ? [] : Object.values(NAMED_PATHS))];
-  const path = paths.find((each) => holdsAll(known, ayahsBefore(each, start)));
+  const [path] = paths
+    .filter((each) => holdsAll(known, ayahsBefore(each, start)))
+    .sort((a, b) => orderOf(b).placeOf(start) - orderOf(a).placeOf(start));
   if (path) return { ...path, memorised: passagesOf(known) };
   const before = placeStudent({ ...row, memorised: undefined }, curriculum)?.cameWith ?? [];
   return { memorised: passagesOf(union(known, ayahsOfAll(before))) };

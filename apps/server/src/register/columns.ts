@@ -4,10 +4,13 @@ import {
   creditedPages,
   heardOn,
   isAway,
+  LANGUAGES,
   lessonGrade,
   lessonQuantity,
   rangeLabel,
+  rangeOf,
   reviewGrade,
+  reviewsOn,
   showsQuality,
   showsQuantity,
   surahName,
@@ -15,6 +18,7 @@ import {
   type Gender,
   type GradingMode,
   type Locale,
+  type Hearing,
   type Recitation,
   type Review,
   type StudentDay,
@@ -40,15 +44,10 @@ const column = <Subject>(heading: Word, width: number, cell: Column<Subject>['ce
 
 const rounded = (value: number | null) => (value === null ? null : Math.round(value * 100) / 100);
 
-export function summarise(days: StudentDay[]) {
-  const attended = days.filter((day) => !isAway(day));
-  const reviews = attended.flatMap((day) => heardOn(day)?.reviews ?? []);
-  return {
-    ...totalsOf(days),
-    statuses: days.map((day) => attendanceOn(day)?.status),
-    reviewedPages: reviews.reduce((sum, { pages }) => sum + pages, 0),
-  };
-}
+export const summarise = (days: StudentDay[]) => ({
+  ...totalsOf(days),
+  statuses: days.map((day) => attendanceOn(day)?.status),
+});
 
 type Summary = ReturnType<typeof summarise>;
 
@@ -62,15 +61,16 @@ export function totalColumns({ gradingMode }: Style): Column<Summary>[] {
     column<Summary>('attendanceRate', 12, ({ attendanceRate: rate }) => (rate === null ? null : Math.floor(rate))),
     ...(showsQuantity(gradingMode) ? [figure('plannedPages')] : []),
     figure('achievedPages'),
-    figure('reviewedPages'),
     ...(showsQuality(gradingMode) ? [figure('averageGrade')] : []),
+    ...(showsQuantity(gradingMode) ? [figure('plannedReviewPages')] : []),
+    figure('reviewedPages'),
+    ...(showsQuality(gradingMode) ? [figure('averageReviewGrade')] : []),
   ];
 }
 
 /** The last ayah of the last lesson that counted. */
-export function reachedBy({ days, ranges }: RegisterStudent, { locale }: Style): Cell {
-  const last = days.findLast((day) => creditedPages(day) > 0 && ranges.has(day.date));
-  const ayah = last && ranges.get(last.date)!.to;
+export function reachedBy({ days }: RegisterStudent, { locale }: Style): Cell {
+  const ayah = days.findLast((day) => creditedPages(day) > 0 && heardOn(day)?.to)?.recitation?.to;
   return ayah ? `${surahName(ayah.surah, locale)} ${ayah.ayah}` : null;
 }
 
@@ -86,29 +86,37 @@ export function dayColumns({ locale, gradingMode, say }: Style): Column<Entry>[]
       return heard && cell(heard, entry);
     });
 
-  function lesson(heard: Recitation, { student, day }: Entry) {
+  /** What was heard, with why it does not count where it does not. */
+  function remarked(parts: (string | false | null)[], heard: Hearing, { student, day }: Entry) {
     if (heard.unprepared) return say('unprepared', {}, student.gender);
-    const range = student.ranges.get(day.date);
+    const range = rangeOf(heard);
     const remark = isAway(day) ? 'notCounted' : heard.repeat && 'repeat';
-    return [range && rangeLabel(range, locale), remark && `(${say(remark)})`].filter(Boolean).join(' ') || null;
+    const text = [range && rangeLabel(range, locale), ...parts].filter(Boolean).join(LANGUAGES[locale].comma);
+    return [text, remark && `(${say(remark)})`].filter(Boolean).join(' ') || null;
   }
 
-  function review(each: Review, heard: Recitation) {
-    const { kind, from, to, pages } = each;
+  function review(each: Review, entry: Entry) {
+    const grade = showsQuality(gradingMode) ? reviewGrade(each) : null;
     const parts = [
-      from && to && rangeLabel({ from, to }, locale),
-      say('reviewPages', { pages: rounded(pages)! }),
-      showsQuality(gradingMode) && say('reviewGrade', { grade: reviewGrade(each, heard) }),
+      say('reviewPages', { pages: rounded(each.pages)! }),
+      grade !== null && say('reviewGrade', { grade }),
     ];
-    return `${say(kind)}: ${parts.filter(Boolean).join(locale === 'ar' ? '، ' : ', ')}`;
+    return `${say(each.kind)}: ${remarked(parts, each, entry)}`;
   }
 
   return [
     column<Entry>('attendance', 11, ({ student, day }) => say(attendanceOn(day)!.status, {}, student.gender)),
-    ofHeard('lesson', 26, lesson),
+    ofHeard('lesson', 26, (heard, entry) => remarked([], heard, entry)),
     ofHeard('pages', 9, (_, { day }) => rounded(creditedPages(day))),
     ...(showsQuantity(gradingMode) ? [ofHeard('quantity', 8, (heard) => rounded(lessonQuantity(heard)))] : []),
     ...(showsQuality(gradingMode) ? [ofHeard('grade', 7, lessonGrade)] : []),
-    ofHeard('review', 24, (heard) => heard.reviews.map((each) => review(each, heard)).join('\n') || null),
+    column<Entry>(
+      'review',
+      24,
+      (entry) =>
+        reviewsOn(entry.day)
+          .map((each) => review(each, entry))
+          .join('\n') || null,
+    ),
   ];
 }

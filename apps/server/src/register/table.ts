@@ -1,5 +1,5 @@
 import { phrase, type Circle, type Facility } from '@tasmee/contract';
-import { genderOfAll, type Locale, type Period } from '@tasmee/rules';
+import { genderOfAll, LANGUAGES, type Locale, type Period } from '@tasmee/rules';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { dayColumns, reachedBy, summarise, totalColumns, type Style } from './columns';
 import { datesIn } from './dates';
@@ -69,7 +69,7 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
   return {
     name: say('register'),
     title: [facility.name, circle.name, calendar.period].join(' - '),
-    rightToLeft: locale === 'ar',
+    rightToLeft: LANGUAGES[locale].direction === 'rtl',
     groups: [
       { heading: '', columns: headed([{ heading: 'name', width: 28 }]) },
       {

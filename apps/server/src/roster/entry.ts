@@ -3,7 +3,20 @@ import { Refusal } from '../http/refusal';
 import type { SheetRow } from './sheet';
 
 /** The things that one cell says. */
-export const CELLS = ['gender', 'level', 'plan', 'amount', 'pages', 'lines', 'verses', 'surah', 'ayah', 'juz'] as const;
+export const CELLS = [
+  'gender',
+  'level',
+  'plan',
+  'amount',
+  'pages',
+  'lines',
+  'verses',
+  'surah',
+  'ayah',
+  'juz',
+  'order',
+  'memorised',
+] as const;
 
 export type Fields = Partial<Record<(typeof CELLS)[number] | 'name' | 'parentName' | 'parentContact', string>>;
 

@@ -1,15 +1,11 @@
-import { name, studentFields, type Level, type ListedStudent } from '@tasmee/contract';
-import { looseText, westernDigits, type Direction } from '@tasmee/rules';
+import { name, studentFields, type ListedStudent } from '@tasmee/contract';
+import { looseText, westernDigits, pathFor, type Curriculum, type LevelFacts } from '@tasmee/rules';
 import { parsed } from '../http/refusal';
 import { refuse, type Fields } from './entry';
+import { memorisedIn, orderIn } from './learning';
 import { planOf } from './plan';
 import { juzIn, startOf } from './start';
 import { genderIn } from './words';
-
-export interface Syllabus {
-  levels: Level[];
-  levelsFollow: Direction | null;
-}
 
 /** What is left of Arabic that was saved in, or read as, another encoding. */
 const GARBLED = /\ufffd|\?\?|[\u00a1-\u00ff]{3}|[ØÙ][\u0080-\u00bf]|[a-z]\p{Script=Arabic}|\p{Script=Arabic}[a-z]/u;
@@ -32,27 +28,31 @@ function contactIn(text: string): string {
 }
 
 /** By its name, or by the number in its name: 30 or "جزء عم" for "Juz 30". */
-function levelIn(text: string, levels: Level[]): string {
+function levelIn(text: string, levels: readonly LevelFacts[]): string {
   const wanted = looseText(text);
   const named = levels.filter((level) => looseText(level.name) === wanted);
   const number = String(juzIn(text) ?? wanted);
-  const numberOf = ({ name }: Level) =>
+  const numberOf = ({ name }: LevelFacts) =>
     juzIn(name)?.toString() ?? (juzIn(text) ? null : /\d+/.exec(looseText(name))?.[0]);
   const matches = named.length > 0 ? named : levels.filter((level) => numberOf(level) === number);
   return matches.length === 1 ? matches[0]!.id : refuse('row_level', text);
 }
 
 /** Throws the reason where the row cannot be a student. */
-export function studentOf(row: number, fields: Fields, { levels, levelsFollow }: Syllabus): ListedStudent {
-  const { gender, parentName, parentContact, level } = fields;
+export function studentOf(row: number, fields: Fields, curriculum: Curriculum): ListedStudent {
+  const { gender, parentName, parentContact, level, memorised } = fields;
+  const path = fields.order ? orderIn(fields.order) : undefined;
   return {
     row,
     name: studentNameIn(fields.name ?? ''),
     gender: gender ? (genderIn(gender) ?? refuse('row_gender', gender)) : undefined,
     parentName: parentName ? personIn(parentName) : undefined,
     parentContact: parentContact ? contactIn(parentContact) : undefined,
-    levelId: level ? levelIn(level, levels) : undefined,
+    levelId: level ? levelIn(level, curriculum.levels) : undefined,
     ...planOf(fields),
-    start: startOf(fields, levelsFollow ?? 'forward'),
+    start: startOf(fields, path ?? pathFor({}, undefined, curriculum)),
+    direction: path?.direction,
+    juzOrder: path && [...path.juzOrder],
+    memorised: memorised ? (memorisedIn(memorised) ?? refuse('row_memorised', memorised)) : undefined,
   };
 }

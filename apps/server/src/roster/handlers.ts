@@ -13,6 +13,7 @@ import {
   mayEnrol,
   utcDay,
   withListDefaults,
+  type Curriculum,
   type Day,
   type ListDefaults,
 } from '@tasmee/rules';
@@ -27,7 +28,6 @@ import type { Services } from '../services';
 import { checkRoom } from '../students/enrol';
 import { storeList } from './enrol';
 import { refusalOf } from './entry';
-import type { Syllabus } from './fields';
 import { newcomersOf } from './newcomers';
 import { readClassList, type ClassList, type Skip } from './read';
 import { levelWarning } from './warnings';
@@ -44,10 +44,10 @@ function replyOf({ skipped, warnings = [], ...list }: ClassList, reader: Reader)
   return { ...list, skipped: worded(skipped), warnings: worded(warnings.filter(({ row }) => rows.has(row))) };
 }
 
-function withDefaults(list: ClassList, defaults: ListDefaults, syllabus: Syllabus): ClassList {
+function withDefaults(list: ClassList, defaults: ListDefaults, curriculum: Curriculum): ClassList {
   const filled: ClassList = { ...list, students: [], skipped: [...list.skipped] };
   for (const listed of list.students) {
-    const student = withListDefaults(listed, defaults, syllabus);
+    const student = withListDefaults(listed, defaults, curriculum);
     if (!lacksUnit(listed, student)) filled.students.push(student);
     else filled.skipped.push({ row: listed.row, skip: refusalOf('row_unit', String(listed.dailyAmount)) });
   }
@@ -97,14 +97,14 @@ export const rosterHandlers = {
     const levels = await readLevels(database, facility.id);
     if (query.levelId) found(levels.find(({ id }) => id === query.levelId));
 
-    const syllabus = { levels, levelsFollow: facility.levelsFollow };
-    const read = await readClassList(call.body, syllabus, query.gender);
-    read.warnings = read.students.flatMap((student) => levelWarning(student, syllabus, reader.locale));
+    const curriculum = { levels, levelsFollow: facility.levelsFollow, juzOrder: facility.juzOrder };
+    const read = await readClassList(call.body, curriculum, query.gender);
+    read.warnings = read.students.flatMap((student) => levelWarning(student, curriculum, reader.locale));
     const gender = query.gender ?? defaultStudentGender(facility.type, reached.circle.audience) ?? undefined;
     // Asked for no defaults, a preview shows only what the file says, so that the app can fill in the rest.
     const asRead =
       query.preview && [query.levelId, query.planType, query.dailyAmount, query.gender].every((each) => !each);
-    const filled = asRead ? read : withDefaults(read, { ...query, gender }, syllabus);
+    const filled = asRead ? read : withDefaults(read, { ...query, gender }, curriculum);
     const list = await newcomersOf(database, reached.circle, withinAudience(filled, reached.circle));
     checkRoom(reached, list.students.length);
     if (query.preview) return replyOf(list, reader);

@@ -10,7 +10,7 @@ const WORDS = dictionary({
     sekolah kelas sampai`,
   filler: `full of the s your what is or and in data details information info value emergency preferred primary main
     arabic english ه ة كامل بالكامل ثلاثي رباعي ثلاثيا رباعيا بيانات معلومات أو طوارئ lengkap penuh maklumat atau aktif
-    calon`,
+    calon already previously has سابق سابقة سابقا sudah telah yang`,
   digit: '1 2 3 4',
   name: 'names name اسم أسماء nama',
   first: 'first given fore أول depan pertama',
@@ -29,7 +29,7 @@ const WORDS = dictionary({
   plan: 'plantype plan unit نوعالخطة خطة وحدة jenisrencana rencana satuan pelan',
   amount: 'amount target portion مقدار كمية ورد مقرر sasaran',
   count: 'عدد jumlah bilangan',
-  lesson: 'lesson sabaq new حفظ جديد setoran ziyadah',
+  lesson: 'lesson learning memorisation memorization hifz sabaq new حفظ جديد setoran ziyadah',
   daily: DAILY,
   ...UNITS,
   // Both the Indonesian for father, and a verse.
@@ -37,6 +37,9 @@ const WORDS = dictionary({
   start: `starting start starts current currently next from position reached at بداية حالية حالي من موضع awal mulai mula
     dari posisi sekarang semasa`,
   surah: 'surah sura surat سورة',
+  memorised: `memorised memorized known knows completed محفوظ محفوظة محفوظات hafalan hafazan hafal dihafal dihafaz`,
+  several: 'surahs suras ajza paras سور أجزاء',
+  order: 'order direction path ترتيب اتجاه مسار urutan arah susunan',
   juz: 'juz juzz juzuk juzu para parah sipara جزء',
 });
 
@@ -65,12 +68,15 @@ const COLUMNS = [
     [unit, [unit, 'amount'], ['lesson']] as const,
   ]),
   ['amount', ['amount'], ['daily', 'lesson']],
+  ['amount', ['amount', 'daily', 'memorised'], []],
   ['amount', ['daily', 'count'], ['lesson']],
   ['amount', ['daily', 'lesson'], []],
   ['surah', ['surah'], ['start', 'first', 'name', 'number', 'lesson', 'verses']],
   ['ayah', ['verses'], ['start', 'first', 'number', 'lesson']],
   ['juz', ['juz'], ['start', 'number', 'lesson']],
   ['surah', ['start'], ['lesson']],
+  ['order', ['order'], ['lesson', 'memorised']],
+  ['memorised', ['memorised'], ['several', 'surah', 'juz']],
 ] as const satisfies readonly (readonly [string, readonly Word[], readonly Word[]])[];
 
 export type Column = (typeof COLUMNS)[number][0] | 'serial';

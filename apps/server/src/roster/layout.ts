@@ -1,6 +1,7 @@
 import type { Gender } from '@tasmee/rules';
 import { namesStudent, type Headed } from './header';
 import { isParents, type Column } from './headings';
+import { memorisedIn } from './learning';
 import type { SheetRow } from './sheet';
 import { genderIn } from './words';
 
@@ -20,6 +21,7 @@ export interface Layout {
   single: Partial<Record<Column, Headed>>;
 }
 
+const isNumber = (cell: string) => /^\p{Nd}+$/u.test(cell);
 const isNamePart = ({ column }: Headed) => NAME_PARTS.includes(column);
 
 /** In a form that a parent fills in, "Name" beside "Child's name" is the parent's own. */
@@ -47,6 +49,10 @@ function settledBy(rows: SheetRow[], columns: Headed[]): Headed[] {
     const allAre = (fits: (cell: string) => unknown) => cells().length > 0 && cells().every(fits);
     if (/^ayah$/i.test(each.label) && (!hasSurah || allAre((cell) => !/\p{Nd}/u.test(cell))))
       return { ...each, column: 'name', owner: 'father' };
+    // "Memorised" also heads counts and "Order" the students' own, which are left unread.
+    const isCount = each.column === 'memorised' ? (cell: string) => !memorisedIn(cell) : isNumber;
+    if ((each.column === 'memorised' || each.column === 'order') && allAre(isCount))
+      return { ...each, column: undefined };
     if (each.column || (each.owner && each.owner !== 'student')) return each;
     // One letter could as well be a size or an attendance mark.
     return allAre((cell) => cell.length > 2 && genderIn(cell)) ? { ...each, column: 'gender' } : each;

@@ -1,8 +1,8 @@
 import type { ListedStudent } from '@tasmee/contract';
-import { LIMITS, type Gender } from '@tasmee/rules';
+import { LIMITS, type Curriculum, type Gender } from '@tasmee/rules';
 import { Refusal } from '../http/refusal';
 import type { Entries } from './entry';
-import { studentOf, type Syllabus } from './fields';
+import { studentOf } from './fields';
 import { headedEntries } from './headed';
 import { findHeader } from './header';
 import { pastedEntries } from './pasted';
@@ -45,7 +45,7 @@ function entriesOf(sheets: Sheet[]): Entries & { sheet?: string } {
  * The students of a workbook, a CSV file or pasted names, with the rows that are none.
  * A subheading such as "Girls" gives the gender of those below it, unless `gender` is given for the whole list.
  */
-export async function readClassList(bytes: Buffer, syllabus: Syllabus, gender?: Gender): Promise<ClassList> {
+export async function readClassList(bytes: Buffer, curriculum: Curriculum, gender?: Gender): Promise<ClassList> {
   const { entries, ...about } = entriesOf(await sheetsOf(bytes));
   if (entries.length === 0) throw new Refusal('roster_empty');
   const list: ClassList = { ...about, students: [], skipped: [] };
@@ -55,7 +55,7 @@ export async function readClassList(bytes: Buffer, syllabus: Syllabus, gender?: 
     try {
       if ('skip' in entry) throw entry.skip;
       const fields = { ...entry.fields, gender: entry.fields.gender || (gender ?? headed) };
-      list.students.push(studentOf(entry.row, fields, syllabus));
+      list.students.push(studentOf(entry.row, fields, curriculum));
     } catch (skip) {
       if (!(skip instanceof Refusal)) throw skip;
       list.skipped.push({ row: entry.row, skip });

@@ -1,10 +1,10 @@
 import { ayah } from '@tasmee/contract';
-import { findSurah, firstAyahOfJuz, looseText, westernDigits, type Ayah, type Direction } from '@tasmee/rules';
+import { findSurah, firstAyahOfJuz, looseText, westernDigits, type Ayah, type Path } from '@tasmee/rules';
 import { parsed } from '../http/refusal';
 import { refuse, type Fields } from './entry';
 import { dictionary } from './words';
 
-const JUZ_WORD = `(?:juz(?:uk|z|u|')?|(?:si)?parah?|(?:ال)?جز[ءؤو])`;
+export const JUZ_WORD = `(?:juz(?:uk|z|u|')?|(?:si)?parah?|(?:ال)?جز[ءؤو])`;
 const SURAH_WORD = '(?:sura[ht]?|q\\.?s\\.?|سور[ةه])';
 export const PLACE_WORD = `(?:${JUZ_WORD}|${SURAH_WORD})`;
 const AYAH_WORD = '(?:aya[ht]?s?|verses?|v|(?:ال)?[آاأ]ي(?:[ةه]|ات))';
@@ -24,7 +24,7 @@ const JUZ_NAMES = dictionary({
 
 const JUZ = new RegExp(`^${JUZ_WORD}(?:\\s*ke)?[\\s.:-]*(.+)$`, 'iu');
 
-function juzNumbered(text: string): number | null {
+export function juzNumbered(text: string): number | null {
   const juz = Number(JUZ_NAMES.get(looseText(text)) ?? westernDigits(text));
   return Number.isInteger(juz) && juz >= 1 && juz <= 30 ? juz : null;
 }
@@ -55,7 +55,7 @@ export function placeIn(written: string): { juz: number } | { surah: number; aya
 }
 
 /** A juz alone is where the path enters it. */
-export function startOf(fields: Fields, direction: Direction): Ayah | undefined {
+export function startOf(fields: Fields, path: Path): Ayah | undefined {
   const { surah, juz } = fields;
   const place = surah ? (placeIn(surah) ?? refuse('row_surah', surah)) : null;
   if (place && 'surah' in place) {
@@ -64,5 +64,5 @@ export function startOf(fields: Fields, direction: Direction): Ayah | undefined 
   }
   if (fields.ayah) refuse('row_ayah_alone');
   const entered = place?.juz ?? (juz && (juzIn(juz) ?? juzNumbered(juz) ?? refuse('row_juz', juz)));
-  return entered ? firstAyahOfJuz(entered, direction) : undefined;
+  return entered ? firstAyahOfJuz(entered, path) : undefined;
 }

@@ -71,6 +71,14 @@ const rowProblems = {
     'المقدار اليومي {value} بلا وحدة: صفحات أو أسطر أو آيات.',
   ),
   row_juz: invalid('“{value}” is not a juz from 1 to 30.', '«{value}» ليس جزءًا من 1 إلى 30.'),
+  row_order: invalid(
+    '“{value}” is not an order of learning, such as “from An-Nas” or “30, 29, 1”.',
+    '«{value}» ليس مسارًا للحفظ، مثل «من الناس إلى البقرة» أو «30، 29، 1».',
+  ),
+  row_memorised: invalid(
+    '“{value}” does not name what is memorised, as “Juz 30, Ya-Sin” does.',
+    '«{value}» لا يعيّن المحفوظ. [اكتبه|اكتبيه] هكذا: «جزء 30، يس».',
+  ),
   row_ayah_alone: invalid('It has an ayah and no surah.', 'فيه آية بلا سورة.'),
   row_males_only: invalid('{name} is female, and this circle is for males.', '{name} طالبة، وهذه الحلقة للذكور.'),
   row_females_only: invalid('{name} is male, and this circle is for females.', '{name} طالب، وهذه الحلقة للإناث.'),

@@ -1,6 +1,6 @@
 import { daysBetween, LIMITS } from '@tasmee/rules';
 import * as z from 'zod';
-import { ayah, chosenId, day, flag, gender, id, planType, says, teachersDay } from './fields';
+import { ayah, chosenId, day, direction, flag, gender, id, passage, planType, says, teachersDay } from './fields';
 import { checkPlan, studentFields } from './students';
 
 export const rosterQuery = z
@@ -26,7 +26,9 @@ export const listedStudent = z
     planType,
     dailyAmount: z.number(),
     start: ayah,
-    positionPages: z.number(),
+    direction,
+    juzOrder: z.array(z.int()),
+    memorised: z.array(passage),
   })
   .partial()
   .extend({ row: z.int(), name: z.string() })
