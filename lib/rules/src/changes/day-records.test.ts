@@ -60,6 +60,11 @@ test.each([lesson, review])(
   },
 );
 
+test("a review day's note does not stand in the way of its forgotten lesson", () => {
+  const pupil = atMulk().take(lesson({ achievedPages: 0, note: 'Review only' }));
+  expect(pupil.judge(lesson({ editedAt: at(TUESDAY) })).outcome).toBe('applied');
+});
+
 test('an edit keeps the plan, the penalties and the marks that it does not mention', () => {
   const pupil = atMulk().take(lesson({ marks: [mistake] }));
   pupil.take({ type: 'edit', dailyAmount: 5, ...later('11:00') }).take(lesson(later('12:00')), { mistakePenalty: 2 });

@@ -82,6 +82,9 @@ export function judgeRecitation(day: StudentDay, edit: RecitationChange, judging
   const stored = day.recitation;
   const outcome = outcomeByStamp(edit.editedAt, stored?.editedAt, () => isResent(edit, stored!, judging));
   if (outcome) return { outcome, state: day };
-  const code = hearingRefusal(edit, heardOn(day), day, judging);
-  return code ? refused(code) : applied({ ...day, recitation: recitationFrom(edit, heardOn(day), judging) });
+  const kept = heardOn(day);
+  // One that only carries a review day's note or praise leaves that day's lesson still to be entered.
+  const isFirstLesson = kept?.achievedPages === 0 && !kept.unprepared && edit.achievedPages > 0;
+  const code = hearingRefusal(edit, isFirstLesson ? null : kept, day, judging);
+  return code ? refused(code) : applied({ ...day, recitation: recitationFrom(edit, kept, judging) });
 }
