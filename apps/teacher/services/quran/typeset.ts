@@ -19,8 +19,8 @@ const MARGIN = 10;
 /** In ems, as are the next two. */
 const LEAST_GAP = 0.18;
 const PLAIN_GAP = 0.3;
-/** Keeps the two opening pages, whose lines are short, near the size of the rest. */
-const SHORTEST_MEASURE = 15.5;
+/** Keeps a page of short lines near the size of the rest, and within the height of a phone. */
+const SHORTEST_MEASURE = 17.2;
 /** A closing line that fills less of the measure than this is centred, as in print. */
 const SHORT = 0.7;
 
@@ -45,7 +45,7 @@ function setRow(pieces: Piece[], fontSize: number, width: number, centred: boole
 export function setAsPrinted(page: number, lines: Line[], width: number): SetPage {
   const lengths = lines.map((line) => (line.kind === 'text' ? emsOf(line.pieces, LEAST_GAP) : 0));
   const measure = Math.max(SHORTEST_MEASURE, ...lengths);
-  const fontSize = Math.floor((4 * (width - 2 * MARGIN)) / measure) / 4;
+  const fontSize = Math.floor((2 * (width - 2 * MARGIN)) / measure) / 2;
   const rows = lines.map((line, index) => {
     if (line.kind !== 'text') return line;
     const closes = page === PAGES.length || endsSurah(line.pieces.at(-1)!);
