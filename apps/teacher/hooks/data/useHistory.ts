@@ -1,25 +1,18 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import type { AdjustmentEntry } from '@tasmee/contract';
-import {
-  BEFORE_ALL_DAYS,
-  heardOn,
-  rangesByDay,
-  type Passage,
-  type Day,
-  type Recitation,
-  type StudentDay,
-} from '@tasmee/rules';
+import { anyHearingOn, BEFORE_ALL_DAYS, upgradeDay, type Adjustment, type Day, type FirstDay, type StudentDay } from '@tasmee/rules';
 import { api } from '@/services/api';
 import type { StudentFile } from '@/services/records/students';
+import { withoutListedReviews } from '@/services/sync/pull';
 import { SERVER } from './useServer';
 
 const PAGE_DAYS = 60;
 
-export type HistoryLine = { key: string; date: Day } & (
-  { adjustment: AdjustmentEntry } | { day: StudentDay; recitation: Recitation; range?: Passage }
-);
+export type HistoryLine = { key: string; date: Day } & ({ adjustment: Adjustment } | { day: StudentDay });
 
-/** A student's recitations and adjustments, newest first. What is older than the phone holds is fetched on demand. */
+/** An older server sends its days in the first format. */
+const asStored = (day: StudentDay | FirstDay) => ('reviews' in day ? withoutListedReviews(day) : upgradeDay(day));
+
+/** A student's adjustments and days with a lesson or review, newest first. What is older than the phone holds is fetched on demand. */
 export function useHistory({ id, history }: StudentFile) {
   const held = history.baseline.before;
   const older = useInfiniteQuery({
@@ -29,15 +22,13 @@ export function useHistory({ id, history }: StudentFile) {
     getNextPageParam: (page) => (page.length === PAGE_DAYS ? page.at(-1)?.date : undefined),
     enabled: false,
   });
-  const fetched: StudentDay[] = older.data?.pages.flat() ?? [];
+  const fetched = older.data?.pages.flat().map(asStored) ?? [];
   const hasOlder = older.data ? older.hasNextPage : held !== BEFORE_ALL_DAYS;
   const shownFrom = hasOlder ? (fetched.at(-1)?.date ?? held) : BEFORE_ALL_DAYS;
 
-  const ranges = rangesByDay(history);
-  const recitations = [...history.days.filter(({ date }) => date >= held), ...fetched].flatMap((day): HistoryLine[] => {
-    const recitation = heardOn(day);
-    return recitation ? [{ key: day.date, date: day.date, day, recitation, range: ranges.get(day.date) }] : [];
-  });
+  const recitations = [...history.days.filter(({ date }) => date >= held), ...fetched]
+    .filter(anyHearingOn)
+    .map((day): HistoryLine => ({ key: day.date, date: day.date, day }));
   const adjustments = history.adjustments
     .filter(({ date }) => date >= shownFrom)
     .map((adjustment): HistoryLine => ({ key: adjustment.id, date: adjustment.date, adjustment }));

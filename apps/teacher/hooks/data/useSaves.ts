@@ -1,19 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/SessionContext';
-import { saveMarks, saveRecitation, type MarkChange, type RecitationChange } from '@/services/records/save';
+import { saveChanges, type NewChange, type SaveOptions } from '@/services/records/save';
 import { localIsFresh } from './queryClient';
 
-// Both save on the phone alone, and succeed once the screens' queries hold the change.
-
-export function useSaveMarks() {
+/** Saves on the phone alone, all or none, and succeeds once the screens' queries hold the changes. */
+export function useSaveChanges(options?: SaveOptions) {
   const account = useAccount();
   return useMutation({
-    mutationFn: (changes: readonly MarkChange[]) => saveMarks(account, changes),
+    mutationFn: (changes: readonly NewChange[]) => saveChanges(account, changes, options),
     onSuccess: localIsFresh,
   });
 }
 
-export function useSaveRecitation(): (change: RecitationChange) => Promise<void> {
+/** The same as a plain function, which does not redraw its screen while it works. */
+export function useSaver(): (changes: readonly NewChange[], options?: SaveOptions) => Promise<void> {
   const account = useAccount();
-  return (change) => saveRecitation(account, change).then(localIsFresh);
+  return (changes, options) => saveChanges(account, changes, options).then(localIsFresh);
 }

@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import type { Circle } from '@tasmee/contract';
-import type { Day } from '@tasmee/rules';
+import type { CircleState, Day, Judging } from '@tasmee/rules';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { circleStateOf, judgingOf } from '@/services/records/judging';
 import { readCircle, readDayCounts, readStudent, type StudentFile } from '@/services/records/students';
 import { keepCircle } from '@/services/sync/pull';
 import { LOCAL, queryClient } from './queryClient';
@@ -32,6 +33,33 @@ export function useCircleStudents(circleId: string): StudentFile[] | undefined {
     void keepCircle(store, circleId).then((added) => (added ? syncer.sync() : null));
   }, [store, syncer, circleId]);
   return useLocal({ queryKey: [LOCAL, 'circle', circleId], queryFn: () => readCircle(store, circleId) });
+}
+
+/** Those archived in the last 60 days from the circles that this phone keeps. An `edit` restores one, offline too. */
+export function useRecentlyArchived(): StudentFile[] | undefined {
+  const { store } = useAccount();
+  const read = () => (store.directory.get()?.circles ?? []).map(({ id }) => readCircle(store, id, 'archived'));
+  return useLocal({ queryKey: [LOCAL, 'archived'], queryFn: async () => (await Promise.all(read())).flat() });
+}
+
+/** The circle's cancelled lessons and review week, unsent ones included. */
+export function useCircleState(circleId: string): CircleState {
+  const { store } = useAccount();
+  const subscribe = useMemo(
+    () => (listener: () => void) => {
+      const stops = [store.circleStates.subscribe(listener), store.outbox.entries.subscribe(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, () => circleStateOf(store, circleId));
+}
+
+/** What a save would be judged against, for previews. */
+export function useJudging(): Judging {
+  const { store } = useAccount();
+  const directory = useDirectory();
+  return useMemo(() => judgingOf(store, directory, Infinity), [store, directory]);
 }
 
 function studentInReadCircles(id: string): StudentFile | undefined {

@@ -1,6 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import type { Change } from '@tasmee/rules';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAccount } from '@/contexts/SessionContext';
+import { isDelivered, isInForce, type Unsent } from '@/services/store/unsent';
 import { useWatched } from './useWatched';
 
 export const useSyncStatus = () => useWatched(useAccount().syncer.status);
@@ -22,8 +24,24 @@ export function useSyncIsSlow(): boolean {
   return slow;
 }
 
-/** Every pending, refused and superseded record. */
-export const useUnsent = () => useWatched(useAccount().store.outbox.entries);
+/** Every pending, refused, superseded and uncounted change. */
+export function useUnsent(): Unsent[] {
+  const entries = useWatched(useAccount().store.outbox.entries);
+  return useMemo(() => entries.filter((entry) => !isDelivered(entry)), [entries]);
+}
+
+/**
+ * Where a form was opened by Fix: the teacher's own changes that it is to open with, as they were at that moment, and
+ * the option for the save that puts them right.
+ */
+export function useFixing(): { changes: Change[]; fixes: string | undefined } {
+  const { fix } = useLocalSearchParams<{ fix?: string }>();
+  const { outbox } = useAccount().store;
+  return useMemo(() => {
+    const entries = outbox.entries.get().filter((entry) => entry.save === fix && !isInForce(entry));
+    return { changes: entries.map(({ change }) => change), fixes: fix };
+  }, [outbox, fix]);
+}
 
 /** Brings other devices' changes whenever the screen comes to the front, once it has been drawn. */
 export function useSyncOnFocus(): void {

@@ -1,118 +1,194 @@
+import type { Directory } from '@tasmee/contract';
 import { describeProblem, PROBLEMS, type ProblemKey } from '@tasmee/contract/problems';
 import {
-  isAttending,
-  judgeMark,
-  judgeRecitation,
-  lessonOn,
+  dayIn,
+  isCircleChange,
+  isRecordChange,
+  judgeChange,
+  judgeCircleChange,
+  managesStudents,
+  rightNeeded,
+  seesStudents,
   stampTime,
-  type AttendanceStatus,
+  type Change,
+  type CircleChange,
+  type CircleState,
   type Day,
-  type EditContext,
   type Gender,
-  type RecitationEdit,
-  type StudentDay,
-  type Verdict,
+  type ReinstateChange,
+  type Stamp,
+  type StudentChange,
+  type StudentState,
 } from '@tasmee/rules';
 import { Refused } from '../failures';
 import type { Account } from '../session/account';
+import { endCovers } from '../store';
 import type { Transaction } from '../store/database';
-import { awaitsAttendance, dayIn, studentOf, type RecordKind, type Unsent } from '../store/unsent';
-import { pendingAgain, restamped } from '../sync/resend';
+import { isInForce, nameStudent, saveOfRecord, slotOf, subjectOf, type Unsent } from '../store/unsent';
+import { reviseWaiting } from '../sync/resend';
+import { changesOfDay } from './as-changes';
+import { circleStateOf, judgingOf } from './judging';
 import { readFiles } from './students';
 
-export interface MarkChange {
-  studentId: string;
-  date: Day;
-  status: AttendanceStatus;
+type Unstamped<Each> = Each extends Change ? Omit<Each, 'editedAt'> & { editedAt?: Stamp } : never;
+
+/** A change as a form makes it. The save stamps it. */
+export type NewChange = Unstamped<Exclude<Change, ReinstateChange>>;
+
+export interface SaveOptions {
+  /** The key of a draft, which is cleared with the save. */
+  draft?: string;
+  /** The refused or superseded save that this one puts right. */
+  fixes?: string;
 }
 
-export type RecitationChange = Omit<RecitationEdit, 'editedAt'> & { studentId: string; date: Day };
-
-/** Where a half-entered recitation is kept. Saving the recitation clears it. */
+/** Where a half-entered recitation is kept. */
 export const draftKey = (studentId: string, date: Day): string => `draft ${studentId} ${date}`;
 
-function refusal({ store, locale }: Account, key: ProblemKey, about?: Gender): Refused {
-  const reader = { locale: locale(), gender: store.directory.get()?.teacher.gender };
-  return new Refused(describeProblem(key, reader, { about }), PROBLEMS[key].status);
+/** One save's changes, each judged on what those before it left. */
+class Save {
+  readonly entries: Unsent[] = [];
+  private readonly circles = new Map<string, CircleState>();
+  private readonly now: number;
+
+  constructor(
+    private readonly account: Account,
+    private readonly directory: Directory,
+    private readonly students: Map<string, StudentState>,
+  ) {
+    this.now = account.clock.now();
+  }
+
+  add(wanted: NewChange) {
+    const change = wanted as Change;
+    if (isCircleChange(change)) this.addToCircle(change);
+    else this.addToStudent(change);
+  }
+
+  private addToCircle(wanted: CircleChange) {
+    const { circleId } = wanted;
+    const state = this.circles.get(circleId) ?? circleStateOf(this.account.store, circleId);
+    const over = wanted.type === 'review_week' ? state.reviewWeek : state.cancellations.find(isOn(wanted.date));
+    const { change, replaces, now } = this.stamped(wanted, over ? [over.editedAt] : []);
+    this.checkRight(change, circleId);
+    const verdict = judgeCircleChange(state, change, { now, teacherId: this.account.store.teacherId });
+    if (verdict.outcome === 'refused') throw refusal(this.account, verdict.code);
+    this.circles.set(circleId, verdict.state);
+    this.push({ change, replaces, circleId, student: null });
+  }
+
+  private addToStudent(wanted: StudentChange) {
+    const before = this.students.get(wanted.studentId) ?? null;
+    const { change, replaces, now } = this.stamped(wanted, before ? stampsBefore(wanted, before) : []);
+    const named = { ...before?.profile, ...(change as Partial<StudentState['profile']>) };
+    for (const circleId of [before?.profile.circleId, named.circleId]) if (circleId) this.checkRight(change, circleId);
+
+    const judging = judgingOf(this.account.store, this.directory, now, before?.profile.levelId);
+    const verdict = judgeChange(before, change, judging);
+    if (verdict.outcome === 'refused') {
+      const circle = this.directory.circles.find(({ id }) => id === named.circleId)?.name ?? '';
+      throw refusal(this.account, verdict.code, named.gender, { name: named.name ?? '', circle });
+    }
+    const { state } = verdict;
+    if (state === before) return;
+    this.students.set(change.studentId, state);
+    const { circleId } = state.profile;
+    this.push({ change: completed(change, state), replaces, circleId, student: nameStudent(state.profile) });
+  }
+
+  /** Later than all that its author could see, whatever the phone's clock says. */
+  private stamped<Wanted extends Change>(wanted: Wanted, seen: readonly Stamp[]) {
+    const times = seen.map(stampTime);
+    const now = Math.max(this.now, ...times.map((time) => time + 1));
+    const change = { ...wanted, editedAt: (wanted as NewChange).editedAt ?? this.account.clock.stamp(now) };
+    // Any earlier unsynced version may have reached the server, with only its reply lost.
+    const earlier = this.account.store.outbox.find(slotOf(change))?.replaces ?? [];
+    return { change, now, replaces: [...new Set([...earlier, ...times])] };
+  }
+
+  private checkRight(change: Change, circleId: string) {
+    const access = this.directory.circles.find(({ id }) => id === circleId)?.access ?? null;
+    const mayDo = rightNeeded(change) === 'manage' ? managesStudents : seesStudents;
+    if (!mayDo(access)) throw refusal(this.account, 'not_found');
+  }
+
+  private push(entry: Pick<Unsent, 'change' | 'replaces' | 'circleId' | 'student'>) {
+    const key = slotOf(entry.change);
+    const madeAt = this.account.clock.device.now();
+    this.entries.push({ ...entry, key, save: key, madeAt, delivery: { state: 'pending' } });
+  }
 }
 
-/** Judges each change by the server's own rules, and queues them all or none. */
-async function queue<Change extends { studentId: string; date: Day }>(
+const isOn = (day: Day) => (dated: { date: Day }) => dated.date === day;
+
+function stampsBefore(change: StudentChange, { profile, days, adjustments }: StudentState): Stamp[] {
+  return [
+    ...changesOfDay(profile.id, dayIn(days, change.date)).map(({ editedAt }) => editedAt),
+    ...adjustments.filter(isOn(change.date)).flatMap(({ savedAt }) => savedAt ?? []),
+    ...(isRecordChange(change) ? [] : Object.values(profile.stamps)),
+  ];
+}
+
+/** A record is queued whole, so that it keeps the plan and penalties that the teacher saw. */
+function completed(change: StudentChange, { days }: StudentState): StudentChange {
+  if (!isRecordChange(change)) return change;
+  const stored = changesOfDay(change.studentId, dayIn(days, change.date));
+  const { teacherId, ...whole } = stored.find((each) => slotOf(each) === slotOf(change))!;
+  return whole;
+}
+
+function refusal({ store, locale }: Account, key: ProblemKey, about?: Gender, values?: Record<string, string>) {
+  const reader = { locale: locale(), gender: store.directory.get()?.teacher.gender };
+  return new Refused(describeProblem(key, reader, { about, values }), PROBLEMS[key].status);
+}
+
+/** Records of one day join that day's sheet or hearing. Anything else, such as a week's leave, is a save of its own. */
+function grouped(entries: readonly Unsent[]): Unsent[] {
+  const [{ change: first }] = entries as [Unsent];
+  const isOneDay = entries.every(({ change }) => change.date === first.date);
+  return entries.map((entry) => ({
+    ...entry,
+    save:
+      isOneDay && isRecordChange(entry.change)
+        ? saveOfRecord(entry.change, entry.circleId)
+        : `${subjectOf(first)} ${first.editedAt}`,
+  }));
+}
+
+/** Saves within `tx`, which the caller holds. */
+export async function saveChangesIn(
   tx: Transaction,
   account: Account,
-  kind: RecordKind,
-  changes: readonly Change[],
-  judge: (day: StudentDay, edit: Change & { editedAt: string }, context: EditContext) => Verdict,
-) {
-  const { store, clock } = account;
-  const ids = [...new Set(changes.map(({ studentId }) => studentId))];
-  const stored = await store.replica.students(tx, ids);
-  const files = new Map((await readFiles(tx, store, ids)).map((file) => [file.id, file]));
-  const facility = store.directory.get()?.facility;
-
-  const entries = changes.map((change) => {
-    const { studentId, date } = change;
-    const file = files.get(studentId);
-    if (!file || !facility) throw refusal(account, 'not_found');
-    const day = dayIn(file.history.days, date);
-    const timesIn = (version: StudentDay) => (version[kind] ? [stampTime(version[kind].editedAt)] : []);
-    const seen = [dayIn(stored.get(studentId)?.days ?? [], date), day].flatMap(timesIn);
-    const now = Math.max(clock.now(), ...seen.map((time) => time + 1));
-    // Any earlier unsynced version may have reached the server, with only its reply lost.
-    const replaces = [...new Set([...(store.outbox.find(kind, studentId, date)?.replaces ?? []), ...seen])];
-
-    const { plannedPages } = lessonOn(file.history, file.course, date);
-    const context = { ...facility, ...file.course, plannedPages, now, teacherId: store.teacherId };
-    const verdict = judge(day, { ...change, editedAt: clock.stamp(now) }, context);
-    if (verdict.outcome === 'refused') throw refusal(account, verdict.code, file.gender);
-    const origin = { date, student: studentOf(file), madeAt: clock.device.now(), replaces };
-    return { ...origin, kind, record: verdict.day[kind], delivery: { state: 'pending' } } as Unsent;
-  });
-  await store.outbox.change(tx, entries);
-}
-
-/** A recitation that was refused for an absence goes again with the mark that lifts it. */
-export function saveMarks(account: Account, changes: readonly MarkChange[]): Promise<void> {
-  const { database, outbox } = account.store;
-  return database.write(async (tx) => {
-    await queue(tx, account, 'mark', changes, judgeMark);
-    const attended = changes.filter(({ status }) => isAttending(status));
-    const recitations = attended.flatMap(({ studentId, date }) => outbox.find('recitation', studentId, date) ?? []);
-    await outbox.change(tx, recitations.filter(awaitsAttendance).map(pendingAgain));
-  });
-}
-
-export function saveRecitation(account: Account, change: RecitationChange): Promise<void> {
-  const { database, values } = account.store;
-  return database.write(async (tx) => {
-    await queue(tx, account, 'recitation', [change], judgeRecitation);
-    const draft = draftKey(change.studentId, change.date);
-    if (values.get(draft) !== undefined) await values.setIn(tx, draft, undefined);
-  });
-}
-
-/** Sends refused records again. One refused for a day that had not come is dated now, in case that day is here. */
-export function retryUnsent(
-  { store: { database, outbox }, clock }: Account,
-  entries: readonly Unsent[],
+  changes: readonly NewChange[],
+  { draft, fixes }: SaveOptions = {},
 ): Promise<void> {
-  const again = (entry: Unsent) =>
-    entry.delivery.state === 'refused' && entry.delivery.code === 'future_day'
-      ? restamped(entry, clock, clock.now(), clock.now())
-      : entry;
-  return database.write((tx) => {
-    const held = entries.filter((entry) => outbox.holds(entry));
-    return outbox.change(tx, held.map(again).map(pendingAgain));
-  });
+  const { store, clock } = account;
+  const { outbox, values } = store;
+  if (clock.isInDoubt()) throw refusal(account, 'clock_behind');
+  endCovers(store, clock.now());
+  const directory = store.directory.get();
+  if (!directory) throw refusal(account, 'not_found');
+
+  const ids = new Set(changes.flatMap((change) => ('studentId' in change ? change.studentId : [])));
+  const files = await readFiles(tx, store, [...ids]);
+  const save = new Save(account, directory, new Map(files.map(({ id, state }) => [id, state])));
+  for (const change of changes) save.add(change);
+
+  const entries = save.entries.length > 0 ? grouped(save.entries) : [];
+  const replaced = entries.flatMap(({ key }) => outbox.find(key) ?? []);
+  // A removal lets its day be entered afresh on a later day, so the server must hear of it too.
+  const removals = replaced
+    .filter((entry) => isInForce(entry) && isRemovedHearing(entry.change))
+    .map((entry) => ({ ...entry, key: `${entry.key} ${entry.change.editedAt}` }));
+  // A record gives way only to another version of itself.
+  const isFixed = (entry: Unsent) => entry.save === fixes && !isInForce(entry) && !isRecordChange(entry.change);
+  await outbox.change(tx, [...removals, ...entries], [...replaced, ...outbox.entries.get().filter(isFixed)]);
+  if (draft && values.get(draft) !== undefined) await values.setIn(tx, draft, undefined);
+  await reviseWaiting(tx, store, entries);
 }
 
-/** Gives up refused records, or dismisses superseded ones. The server's version shows again. */
-export function discardUnsent({ store: { database, outbox } }: Account, entries: readonly Unsent[]): Promise<void> {
-  return database.write((tx) =>
-    outbox.change(
-      tx,
-      [],
-      entries.filter((entry) => outbox.holds(entry)),
-    ),
-  );
-}
+const isRemovedHearing = (change: Change) => (change.type === 'recitation' || change.type === 'review') && !!change.deleted;
+
+/** Judges each change by the server's own rules, and queues them all or none. */
+export const saveChanges = (account: Account, changes: readonly NewChange[], options?: SaveOptions): Promise<void> =>
+  account.store.database.write((tx) => saveChangesIn(tx, account, changes, options));

@@ -90,7 +90,7 @@ export class Phone {
   }
 
   private async accountOf(session: KeptSession): Promise<Account> {
-    const store = await openStore(this.database, session.teacherId);
+    const store = await openStore(this.database, session.teacherId, this.clock.now());
     const account = openAccount(session, store, this.clock, this.connection, {
       keep: (tokens) =>
         this.database.write(async (tx) => {

@@ -21,22 +21,15 @@ export interface Transaction extends Reading {
 export interface LocalDatabase {
   read<Result>(work: (reading: Reading) => Promise<Result>): Promise<Result>;
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Writes the file afresh, so that nothing deleted can be read from it. */
+  dropTraces(): Promise<void>;
 }
 
-async function migrate(sqlite: Sqlite) {
-  const [row] = await sqlite.getAllAsync<{ user_version: number }>('pragma user_version', []);
-  const stored = row?.user_version ?? 0;
-  if (stored > MIGRATIONS.length) throw new StorageFailure('newer_data');
-  if (stored === MIGRATIONS.length) return;
-  await sqlite.execAsync(
-    `begin; ${MIGRATIONS.slice(stored).join(';')}; pragma user_version = ${MIGRATIONS.length}; commit`,
-  );
-}
+/** Deleted rows are overwritten, and SQLite's working copies never reach the disk. */
+const SETTINGS = 'pragma secure_delete = on; pragma temp_store = memory';
 
 /** There is one connection, so work takes turns: nothing may run inside another's transaction. */
 export async function openLocalDatabase(sqlite: Sqlite): Promise<LocalDatabase> {
-  await migrate(sqlite);
-
   let queue: Promise<unknown> = Promise.resolve();
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     const result = queue.then(work);
@@ -49,14 +42,15 @@ export async function openLocalDatabase(sqlite: Sqlite): Promise<LocalDatabase> 
   };
   const all: Reading['all'] = (source, ...params) => sqlite.getAllAsync(source, params);
   const run: Transaction['run'] = (source, ...params) => sqlite.runAsync(source, params).catch(failed);
+  const exec = (source: string) => sqlite.execAsync(source).catch(failed);
 
   async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const effects: (() => void)[] = [];
     let result: Result;
     try {
-      await sqlite.execAsync('begin').catch(failed);
+      await exec('begin');
       result = await work({ all, run, onCommit: (effect) => effects.push(effect) });
-      await sqlite.execAsync('commit').catch(failed);
+      await exec('commit');
     } catch (error) {
       // After a full disk SQLite has rolled back by itself, and refuses to again.
       await Promise.allSettled([sqlite.execAsync('rollback')]);
@@ -66,5 +60,24 @@ export async function openLocalDatabase(sqlite: Sqlite): Promise<LocalDatabase> 
     return result;
   }
 
-  return { read: (work) => inTurn(() => work({ all })), write: (work) => inTurn(() => transact(work)) };
+  const [[row]] = await Promise.all([all<{ user_version: number }>('pragma user_version'), exec(SETTINGS)]);
+  const stored = row?.user_version ?? 0;
+  if (stored > MIGRATIONS.length) throw new StorageFailure('newer_data');
+  if (stored < MIGRATIONS.length) {
+    await transact(async (tx) => {
+      for (const { sql, rewrite } of MIGRATIONS.slice(stored)) {
+        await exec(sql);
+        if (stored > 0) await rewrite?.(tx);
+      }
+      await exec(`pragma user_version = ${MIGRATIONS.length}`);
+    });
+    // An earlier release left what it deleted in the file. A disk too full for this must not keep the app shut.
+    if (stored > 0) await Promise.allSettled([exec('vacuum')]);
+  }
+
+  return {
+    read: (work) => inTurn(() => work({ all })),
+    write: (work) => inTurn(() => transact(work)),
+    dropTraces: () => inTurn(() => exec('vacuum')),
+  };
 }

@@ -21,11 +21,17 @@ export class KeyValues {
 
   /** `undefined` removes the key. */
   set(key: string, value: unknown): Promise<void> {
-    return this.database.write((tx) => this.setIn(tx, key, value));
+    return this.setAll({ [key]: value });
+  }
+
+  setAll(values: Record<string, unknown>): Promise<void> {
+    return this.database.write(async (tx) => {
+      for (const [key, value] of Object.entries(values)) await this.setIn(tx, key, value);
+    });
   }
 
   /** Readable at once, before the disk has it: for a draft, whose screen may be reopened in that moment. */
-  jot(key: string, value: unknown): Promise<void> {
+  setAtOnce(key: string, value: unknown): Promise<void> {
     this.values.set(key, value);
     return this.set(key, value);
   }

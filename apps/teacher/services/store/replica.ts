@@ -1,144 +1,139 @@
-import type { AdjustmentEntry, Changes, StudentProfile } from '@tasmee/contract';
-import { mergeDays, type Baseline, type Day, type StudentDay } from '@tasmee/rules';
+import { mergeDays, type Day, type Profile, type StudentDay, type StudentState } from '@tasmee/rules';
 import { watched } from '../watched';
 import type { Reading, Transaction } from './database';
 
-/** A student as the server last told of them. It is replaced, never changed in place. */
-export interface StoredStudent {
-  profile: StudentProfile;
-  baseline: Baseline;
-  adjustments: AdjustmentEntry[];
-  days: readonly StudentDay[];
+/** A student as a pull brings them. Unless it is `whole`, `days` holds only those that changed. */
+export interface PulledStudent extends StudentState {
+  whole: boolean;
 }
 
-interface StudentOnDay {
+export interface PulledCircle {
   id: string;
-  circleId: string;
-  days: StudentDay[];
+  /** All of its students that a phone keeps: the active, and the recently archived. */
+  studentIds: string[];
+  students: PulledStudent[];
+  erasedIds: string[];
+}
+
+export interface StudentOnDay extends Pick<Profile, 'id' | 'circleId' | 'status'> {
+  day: StudentDay | undefined;
 }
 
 const LISTED = '(select value from json_each(?2))';
+
+/** A student who leaves the teacher's circles is hidden and kept this long, in case the server is restored. */
+const HIDDEN_MS = 14 * 86_400_000;
 
 /** The phone's copy of what the server holds. Students stay in memory once read, so a tap never parses history. */
 export class Replica {
   /** Rises with every change. */
   readonly revision = watched(0);
-  private readonly loaded = new Map<string, StoredStudent>();
+  private readonly loaded = new Map<string, StudentState | null>();
   private readonly members = new Map<string, string[]>();
   private oneDay: { date: Day; students: StudentOnDay[] } | null = null;
 
   constructor(private readonly owner: string) {}
 
+  /** The archived are among them. */
   async idsIn({ all }: Reading, circleId: string): Promise<string[]> {
     let ids = this.members.get(circleId);
     if (!ids) {
-      const sql = 'select id from students where owner = ? and circle_id = ?';
+      const sql = 'select id from students where owner = ? and circle_id = ? and left_at is null';
       ids = (await all<{ id: string }>(sql, this.owner, circleId)).map(({ id }) => id);
       this.members.set(circleId, ids);
     }
     return ids;
   }
 
-  /** Those of `ids` that this phone holds. */
-  async students({ all }: Reading, ids: readonly string[]): Promise<Map<string, StoredStudent>> {
+  /** Those of `ids` that this phone holds and does not hide. Each is replaced, never changed in place. */
+  async students(reading: Reading, ids: readonly string[]): Promise<Map<string, StudentState>> {
     const missing = ids.filter((id) => !this.loaded.has(id));
     if (missing.length > 0) {
-      const rows = await all<{ id: string; student: string; days: string | null }>(
-        `select id, student,
-          (select group_concat(day) from days where owner = s.owner and student_id = s.id) as days
-        from students s where owner = ?1 and id in ${LISTED}`,
-        this.owner,
-        JSON.stringify(missing),
-      );
-      for (const { id, student, days } of rows) {
-        const sorted = mergeDays([], JSON.parse(`[${days ?? ''}]`) as StudentDay[]);
-        this.loaded.set(id, { ...(JSON.parse(student) as Omit<StoredStudent, 'days'>), days: sorted });
-      }
+      const found = await this.read(reading, `left_at is null and id in ${LISTED}`, JSON.stringify(missing));
+      for (const id of missing) this.loaded.set(id, null);
+      for (const state of found) this.loaded.set(state.profile.id, state);
     }
-    return new Map(ids.flatMap((id) => (this.loaded.has(id) ? [[id, this.loaded.get(id)!] as const] : [])));
+    return new Map(ids.flatMap((id) => (this.loaded.get(id) ? [[id, this.loaded.get(id)!] as const] : [])));
+  }
+
+  /** The hidden included. */
+  everyone(reading: Reading): Promise<StudentState[]> {
+    return this.read(reading, 'true');
   }
 
   /** Every student's record of one day, without reading their histories. */
   async everyoneOn({ all }: Reading, date: Day): Promise<StudentOnDay[]> {
     if (this.oneDay?.date === date) return this.oneDay.students;
-    const rows = await all<{ id: string; circleId: string; day: string | null }>(
-      `select id, circle_id as circleId, day from students s
-      left join days d on d.owner = s.owner and d.student_id = s.id and d.date = ?2 where s.owner = ?1`,
+    const rows = await all<Omit<StudentOnDay, 'day'> & { day: string | null }>(
+      `select id, circle_id as circleId, status, day from students s
+      left join days d on d.owner = s.owner and d.student_id = s.id and d.date = ?2
+      where s.owner = ?1 and left_at is null`,
       this.owner,
       date,
     );
-    this.oneDay = {
-      date,
-      students: rows.map(({ day, ...student }) => ({ ...student, days: day ? [JSON.parse(day) as StudentDay] : [] })),
-    };
-    return this.oneDay.students;
+    const students = rows.map((row) => ({ ...row, day: row.day ? (JSON.parse(row.day) as StudentDay) : undefined }));
+    this.oneDay = { date, students };
+    return students;
   }
 
-  async everyone(reading: Reading): Promise<StoredStudent[]> {
-    const rows = await reading.all<{ id: string }>('select id from students where owner = ?', this.owner);
-    const ids = rows.map(({ id }) => id);
-    return [...(await this.students(reading, ids)).values()];
-  }
+  /** Takes one page of a pull. `fedIds` are all the circles that the feed covers. */
+  async apply(tx: Transaction, fedIds: readonly string[], circles: readonly PulledCircle[], now: number) {
+    const changed = circles.flatMap(({ students }) => students);
+    const { left, dropped } = await this.departures(tx, fedIds, circles, now);
+    if (changed.length + left.length + dropped.length === 0) return;
 
-  async putDays(tx: Transaction, byStudent: Map<string, StudentDay[]>): Promise<void> {
-    if (byStudent.size === 0) return;
-    await this.insertDays(tx, byStudent);
+    await this.remove(tx, [...dropped, ...changed.filter(({ whole }) => whole).map(({ profile }) => profile.id)]);
+    if (left.length > 0) {
+      const sql = `update students set left_at = ?3 where owner = ?1 and id in ${LISTED}`;
+      await tx.run(sql, this.owner, JSON.stringify(left), String(now));
+    }
+    await insertStudents(tx, this.owner, changed);
+
     this.afterCommit(tx, () => {
-      for (const [id, days] of byStudent) {
-        const known = this.loaded.get(id);
-        if (known) this.loaded.set(id, { ...known, days: mergeDays(known.days, days) });
+      for (const id of [...left, ...dropped]) this.loaded.delete(id);
+      for (const { whole, days, ...head } of changed) {
+        const earlier = whole ? [] : this.loaded.get(head.profile.id)?.days;
+        const recent = earlier && mergeDays(earlier, days).filter(({ date }) => date >= head.baseline.before);
+        if (recent) this.loaded.set(head.profile.id, { ...head, days: recent });
+        else this.loaded.delete(head.profile.id);
       }
     });
   }
 
-  async apply(tx: Transaction, { circleIds, circles }: Pick<Changes, 'circleIds' | 'circles'>): Promise<void> {
-    const changed = circles.flatMap(({ students }) => students);
-    const gone = await this.departed(tx, circleIds, circles);
-    if (changed.length + gone.length === 0) return;
-
-    const replaced = changed.filter(({ whole }) => whole).map(({ student }) => student.id);
-    await this.remove(tx, [...gone, ...replaced]);
-    const heads = changed.map(({ student, baseline, adjustments }) => ({ profile: student, baseline, adjustments }));
-    await tx.run(
-      `replace into students
-      select ?, value ->> '$.profile.id', value ->> '$.profile.circleId', value from json_each(?)`,
-      this.owner,
-      JSON.stringify(heads),
-    );
-    await this.insertDays(tx, new Map(changed.map(({ student, days }) => [student.id, days])));
-    await tx.run(
-      `delete from days where rowid in (select d.rowid from json_each(?2) s cross join days d
-        on d.owner = ?1 and d.student_id = s.key and d.date < s.value)`,
-      this.owner,
-      JSON.stringify(Object.fromEntries(changed.map(({ student, baseline }) => [student.id, baseline.before]))),
-    );
-
-    this.afterCommit(tx, () => {
-      this.members.clear();
-      for (const id of gone) this.loaded.delete(id);
-      changed.forEach(({ student, whole, days, baseline }, index) => {
-        const earlier = whole ? [] : this.loaded.get(student.id)?.days;
-        if (!earlier) return;
-        const recent = mergeDays(earlier, days).filter(({ date }) => date >= baseline.before);
-        this.loaded.set(student.id, { ...heads[index]!, days: recent });
-      });
-    });
+  async clear(tx: Transaction): Promise<void> {
+    for (const table of ['days', 'students']) await tx.run(`delete from ${table} where owner = ?`, this.owner);
+    this.afterCommit(tx, () => this.loaded.clear());
   }
 
-  clear(tx: Transaction): Promise<void> {
-    return this.apply(tx, { circleIds: [], circles: [] });
+  private async read({ all }: Reading, condition: string, ...params: string[]): Promise<StudentState[]> {
+    const rows = await all<{ student: string; days: string | null }>(
+      `select student, (select group_concat(day) from days where owner = s.owner and student_id = s.id) as days
+      from students s where owner = ?1 and ${condition}`,
+      this.owner,
+      ...params,
+    );
+    return rows.map(({ student, days }) => ({
+      ...(JSON.parse(student) as Omit<StudentState, 'days'>),
+      days: mergeDays([], JSON.parse(`[${days ?? ''}]`) as StudentDay[]),
+    }));
   }
 
-  /** Students whose circle left the feed, or who left their circle for one that this page does not bring. */
-  private async departed({ all }: Reading, circleIds: string[], circles: Changes['circles']): Promise<string[]> {
-    const sql = 'select id, circle_id as circleId from students where owner = ?';
-    const held = await all<{ id: string; circleId: string }>(sql, this.owner);
-    const fed = new Set(circleIds);
+  /** `left`: their circle left the feed, or they left it for one that this page does not bring. */
+  private async departures(tx: Reading, fedIds: readonly string[], circles: readonly PulledCircle[], now: number) {
+    const held = await tx.all<{ id: string; circleId: string; leftAt: number | null }>(
+      'select id, circle_id as circleId, left_at as leftAt from students where owner = ?',
+      this.owner,
+    );
+    const fed = new Set(fedIds);
     const relisted = new Set(circles.map(({ id }) => id));
     const listed = new Set(circles.flatMap(({ studentIds }) => studentIds));
-    return held
-      .filter(({ id, circleId }) => !listed.has(id) && (!fed.has(circleId) || relisted.has(circleId)))
-      .map(({ id }) => id);
+    const erased = new Set(circles.flatMap(({ erasedIds }) => erasedIds));
+    const [left, dropped]: [string[], string[]] = [[], []];
+    for (const { id, circleId, leftAt } of held.filter((student) => !listed.has(student.id))) {
+      if (erased.has(id) || (leftAt !== null && leftAt + HIDDEN_MS < now)) dropped.push(id);
+      else if (leftAt === null && (!fed.has(circleId) || relisted.has(circleId))) left.push(id);
+    }
+    return { left, dropped };
   }
 
   private async remove(tx: Transaction, ids: string[]) {
@@ -147,19 +142,36 @@ export class Replica {
     await tx.run(`delete from students where owner = ?1 and id in ${LISTED}`, this.owner, JSON.stringify(ids));
   }
 
-  private insertDays(tx: Transaction, byStudent: Map<string, StudentDay[]>) {
-    return tx.run(
-      `replace into days select ?, s.key, d.value ->> 'date', d.value from json_each(?) s, json_each(s.value) d`,
-      this.owner,
-      JSON.stringify(Object.fromEntries(byStudent)),
-    );
-  }
-
   private afterCommit(tx: Transaction, effect: () => void) {
     tx.onCommit(() => {
       effect();
+      this.members.clear();
       this.oneDay = null;
       this.revision.set(this.revision.get() + 1);
     });
   }
+}
+
+/** Stores each student with the days given, and forgets the days that their baseline now sums up. */
+export async function insertStudents(tx: Transaction, owner: string, students: readonly StudentState[]) {
+  if (students.length === 0) return;
+  const byId = (part: (state: StudentState) => unknown) =>
+    JSON.stringify(Object.fromEntries(students.map((state) => [state.profile.id, part(state)])));
+  await tx.run(
+    `replace into students (owner, id, circle_id, status, student)
+    select ?, key, value ->> '$.profile.circleId', value ->> '$.profile.status', value from json_each(?)`,
+    owner,
+    byId(({ profile, baseline, adjustments }) => ({ profile, baseline, adjustments })),
+  );
+  await tx.run(
+    `replace into days select ?, s.key, d.value ->> 'date', d.value from json_each(?) s, json_each(s.value) d`,
+    owner,
+    byId(({ days }) => days),
+  );
+  await tx.run(
+    `delete from days where rowid in (select d.rowid from json_each(?2) s cross join days d
+      on d.owner = ?1 and d.student_id = s.key and d.date < s.value)`,
+    owner,
+    byId(({ baseline }) => baseline.before),
+  );
 }

@@ -1,84 +1,111 @@
 import {
-  blankDay,
   dayNumber,
-  mergeDays,
+  isCircleChange,
+  type Change,
   type Day,
   type Direction,
   type Gender,
-  type Mark,
-  type Recitation,
-  type StudentDay,
+  type RecordChange,
+  type Stamped,
 } from '@tasmee/rules';
-
-export type RecordKind = 'mark' | 'recitation';
 
 export type Delivery =
   | { state: 'pending' }
+  /** The server has it. It still lies over the replica, until a pull has brought it back. */
+  | { state: 'delivered' }
   | { state: 'refused'; code: string; message: string }
-  /** No longer waiting: it stays to tell the teacher whose version won. */
-  | { state: 'superseded'; winner: { teacherId: string; editedAt: string } };
+  // These two no longer wait. They tell the teacher what became of their version, and keep it.
+  | { state: 'superseded'; winner: Stamped | null }
+  | { state: 'uncounted'; winner: Stamped };
 
-export type KindedRecord = { kind: 'mark'; record: Mark } | { kind: 'recitation'; record: Recitation };
+/** A copy, so that a change stays readable once its student is out of reach. */
+export interface NamedStudent {
+  id: string;
+  name: string;
+  gender: Gender;
+  direction: Direction;
+}
 
-/** A record that was saved on this phone and that the server does not hold. */
-export type Unsent = KindedRecord & {
-  date: Day;
-  /** A copy, so that the record stays readable once its student is out of reach. */
-  student: { id: string; circleId: string; name: string; gender: Gender; direction: Direction };
+/** A change that was saved on this phone, and that the replica does not show. */
+export interface Unsent<Saved extends Change = Change> {
+  /** A later entry with the same key takes this one's place. */
+  key: string;
+  /** Shared by what the teacher saved in one go. */
+  save: string;
+  change: Saved;
+  circleId: string;
+  /** Null for a change to a circle. */
+  student: NamedStudent | null;
   delivery: Delivery;
   /** The phone's uncorrected clock at the save, and the times of the versions it was made over: both serve a restamp. */
   madeAt: number;
   replaces: number[];
   /** The server had it before it was restored from a backup. */
   resent?: boolean;
-};
-
-export const recordKey = (kind: RecordKind, studentId: string, date: Day): string => `${studentId} ${date} ${kind}`;
-export const keyOf = (entry: Unsent): string => recordKey(entry.kind, entry.student.id, entry.date);
-
-export const isPending = (entry: Unsent): boolean => entry.delivery.state === 'pending';
-export const isUnsynced = (entry: Unsent): boolean => entry.delivery.state !== 'superseded';
-export const awaitsAttendance = ({ delivery }: Unsent): boolean =>
-  delivery.state === 'refused' && delivery.code === 'not_attending';
-
-/** What the teacher saved in one go: a circle's attendance sheet for a day, or one recitation. */
-export const saveOf = (entry: Unsent): string =>
-  entry.kind === 'mark' ? `${entry.student.circleId} ${entry.date} sheet` : keyOf(entry);
-
-export const countSaves = (entries: readonly Unsent[]): number => new Set(entries.map(saveOf)).size;
-
-/** The entries of each save, latest day first. */
-export function groupSaves(entries: readonly Unsent[]): Unsent[][] {
-  const saves = new Map<string, Unsent[]>();
-  for (const entry of [...entries].sort((a, b) => dayNumber(b.date) - dayNumber(a.date))) {
-    const save = saves.get(saveOf(entry));
-    if (save) save.push(entry);
-    else saves.set(saveOf(entry), [entry]);
-  }
-  return [...saves.values()];
 }
 
-export const inState = (entries: readonly Unsent[], state: Delivery['state']): Unsent[] =>
-  entries.filter(({ delivery }) => delivery.state === state);
+export const subjectOf = (change: Change): string => (isCircleChange(change) ? change.circleId : change.studentId);
 
-export const withRecord = (day: StudentDay, { kind, record }: KindedRecord): StudentDay => ({ ...day, [kind]: record });
-
-export const dayIn = (days: readonly StudentDay[], date: Day): StudentDay =>
-  days.find((day) => day.date === date) ?? blankDay(date);
-
-/** The days as the teacher sees them: pending records lie over the server's, and refused ones do not count. */
-export function withPending(days: readonly StudentDay[], unsent: readonly Unsent[]): readonly StudentDay[] {
-  const changed = new Map<Day, StudentDay>();
-  for (const entry of unsent.filter(isPending)) {
-    changed.set(entry.date, withRecord(changed.get(entry.date) ?? dayIn(days, entry.date), entry));
+/** What a change is a version of. Changes that add up, and do not replace each other, have a slot each. */
+export function slotOf(change: Change): string {
+  const subject = subjectOf(change);
+  switch (change.type) {
+    case 'mark':
+    case 'recitation':
+    case 'cancellation':
+      return `${subject} ${change.date} ${change.type}`;
+    case 'review':
+      return `${subject} ${change.date} ${change.kind}`;
+    case 'enrol':
+    case 'review_week':
+      return `${subject} ${change.type}`;
+    case 'edit':
+    case 'reinstate':
+      return `${subject} ${change.type} ${change.editedAt}`;
+    default:
+      return `${subject} ${change.id}`;
   }
-  return changed.size > 0 ? mergeDays(days, [...changed.values()]) : days;
 }
 
-export const studentOf = ({ id, circleId, name, gender, direction }: Unsent['student']): Unsent['student'] => ({
+/** A circle's attendance for a day is one save, and so is all that a student recited on a day. */
+export const saveOfRecord = (change: RecordChange, circleId: string): string =>
+  change.type === 'mark' ? `${circleId} ${change.date} sheet` : `${change.studentId} ${change.date} heard`;
+
+export const nameStudent = ({ id, name, gender, direction }: NamedStudent): NamedStudent => ({
   id,
-  circleId,
   name,
   gender,
   direction,
 });
+
+export const isPending = ({ delivery }: Unsent): boolean => delivery.state === 'pending';
+export const isDelivered = ({ delivery }: Unsent): boolean => delivery.state === 'delivered';
+export const isRefused = ({ delivery }: Unsent): boolean => delivery.state === 'refused';
+export const isUnsynced = (entry: Unsent): boolean => isPending(entry) || isRefused(entry);
+export const isOverruled = ({ delivery }: Unsent): boolean => 'winner' in delivery;
+/** Whether screens show its effect. */
+export const isInForce = (entry: Unsent): boolean => isPending(entry) || isDelivered(entry);
+export const isRefusedAs = ({ delivery }: Unsent, code: string): boolean =>
+  delivery.state === 'refused' && delivery.code === code;
+
+export const pendingAgain = (entry: Unsent): Unsent => ({ ...entry, delivery: { state: 'pending' } });
+
+export const countSaves = (entries: readonly Unsent[]): number => new Set(entries.map(({ save }) => save)).size;
+
+/** The entries of each save, latest day first. */
+export function groupSaves(entries: readonly Unsent[]): Unsent[][] {
+  const saves = new Map<string, Unsent[]>();
+  for (const entry of entries) {
+    const save = saves.get(entry.save);
+    if (save) save.push(entry);
+    else saves.set(entry.save, [entry]);
+  }
+  const dayOf = ([first]: Unsent[]) => dayNumber(first!.change.date);
+  return [...saves.values()].sort((a, b) => dayOf(b) - dayOf(a));
+}
+
+/** A student's entries of one type for a day, other than those sent back after a restore. */
+export const unsentOn = <Type extends Change['type']>(entries: readonly Unsent[], type: Type, date: Day) =>
+  entries.filter(({ change, resent }) => change.type === type && change.date === date && !resent) as Unsent<
+    Extract<Change, { type: Type }>
+  >[];

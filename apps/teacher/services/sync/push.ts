@@ -1,97 +1,92 @@
-import type { AttendanceRecord, RecitationRecord, SyncReply } from '@tasmee/contract';
-import { isAttending, mergeDays, stampTime, type StudentDay } from '@tasmee/rules';
+import { isRecordChange, stampTime, type Change, type Stamped } from '@tasmee/rules';
 import { api } from '../api';
 import { Unreachable } from '../failures';
-import type { Outbox } from '../store/outbox';
-import { dayIn, isPending, withRecord, type KindedRecord, type Unsent } from '../store/unsent';
+import { firstServerKeeps, withStoredReviews } from '../format-1/server';
+import { subjectOf, type Unsent } from '../store/unsent';
+import { agreesWith } from './notices';
 import type { SyncParts } from './parts';
+import { hasSendable, nextBatch, PROTOCOL, protocolOf, serverProtocol } from './queue';
 import { restamped } from './resend';
 
-/** Well under the server's limit, so that a batch beats the timeout on a poor connection. */
-const BATCH_SIZE = 200;
+type Result =
+  { outcome: 'applied' | 'superseded'; record?: Stamped | null } | { outcome: 'refused'; code: string; message: string };
 
-type Result = SyncReply['attendance'][number] | SyncReply['recitations'][number];
+const LISTS = { mark: 'attendance', recitation: 'recitations', review: 'reviews' } as const;
+type List = (typeof LISTS)[keyof typeof LISTS] | 'changes';
+type Reply = Partial<Record<List, Result[]>> & { serverTime: string; protocol?: number };
 
-/** Marks go first, as the server judges them. An absence waits for the recitation that it would otherwise block. */
-function nextBatch(outbox: Outbox): Unsent[] {
-  const pending = outbox.entries.get().filter(isPending);
-  const waits = (entry: Unsent) => {
-    const recitation = outbox.find('recitation', entry.student.id, entry.date);
-    return entry.kind === 'mark' && !isAttending(entry.record.status) && recitation && isPending(recitation);
-  };
-  const marks = pending.filter((entry) => entry.kind === 'mark' && !waits(entry));
-  return [...marks, ...pending.filter(({ kind }) => kind === 'recitation')].slice(0, BATCH_SIZE);
+const listOf = (change: Change): List => (isRecordChange(change) ? LISTS[change.type] : 'changes');
+
+/** Resolves to each change's result. A server of the first protocol gives none for what it does not know. */
+async function send({ store, clock, send: sendAs }: SyncParts, changes: readonly Change[]) {
+  const body: Record<List, object[]> = { attendance: [], recitations: [], reviews: [], changes: [] };
+  const places = changes.map((change) => {
+    const { type, ...record } = change;
+    return body[listOf(change)].push(isRecordChange(change) ? record : change) - 1;
+  });
+  const reply: Reply = await clock.setBy(() => api.pushRecords(body, sendAs));
+  if (reply.attendance?.length !== body.attendance.length) throw new Unreachable();
+  const protocol = protocolOf(reply);
+  if (protocol !== serverProtocol(store)) await store.values.set('serverProtocol', protocol);
+
+  const results = changes.map((change, index) => {
+    if (protocol < PROTOCOL && !firstServerKeeps(change)) return null;
+    const result = reply[listOf(change)]?.[places[index]!];
+    if (!result) throw new Unreachable();
+    return result;
+  });
+  return { results, serverTime: Date.parse(reply.serverTime) };
 }
 
-/** The stored record inside a reply, without what the API derives from it. */
-function storedIn(reply: AttendanceRecord | RecitationRecord): KindedRecord {
-  if ('status' in reply) {
-    const { status, plannedPages, editedAt, teacherId } = reply;
-    return { kind: 'mark', record: { status, plannedPages, editedAt, teacherId } };
-  }
-  const { id, studentId, date, circleId, syncState, counted, qualityGrade, quantityPct, praiseSent, ...rest } = reply;
-  const { rangeDerived, reviews, ...record } = rest;
-  const range = rangeDerived ? { from: null, to: null } : {};
-  return {
-    kind: 'recitation',
-    record: { ...record, ...range, reviews: reviews.map(({ qualityGrade, ...each }) => each) },
-  };
-}
-
-/** What stays in the outbox after the server's answer. */
-function afterResult(entry: Unsent, result: Result, { clock }: SyncParts, serverTime: number): Unsent | null {
+/** What the entry becomes by the server's answer. */
+function afterResult(entry: Unsent, result: Result, { clock }: SyncParts, serverTime: number): Unsent {
   if (result.outcome === 'refused') {
-    const corrected = result.code === 'clock_ahead' && restamped(entry, clock, serverTime);
-    if (corrected && stampTime(corrected.record.editedAt) < stampTime(entry.record.editedAt)) return corrected;
+    const corrected = result.code === 'clock_ahead' && !entry.resent && restamped(entry, clock, serverTime);
+    if (corrected && stampTime(corrected.change.editedAt) < stampTime(entry.change.editedAt)) return corrected;
     return { ...entry, delivery: { state: 'refused', code: result.code, message: result.message } };
   }
-  if (result.outcome === 'applied' || entry.resent) return null;
-  const { teacherId, editedAt } = result.record;
-  return { ...entry, delivery: { state: 'superseded', winner: { teacherId, editedAt } } };
+  const { outcome, record } = result;
+  if (outcome === 'applied' || entry.resent || (record && agreesWith(entry.change, record))) {
+    return { ...entry, delivery: { state: 'delivered' } };
+  }
+  const winner = record ? { teacherId: record.teacherId, editedAt: record.editedAt } : null;
+  return { ...entry, delivery: { state: 'superseded', winner } };
 }
 
-function settle(parts: SyncParts, batch: Unsent[], results: Result[], serverTime: number): Promise<void> {
-  const { database, replica, outbox } = parts.store;
+function takeResults(parts: SyncParts, batch: Unsent[], results: (Result | null)[], serverTime: number) {
+  const { database, outbox, receipts } = parts.store;
+  const isApplied = (index: number) => results[index]?.outcome === 'applied';
+  const notEnrolled = batch.flatMap(({ change }, index) =>
+    change.type === 'enrol' && !isApplied(index) ? change.studentId : [],
+  );
   return database.write(async (tx) => {
-    const students = await replica.students(tx, [...new Set(batch.map(({ student }) => student.id))]);
-    const days = new Map<string, StudentDay[]>();
-    const kept: Unsent[] = [];
-    const dropped: Unsent[] = [];
-    batch.forEach((entry, index) => {
-      const result = results[index]!;
-      const student = students.get(entry.student.id);
-      if (student && result.outcome !== 'refused') {
-        const changed = days.get(entry.student.id) ?? [];
-        const day = dayIn([...changed, ...student.days], entry.date);
-        const held = day[entry.kind];
-        // A restored server can answer with less than this phone holds, and then this may be the only copy.
-        if (!held || stampTime(held.editedAt) < stampTime(result.record.editedAt)) {
-          days.set(entry.student.id, mergeDays(changed, [withRecord(day, storedIn(result.record))]));
-        }
-      }
+    const answered = batch.flatMap((entry, index) => {
+      const result = results[index];
       // The reply is about the version that was sent, and not about one saved while it travelled.
-      if (!outbox.holds(entry)) return;
-      const next = afterResult(entry, result, parts, serverTime);
-      if (next) kept.push(next);
-      else dropped.push(entry);
+      if (!result || !outbox.holds(entry)) return [];
+      const awaitsEnrolment = entry.change.type !== 'enrol' && notEnrolled.includes(subjectOf(entry.change));
+      return awaitsEnrolment ? [] : afterResult(entry, result, parts, serverTime);
     });
-    await replica.putDays(tx, days);
-    await outbox.change(tx, kept, dropped);
+    await outbox.change(tx, answered);
+    const stored = batch.filter(({ resent }, index) => isApplied(index) && !resent).map(({ change }) => change);
+    await receipts.add(tx, stored.filter(isRecordChange), parts.clock.today());
   });
 }
 
-/** Sends until nothing is pending. */
+async function changesToSend({ store }: SyncParts, batch: readonly Unsent[]): Promise<Change[]> {
+  const changes = batch.map(({ change }) => change);
+  if (serverProtocol(store) !== 1) return changes;
+  const stored = await store.database.read((reading) => store.replica.students(reading, changes.map(subjectOf)));
+  return changes.map((change) => withStoredReviews(change, stored.get(subjectOf(change))));
+}
+
+/** Sends until nothing is left that can go. */
 export async function push(parts: SyncParts): Promise<void> {
-  const { store, clock, send } = parts;
-  for (let batch = nextBatch(store.outbox); batch.length > 0; batch = nextBatch(store.outbox)) {
-    const bodies = (kind: Unsent['kind']) =>
-      batch
-        .filter((entry) => entry.kind === kind)
-        .map(({ record, student, date }) => ({ ...record, studentId: student.id, date }));
-    const body = { attendance: bodies('mark'), recitations: bodies('recitation') };
-    const reply: Partial<SyncReply> & { serverTime: string } = await clock.setBy(() => api.pushRecords(body, send));
-    const results = [...(reply.attendance ?? []), ...(reply.recitations ?? [])];
-    if (results.length !== batch.length) throw new Unreachable();
-    await settle(parts, batch, results, Date.parse(reply.serverTime));
+  const { store } = parts;
+  // What may be sent, and in what shape, depends on the server's version, which an empty batch finds out.
+  if (serverProtocol(store) !== PROTOCOL && hasSendable(store)) await send(parts, []);
+  for (let batch = nextBatch(store); batch.length > 0; batch = nextBatch(store)) {
+    const { results, serverTime } = await send(parts, await changesToSend(parts, batch));
+    await takeResults(parts, batch, results, serverTime);
   }
 }

@@ -1,12 +1,12 @@
 import type { Locale } from '@tasmee/rules';
 import { api } from '../api';
 import { Unreachable } from '../failures';
-import { isPending } from '../store/unsent';
+import { endCovers } from '../store';
 import { watched } from '../watched';
 import type { SyncParts } from './parts';
 import { pull } from './pull';
 import { push } from './push';
-import { resendNowAttended } from './resend';
+import { hasSendable } from './queue';
 
 export interface SyncStatus {
   running: boolean;
@@ -48,18 +48,23 @@ export class Syncer {
   }
 
   private async exchange() {
-    const { store, send } = this.parts;
+    const { store, clock } = this.parts;
     if (this.stopped) throw new Unreachable();
-    const locale = store.values.get<Locale>('localeToTell');
-    if (locale) {
-      await api.updateProfile({ locale }, send);
-      if (store.values.get('localeToTell') === locale) await store.values.set('localeToTell', undefined);
-    }
-    // A pull can queue records: after a restore, or when it lifts an absence.
+    endCovers(store, clock.now());
+    // A pull can queue changes: after a restore, when it lifts an absence, or when the server has been updated.
     do {
       await push(this.parts);
       await pull(this.parts);
-      await resendNowAttended(store);
-    } while (store.outbox.entries.get().some(isPending));
+    } while (hasSendable(store));
+    // It is tried again at the next sync, and is no failure of this one.
+    await Promise.allSettled([this.tellLanguage()]);
+  }
+
+  private async tellLanguage() {
+    const { store, send } = this.parts;
+    const locale = store.values.get<Locale>('localeToTell');
+    if (!locale) return;
+    await api.updateProfile({ locale }, send);
+    if (store.values.get('localeToTell') === locale) await store.values.set('localeToTell', undefined);
   }
 }

@@ -1,7 +1,7 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Account } from '../session/account';
-import { isPending } from '../store/unsent';
+import { hasSendable } from './queue';
 
 /** Lets the screen answer a save, or first appear, before the sync takes the processor. */
 const AFTER_SAVE_MS = 400;
@@ -27,16 +27,22 @@ export function keepInSync({ syncer, store }: Account): () => void {
     const { running, failure } = syncer.status.get();
     if (running) return clearTimeout(timer);
     if (failure) syncIn(retryMs);
-    else if (store.outbox.entries.get().some(isPending)) syncIn(AFTER_SAVE_MS);
+    else if (hasSendable(store)) syncIn(AFTER_SAVE_MS);
     else if (AppState.currentState !== 'background') syncIn(QUIET_MS);
     retryMs = failure ? Math.min(2 * retryMs, QUIET_MS) : FIRST_RETRY_MS;
   });
   const stopWatchingSaves = store.outbox.entries.subscribe(() => {
     // A run under way sends whatever is pending before it ends.
-    if (!syncer.status.get().running && store.outbox.entries.get().some(isPending)) syncIn(AFTER_SAVE_MS);
+    if (!syncer.status.get().running && hasSendable(store)) syncIn(AFTER_SAVE_MS);
   });
   // Also when the network goes: the banner then says so before the next save, and not because of it.
-  const network = addNetworkStateListener(resume);
+  // Android also reports every change of signal strength or network type, which is no reason to sync.
+  let wasOnline: boolean | undefined;
+  const network = addNetworkStateListener(({ isConnected, isInternetReachable }) => {
+    const isOnline = !!isConnected && isInternetReachable !== false;
+    if (isOnline !== wasOnline) resume();
+    wasOnline = isOnline;
+  });
   const focus = AppState.addEventListener('change', (state) => state === 'active' && resume());
   // A phone that has nothing to show yet has nothing to wait for.
   syncIn(store.directory.get() ? AFTER_SAVE_MS : 0);
