@@ -22,7 +22,9 @@ export const localIsFresh = (): Promise<void> =>
 
 /** Keeps the queries in step with a teacher's store, and forgets all of them when stopped. */
 export function followStore({ replica, outbox, directory, circleStates }: Store): () => void {
-  const stops = [replica.revision, outbox.entries, directory, circleStates].map((part) => part.subscribe(() => void rereadLocal()));
+  const stops = [replica.revision, outbox.entries, directory, circleStates].map((part) =>
+    part.subscribe(() => void rereadLocal()),
+  );
   return () => {
     for (const stop of stops) stop();
     queryClient.clear();

@@ -1,5 +1,13 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { anyHearingOn, BEFORE_ALL_DAYS, upgradeDay, type Adjustment, type Day, type FirstDay, type StudentDay } from '@tasmee/rules';
+import {
+  anyHearingOn,
+  BEFORE_ALL_DAYS,
+  upgradeDay,
+  type Adjustment,
+  type Day,
+  type FirstDay,
+  type StudentDay,
+} from '@tasmee/rules';
 import { api } from '@/services/api';
 import type { StudentFile } from '@/services/records/students';
 import { withoutListedReviews } from '@/services/sync/pull';

@@ -51,6 +51,11 @@ export async function rewriteFirstFormat(tx: Transaction): Promise<void> {
     await tx.run(`replace into key_values values (?, 'directory', ?)`, owner, JSON.stringify(directory));
     await rewriteStudents(tx, owner, directory);
   }
+  await tx.run(
+    `update key_values set value = json_object('note', value -> 'note', 'praise', value -> 'praise',
+      'lesson', json_object('mistakes', value -> 'mistakes', 'hesitations', value -> 'hesitations'))
+    where key like 'draft %'`,
+  );
   // Figures that were kept for a lost signal, in a shape that screens no longer read.
   await tx.run(`delete from key_values where key like 'statistics %'`);
 

@@ -17,7 +17,11 @@ export function changesOfDay(studentId: string, day: StudentDay): RecordChange[]
 
 export function changesOfCircle(circleId: string, state: CircleState, today: Day): CircleChange[] {
   const { cancellations, reviewWeek } = state;
-  const changes = cancellations.map(({ teacherId, ...each }): CircleChange => ({ type: 'cancellation', circleId, ...each }));
+  const changes = cancellations.map(({ teacherId, ...each }): CircleChange => ({
+    type: 'cancellation',
+    circleId,
+    ...each,
+  }));
   if (!reviewWeek) return changes;
   return [...changes, { type: 'review_week', circleId, date: today, on: reviewWeek.on, editedAt: reviewWeek.editedAt }];
 }

@@ -37,13 +37,10 @@ export type NewChange = Unstamped<Exclude<Change, ReinstateChange>>;
 
 export interface SaveOptions {
   /** The key of a draft, which is cleared with the save. */
-  draft?: string;
+  clears?: string;
   /** The refused or superseded save that this one puts right. */
   fixes?: string;
 }
-
-/** Where a half-entered recitation is kept. */
-export const draftKey = (studentId: string, date: Day): string => `draft ${studentId} ${date}`;
 
 /** One save's changes, each judged on what those before it left. */
 class Save {
@@ -160,7 +157,7 @@ export async function saveChangesIn(
   tx: Transaction,
   account: Account,
   changes: readonly NewChange[],
-  { draft, fixes }: SaveOptions = {},
+  { clears, fixes }: SaveOptions = {},
 ): Promise<void> {
   const { store, clock } = account;
   const { outbox, values } = store;
@@ -183,11 +180,12 @@ export async function saveChangesIn(
   // A record gives way only to another version of itself.
   const isFixed = (entry: Unsent) => entry.save === fixes && !isInForce(entry) && !isRecordChange(entry.change);
   await outbox.change(tx, [...removals, ...entries], [...replaced, ...outbox.entries.get().filter(isFixed)]);
-  if (draft && values.get(draft) !== undefined) await values.setIn(tx, draft, undefined);
+  if (clears && values.get(clears) !== undefined) await values.setIn(tx, clears, undefined);
   await reviseWaiting(tx, store, entries);
 }
 
-const isRemovedHearing = (change: Change) => (change.type === 'recitation' || change.type === 'review') && !!change.deleted;
+const isRemovedHearing = (change: Change) =>
+  (change.type === 'recitation' || change.type === 'review') && !!change.deleted;
 
 /** Judges each change by the server's own rules, and queues them all or none. */
 export const saveChanges = (account: Account, changes: readonly NewChange[], options?: SaveOptions): Promise<void> =>

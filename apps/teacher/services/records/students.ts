@@ -120,7 +120,9 @@ export interface DayCounts {
 
 /** Every student on one day. Only those with something unsent have their histories read. */
 async function everyoneOn(reading: Reading, store: Store, date: Day) {
-  const recorded = store.outbox.entries.get().flatMap(({ student, change }) => (change.date === date && student?.id) || []);
+  const recorded = store.outbox.entries
+    .get()
+    .flatMap(({ student, change }) => (change.date === date && student?.id) || []);
   const changed = new Set([...recorded, ...idsWithUnsentProfiles(store)]);
   const stored = await store.replica.students(reading, [...changed]);
   const states = [...changed].flatMap((id) => withUnsent(store, stored.get(id) ?? null, store.outbox.of(id)) ?? []);

@@ -76,8 +76,6 @@ export class Phone {
     await Promise.allSettled([this.leaving]);
     const session = { accessToken, refreshToken, teacherId: teacher.id, serverUrl: this.connection.serverUrl };
     const account = await this.accountOf(session);
-    const locale = this.connection.locale();
-    if (locale !== teacher.locale) await account.store.values.set('localeToTell', locale);
     await this.values.set('session', session);
     this.account.set(account);
   }

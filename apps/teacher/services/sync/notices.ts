@@ -27,7 +27,10 @@ const SUBSTANCE = {
 /** Whether `other` says all that a record did, so that nothing is lost where it stands instead. */
 export function agreesWith(mine: Change, other: object): boolean {
   if (!isRecordChange(mine)) return false;
-  const [own, theirs] = [mine, other] as Record<string, unknown>[] as [Record<string, unknown>, Record<string, unknown>];
+  const [own, theirs] = [mine, other] as Record<string, unknown>[] as [
+    Record<string, unknown>,
+    Record<string, unknown>,
+  ];
   if (own.deleted || theirs.deleted) return !!own.deleted && !!theirs.deleted;
   const extras = [...(own.note ? ['note'] : []), ...(mine.type !== 'mark' && mine.marks?.length ? ['marks'] : [])];
   return [...SUBSTANCE[mine.type], ...extras].every((key) => isSameValue(own[key], theirs[key]));
@@ -55,7 +58,10 @@ async function fateOf(reading: Reading, store: Store, mine: RecordChange, day: S
 
 /** For the teacher's records in the replica that `pulled` is about to change. */
 export async function noticesOfPull(reading: Reading, store: Store, pulled: readonly PulledStudent[]) {
-  const held = await store.replica.students(reading, pulled.map(({ profile }) => profile.id));
+  const held = await store.replica.students(
+    reading,
+    pulled.map(({ profile }) => profile.id),
+  );
   const notices: Unsent[] = [];
   for (const { profile, days } of pulled) {
     for (const day of held.has(profile.id) ? days : []) {
@@ -78,8 +84,13 @@ export async function noticesOfPull(reading: Reading, store: Store, pulled: read
 /** Once a pull is through, the replica shows what became of each delivered change: most need not stay. */
 export async function reviewDelivered(reading: Reading, store: Store) {
   const delivered = store.outbox.entries.get().filter(isDelivered);
-  const records = delivered.filter((entry): entry is Unsent<RecordChange> => isRecordChange(entry.change) && !entry.resent);
-  const held = await store.replica.students(reading, records.map(({ change }) => change.studentId));
+  const records = delivered.filter(
+    (entry): entry is Unsent<RecordChange> => isRecordChange(entry.change) && !entry.resent,
+  );
+  const held = await store.replica.students(
+    reading,
+    records.map(({ change }) => change.studentId),
+  );
   const notices: Unsent[] = [];
   for (const entry of records) {
     const { studentId, date } = entry.change;

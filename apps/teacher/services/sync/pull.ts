@@ -113,7 +113,11 @@ export async function pull(parts: SyncParts): Promise<void> {
     if (protocol !== serverProtocol(store) || protocol !== values.get('feedProtocol')) {
       // What was pulled in another protocol lacks what this one tells, so all of it is fetched again.
       const startsOver = !!cursor && protocol !== (values.get('feedProtocol') ?? 1);
-      await values.setAll({ serverProtocol: protocol, feedProtocol: protocol, ...(startsOver && { cursor: undefined }) });
+      await values.setAll({
+        serverProtocol: protocol,
+        feedProtocol: protocol,
+        ...(startsOver && { cursor: undefined }),
+      });
       if (startsOver) continue;
     }
     if (page.cursor !== cursor || page.directory || page.circles.length > 0) {

@@ -9,7 +9,8 @@ import { hasSendable, nextBatch, PROTOCOL, protocolOf, serverProtocol } from './
 import { restamped } from './resend';
 
 type Result =
-  { outcome: 'applied' | 'superseded'; record?: Stamped | null } | { outcome: 'refused'; code: string; message: string };
+  | { outcome: 'applied' | 'superseded'; record?: Stamped | null }
+  | { outcome: 'refused'; code: string; message: string };
 
 const LISTS = { mark: 'attendance', recitation: 'recitations', review: 'reviews' } as const;
 type List = (typeof LISTS)[keyof typeof LISTS] | 'changes';

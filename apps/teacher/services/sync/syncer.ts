@@ -1,6 +1,6 @@
 import type { Locale } from '@tasmee/rules';
 import { api } from '../api';
-import { Unreachable } from '../failures';
+import { Refused, Unreachable } from '../failures';
 import { endCovers } from '../store';
 import { watched } from '../watched';
 import type { SyncParts } from './parts';
@@ -13,6 +13,8 @@ export interface SyncStatus {
   /** Why the last run failed, if it did. */
   failure: Error | null;
 }
+
+const TOO_MANY_REQUESTS = 429;
 
 /** Pushes, then pulls, one run at a time. */
 export class Syncer {
@@ -53,8 +55,13 @@ export class Syncer {
     endCovers(store, clock.now());
     // A pull can queue changes: after a restore, when it lifts an absence, or when the server has been updated.
     do {
-      await push(this.parts);
+      // A server that turns a whole batch away for now may still have news.
+      const refusal = await push(this.parts).catch((error: unknown) => {
+        if (error instanceof Refused && error.status === TOO_MANY_REQUESTS) return error;
+        throw error;
+      });
       await pull(this.parts);
+      if (refusal) throw refusal;
     } while (hasSendable(store));
     // It is tried again at the next sync, and is no failure of this one.
     await Promise.allSettled([this.tellLanguage()]);
