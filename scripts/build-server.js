@@ -37,6 +37,7 @@ await build({
   loader: { '.html': 'copy', '.ttf': 'file' },
   logLevel: 'warning',
 });
+await cp('apps/teacher/assets/notices.txt', 'dist/server/THIRD-PARTY-NOTICES.txt');
 await cp('lib/db/migrations', 'dist/migrations', {
   recursive: true,
   filter: (path) => !path.endsWith('_snapshot.json'),

@@ -8,10 +8,14 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// The Quran's text is an asset that is not committed. The npm scripts make it, and a store build runs none of them.
+// These two assets are not committed. The npm scripts make them, and a store build runs none of those.
 config.resolver.assetExts.push('txt');
-if (!existsSync(join(__dirname, 'assets/quran/pages.txt'))) {
-  execFileSync(process.execPath, [join(__dirname, '../../scripts/build-quran.js')], { stdio: 'inherit' });
+for (const [asset, script] of [
+  ['quran/pages.txt', 'build-quran.js'],
+  ['notices.txt', 'build-notices.js'],
+]) {
+  if (!existsSync(join(__dirname, 'assets', asset)))
+    execFileSync(process.execPath, [join(__dirname, '../../scripts', script)], { stdio: 'inherit' });
 }
 
 // The app's settings are compiled into a library's file, so a cached copy must not outlive them.

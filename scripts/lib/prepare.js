@@ -49,10 +49,24 @@ function buildQuranText() {
   );
 }
 
-/** What every task needs: the packages, and the Quran's text, which is taken from one of them. */
+function buildNotices() {
+  const assets = 'apps/teacher/assets';
+  const sources = [
+    'scripts/build-notices.js',
+    'scripts/lib/notices.js',
+    `${assets}/fonts`,
+    `${assets}/quran/NOTICE.txt`,
+  ];
+  return ifStale({ name: 'notices', inputs: [...sources, 'pnpm-lock.yaml'], output: `${assets}/notices.txt` }, () =>
+    run(['node', 'scripts/build-notices.js']),
+  );
+}
+
+/** What every task needs: the packages, their notices, and the Quran's text, which is taken from one of them. */
 export async function install() {
   await installPackages();
   await buildQuranText();
+  await buildNotices();
 }
 
 const shared = ['pnpm-lock.yaml', 'tsconfig.base.json', 'lib/rules', 'lib/contract'];
@@ -64,6 +78,7 @@ export function buildServer(exec = run) {
     'lib/db',
     'apps/server',
     'apps/teacher/assets/fonts',
+    'apps/teacher/assets/notices.txt',
     'scripts/build-server.js',
   ];
   return ifStale({ name: 'server', inputs, output: 'dist/server/tasmee.js' }, () =>
