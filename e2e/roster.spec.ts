@@ -24,7 +24,10 @@ test('30 pasted names become a circle that is ready for attendance in five taps'
   await expect(page.getByText('0/30 marked')).toBeVisible();
 });
 
-test('a file is previewed with its skipped rows, completed, and only then stored', async ({ page, server }) => {
+test('a file is previewed with what was not read, completed, and stored once though a reply is lost', async ({
+  page,
+  server,
+}) => {
   const seeded = await seedCircle(server, { students: ['Ahmad'] });
   const enrolled = () => seeded.api('GET', `/circles/${seeded.circle.id}/students`);
   await openCircle(page, seeded);
@@ -37,7 +40,12 @@ test('a file is previewed with its skipped rows, completed, and only then stored
 
   await choose('prices.csv', Buffer.from('Item,Price\nPens,3'));
   await expect(page.getByText(/No column of names was found/)).toBeVisible();
-  await choose('list.csv', Buffer.from('الاسم;الجنس;المستوى\nAhmad;ذكر;\nهند;أنثى;L2\nNoor;;\nZayd;;'));
+  await choose(
+    'list.csv',
+    Buffer.from('الاسم;الجنس;المستوى;Amount;Notes\nAhmad;ذكر\nهند;أنثى;L2;;shy\nNoor\nZayd\nHuda;F;;30'),
+  );
+  await expect(page.getByText(/Not read: .?Notes/)).toBeVisible();
+  await expect(page.getByText(/The daily amount, 30, does not fit/)).toBeVisible();
   await expect(page.getByText('Row 2: Ahmad is already in this circle.')).toBeVisible();
   await button(page, 'Leave out Zayd').tap();
   await button(page, /^هند/).tap();
@@ -49,11 +57,17 @@ test('a file is previewed with its skipped rows, completed, and only then stored
   expect(await enrolled()).toHaveLength(1);
 
   await page.getByRole('radio', { name: 'Female' }).tap();
-  await page.getByRole('radio', { name: 'Lines' }).tap();
+  await page.route('**/circles/*/students', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Add 2 students').tap();
-  await expect(button(page, 'Take attendance')).toBeVisible();
+  await expect(page.getByText(/reach the server/)).toBeVisible();
+  expect(await enrolled()).toHaveLength(3);
+
+  await page.getByRole('radio', { name: 'Lines' }).tap();
+  await button(page, 'Add 3 students').tap();
+  await expect(page.getByText('3 students added')).toBeVisible();
   expect(await enrolled()).toMatchObject([
     { name: 'Ahmad' },
+    { name: 'Huda', planType: 'lines', dailyAmount: 30 },
     { name: 'Noor', gender: 'female', levelName: 'L1', planType: 'lines', dailyAmount: 15 },
     { name: 'هند', levelName: 'L2', start: { surah: 67, ayah: 12 } },
   ]);
@@ -79,7 +93,7 @@ test('the register downloads with what was just recorded, and a refusal says why
   await page.getByRole('radio', { name: 'Hijri' }).tap();
   await page.getByRole('radio', { name: 'CSV' }).tap();
   const text = (await download()).bytes.toString();
-  expect(text).toContain(`${day()} Attendance`);
+  expect(text).toContain(` AH ${day()} Attendance`);
   expect(text).toMatch(/^Bilal,,,1,0,0,0,100,.*,Present,/m);
 
   const refusal = { code: 'not_found', message: 'Not found.' };

@@ -115,7 +115,8 @@ export function headingOf(text: string): Heading | undefined {
   if (!text || text.length > HEADING_LENGTH || /^(طالب|[أا]سماء)$/.test(text)) return undefined;
   if (SERIAL.test(text)) return { column: 'serial' };
   const inEachScript = [text.replace(/\p{Script=Arabic}/gu, ''), text.replace(/[a-z]/gi, '')];
-  for (const reading of [text, text.replace(/\(.*\)/, ''), ...inEachScript.filter((each) => /\p{L}/u.test(each))]) {
+  const readings = [text, text.replace(/\(.*\)/, ''), ...inEachScript.filter((each) => /\p{L}/u.test(each))];
+  for (const reading of new Set(readings)) {
     const words = meaningsIn(reading, WORDS);
     if (words?.length) return headingIn(words);
   }

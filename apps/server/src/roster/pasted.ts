@@ -1,3 +1,4 @@
+import { LIMITS } from '@tasmee/rules';
 import { Refusal } from '../http/refusal';
 import { bare, BULLET, NUMBERING, skipped, subheading, textOf, type Entries, type Entry, type Fields } from './entry';
 import { HEADER_WITHIN } from './header';
@@ -42,6 +43,8 @@ const partsOf = (cell: string): string[] =>
     .flatMap((part) => splitAt(/[,،](?!\p{Nd})/u, part))
     .filter(Boolean);
 
+const MOST_PARTS = 8;
+
 interface Line {
   fields: Fields;
   remarks: string[];
@@ -57,6 +60,7 @@ function lineOf({ cells }: SheetRow): Line | null {
     fields.parentContact ??= phone;
     const text = phone ? cell.replace(phone, '') : cell;
     const parts = partsOf(fields.name ? text : bare(text));
+    if (parts.length > MOST_PARTS) return null;
     const hadName = !!fields.name;
     if (!hadName && parts[0]) {
       const [name, ...after] = splitAt(PLACE_AFTER_NAME, parts[0]);
@@ -82,6 +86,8 @@ function unlistedIn(rows: SheetRow[]): (row: SheetRow) => boolean {
 }
 
 export function pastedEntries({ rows }: Sheet): Entries {
+  // Room for a subheading above every name.
+  if (rows.length > 2 * LIMITS.studentsInCircle) throw new Refusal('roster_too_many');
   const isUnlisted = unlistedIn(rows);
   const heads = (row: SheetRow) => isUnlisted(row) || isTitle(bare(textOf(row)));
   const lines = new Map(rows.filter((row) => !heads(row)).map((row) => [row, lineOf(row)]));

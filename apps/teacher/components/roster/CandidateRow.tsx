@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
@@ -46,7 +47,13 @@ export function CandidateRow({
           />
         }
       />
-      {!leftOut && !!warning && <Notice tone="warn" text={warning} />}
+      {!leftOut && !!warning && (
+        <Column style={styles.warning}>
+          <Notice tone="warn" text={warning} />
+        </Column>
+      )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ warning: { paddingBottom: 12 } });
