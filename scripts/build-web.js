@@ -55,8 +55,7 @@ async function compress(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-// The web app talks to the server that serves it, whatever address phones are given.
-await run(['npm', 'run', '--silent', 'export:web'], { cwd: app, env: { TASMEE_API_URL: undefined } });
+await run(['npm', 'run', '--silent', 'export:web'], { cwd: app });
 await rm(draft, { recursive: true, force: true });
 await cp(join(app, 'dist/web'), draft, { recursive: true, filter: (path) => !path.endsWith('metadata.json') });
 await linkOfflineSupport();

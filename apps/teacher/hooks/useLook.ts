@@ -1,3 +1,4 @@
+import { WESTERN_DIGITS } from '@tasmee/rules';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from '@/constants/palette';
@@ -5,9 +6,10 @@ import { PALETTES, type Palette } from '@/constants/palette';
 export interface Look {
   palette: Palette;
   rtl: boolean;
+  digits: string;
 }
 
-export const LookContext = createContext<Look>({ palette: PALETTES.light, rtl: false });
+export const LookContext = createContext<Look>({ palette: PALETTES.light, rtl: false, digits: WESTERN_DIGITS });
 
 export const useLook = (): Look => use(LookContext);
 

@@ -11,12 +11,24 @@ export class Refused extends Error {
   }
 }
 
+export type StorageReason =
+  | 'insecure_page'
+  | 'storage_blocked'
+  | 'other_tab'
+  | 'newer_data'
+  | 'no_room'
+  | 'damaged'
+  | 'cannot_open'
+  | 'cannot_write';
+
 /** The phone's own database could not be opened or written. */
 export class StorageFailure extends Error {
-  constructor(
-    readonly reason: 'insecure_page' | 'cannot_open' | 'newer_data' | 'cannot_write',
-    cause?: unknown,
-  ) {
+  readonly reason: StorageReason;
+
+  constructor(reason: StorageReason, cause?: unknown) {
     super(reason, { cause });
+    // SQLite's codes reach us only in its words.
+    if (/malformed|not a database/.test(String(cause))) this.reason = 'damaged';
+    else this.reason = reason === 'cannot_open' && /disk is full|quota/i.test(String(cause)) ? 'no_room' : reason;
   }
 }

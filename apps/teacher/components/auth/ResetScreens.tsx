@@ -1,15 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
+import { use } from 'react';
+import { PhoneContext } from '@/contexts/SessionContext';
+import { useConfirmReset, useRequestReset } from '@/hooks/data/useReset';
 import { useServerInfo } from '@/hooks/data/useServerInfo';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
-import { api } from '@/services/api';
 import { Field, Notice, Page, Submit, Text, toast, Vacancy } from '../kit';
 
 export function ForgotPasswordScreen() {
   const { t } = useText();
   const sendsMail = useServerInfo().data?.mail !== false;
-  const request = useMutation({ mutationFn: (body: { email: string }) => api.requestReset(body) });
+  const request = useRequestReset();
   const form = useForm({ initial: { email: '' }, schema: ({ resetBody }) => resetBody, send: request.mutateAsync });
   if (!sendsMail) {
     return (
@@ -30,18 +31,29 @@ export function ForgotPasswordScreen() {
 export function NewPasswordScreen() {
   const { t } = useText();
   const { token } = useLocalSearchParams<{ token?: string }>();
+  const hasDatabase = !!use(PhoneContext);
+  const confirm = useConfirmReset();
   const form = useForm({
     initial: { password: '' },
     toBody: ({ password }) => ({ token, password }),
     schema: ({ confirmResetBody }) => confirmResetBody,
-    async send(body) {
-      await api.confirmReset(body);
+    send: confirm.mutateAsync,
+    onDone() {
+      if (!hasDatabase) return;
       toast(t('auth.passwordChanged'));
       router.replace('/sign-in');
     },
   });
+  const frame = { kind: hasDatabase ? 'inner' : 'first', title: t('auth.resetTitle') } as const;
+  if (confirm.isSuccess && !hasDatabase) {
+    return (
+      <Page {...frame}>
+        <Vacancy icon="check" text={t('auth.passwordChangedElsewhere')} />
+      </Page>
+    );
+  }
   return (
-    <Page title={t('auth.resetTitle')} footer={<Submit form={form} />}>
+    <Page {...frame} footer={<Submit form={form} />}>
       <Field
         kind="newPassword"
         label={t('auth.newPassword')}

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { LANGUAGES, localeAfter } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { usePhone } from '@/contexts/SessionContext';
@@ -40,8 +41,8 @@ export function SignInScreen() {
           compact
           kind="soft"
           icon="globe"
-          label={t('auth.otherLanguage')}
-          onPress={() => void changeLanguage(locale === 'ar' ? 'en' : 'ar')}
+          label={LANGUAGES[localeAfter(locale)].name}
+          onPress={() => void changeLanguage(localeAfter(locale))}
         />
       </Inline>
       <Column gap={20} style={styles.middle}>

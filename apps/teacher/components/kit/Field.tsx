@@ -1,10 +1,10 @@
+import { LANGUAGES, scriptOf } from '@tasmee/rules';
 import { useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { RADIUS } from '@/constants/metrics';
 import { themed, useLook } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { typeface } from '@/services/device/fonts';
-import { hasArabic } from '@/services/i18n/bidi';
 import { RoundButton } from './Button';
 import { Column, Inline } from './Layout';
 import { Text } from './Text';
@@ -64,7 +64,7 @@ interface InputProps extends Pick<TextInputProps, 'placeholder' | 'onSubmitEditi
 export function Input({ label, value, onChange, kind = 'text', invalid, centred, disabled, ...rest }: InputProps) {
   const styles = useStyles();
   const { palette, rtl } = useLook();
-  const { t } = useText();
+  const { t, locale } = useText();
   const [revealed, setRevealed] = useState(false);
   const [focused, setFocused] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
@@ -90,7 +90,7 @@ export function Input({ label, value, onChange, kind = 'text', invalid, centred,
           kind === 'lines' && styles.tall,
           kind === 'list' && [styles.tall, styles.list],
           kind === 'message' && styles.grows,
-          typeface(centred ? 18 : 16, !!centred, value ? hasArabic(value) : rtl),
+          typeface(centred ? 18 : 16, !!centred, value ? scriptOf(value) : LANGUAGES[locale].script),
           { textAlign: centred ? 'center' : rtl ? 'right' : 'left' },
         ]}
       />

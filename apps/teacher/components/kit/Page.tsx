@@ -10,6 +10,7 @@ import { useNewSubject } from './doubleTap';
 import { AboveKeyboard, Scrolling } from './keyboard';
 import { Column, Inline } from './Layout';
 import { Box } from './plain';
+import { stylesBy } from './stylesBy';
 import { Text } from './Text';
 
 /** What every page shows under its header: the state of the sync. */
@@ -38,16 +39,18 @@ export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM
 
 export const useListPadding = () => useStyles().padding;
 
+const clearOfSides = stylesBy((inset) => ({ paddingHorizontal: inset }));
+
 export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactNode; aboveTabs?: boolean }) {
   const { title, subtitle, leading, action, banner, footer, isList, aboveTabs, wide, subject, children } = props;
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const roomy = useIsWide() && wide;
   useNewSubject(subject);
   const Ground = isList ? AboveKeyboard : Box;
   const pinned = !!footer && <Box style={styles.footer}>{footer}</Box>;
   return (
-    <Ground style={styles.page}>
+    <Ground style={[styles.page, clearOfSides(Math.max(left, right))]}>
       <Box style={[styles.column, roomy && styles.roomy, { paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }]}>
         {title !== undefined && (
           <Inline style={styles.header}>

@@ -1,4 +1,5 @@
 import type { TextProps, ViewProps } from 'react-native';
+import type { Spot } from './Spot';
 
 type Described = 'role' | 'aria-label' | 'aria-hidden' | 'children' | 'style';
 
@@ -18,5 +19,5 @@ export interface TargetProps extends Pick<ViewProps, States | 'aria-label' | 'ch
   pressed: 'fades' | 'shades';
   disabled?: boolean;
   /** A key or a screen reader presses at no point. */
-  onPress: (event?: { nativeEvent: { pageX?: number; pageY?: number } }) => void;
+  onPress: (touch: Spot | null) => void;
 }

@@ -22,8 +22,8 @@ export function Press({ label, onPress, style, covers, repeats, ...rest }: Props
       {...rest}
       aria-label={label ?? undefined}
       pressed={covers ? 'shades' : 'fades'}
-      onPress={(event) => {
-        if (!admitsTouch(event?.nativeEvent, repeats)) return;
+      onPress={(touch) => {
+        if (!admitsTouch(touch, repeats)) return;
         haptics.tap();
         onPress();
       }}

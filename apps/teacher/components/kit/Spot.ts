@@ -3,6 +3,8 @@ export interface Spot {
   y: number;
 }
 
+export const spotAt = (x = 0, y = 0): Spot | null => (x || y ? { x, y } : null);
+
 /** A finger that taps twice strays less than this, and the next control's middle is further off. */
 export const SPOT_RADIUS = 32;
 

@@ -27,8 +27,8 @@ interface Props<Item> {
   onOpen?: (item: Item) => void;
 }
 
-const NAME_WIDTH = 140;
-const FIGURE_WIDTH = 92;
+const NAME_WIDTH = 128;
+const FIGURE_WIDTH = 84;
 
 const sized = stylesBy((width) => ({ width, flexGrow: width }));
 
@@ -114,9 +114,9 @@ const useStyles = themed((palette) => ({
     backgroundColor: palette.card,
   },
   fills: { flexGrow: 1 },
-  row: { flexDirection: 'row', minHeight: TOUCH + 4, paddingHorizontal: 6 },
+  row: { flexDirection: 'row', minHeight: TOUCH + 4, paddingHorizontal: 8 },
   tinted: { backgroundColor: palette.band },
   divided: { borderTopWidth: 1, borderColor: palette.border },
-  cell: { justifyContent: 'center', paddingHorizontal: 8, paddingVertical: 2 },
+  cell: { justifyContent: 'center', paddingHorizontal: 6, paddingVertical: 4 },
   centred: { alignItems: 'center' },
 }));

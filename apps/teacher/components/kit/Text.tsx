@@ -1,26 +1,28 @@
+import { SCRIPTS, scriptOf, type Script } from '@tasmee/rules';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { TYPE } from '@/constants/metrics';
 import type { Palette } from '@/constants/palette';
 import { themed, useLook } from '@/hooks/useLook';
-import { typeface } from '@/services/device/fonts';
-import { hasArabic } from '@/services/i18n/bidi';
+import { lineHeightOf, typeface } from '@/services/device/fonts';
+import { keepNumbersInOrder } from '@/services/i18n/bidi';
+import { inDigits } from '@/services/i18n/format';
 import { Words } from './plain';
 import type { WordsProps } from './PlainProps';
 
 export type Variant = keyof typeof TYPE;
 
-const setIn = (arabic: boolean) =>
+const setIn = (script: Script) =>
   StyleSheet.create(
     Object.fromEntries(
       Object.entries(TYPE).map(([variant, { size, bold }]) => [
         variant,
-        { ...typeface(size, bold, arabic), lineHeight: Math.round(size * (arabic ? 1.65 : 1.35)) },
+        { ...typeface(size, bold, script), lineHeight: lineHeightOf(size, script) },
       ]),
     ) as Record<Variant, TextStyle>,
   );
 
-const SCRIPTS = { arabic: setIn(true), latin: setIn(false) };
+const SETTINGS = Object.fromEntries((Object.keys(SCRIPTS) as Script[]).map((script) => [script, setIn(script)]));
 
 export const useColours = themed(
   (palette) =>
@@ -48,16 +50,21 @@ interface Props extends WordsProps {
   children: ReactNode;
 }
 
-export function Text({ variant = 'body', colour = 'ink', centred, fills, style, ...rest }: Props) {
-  const { rtl } = useLook();
+export function Text({ variant = 'body', colour = 'ink', centred, fills, style, children, ...rest }: Props) {
+  const { rtl, digits } = useLook();
   const colours = useColours();
   const direction = rtl ? 'rtl' : 'ltr';
-  const script = typeof rest.children === 'string' && hasArabic(rest.children) ? SCRIPTS.arabic : SCRIPTS.latin;
+  const given = typeof children === 'string' || typeof children === 'number' ? String(children) : null;
+  // What may be copied, such as a code or a link, keeps its own digits.
+  const text = given && keepNumbersInOrder(rest.selectable ? given : inDigits(given, digits), rtl);
+  const setting = SETTINGS[scriptOf(text ?? '')]!;
   const width = fills ? layout.fills : layout.shrinks;
   return (
     <Words
       {...rest}
-      style={[script[variant], colours[colour], layout[direction], width, centred && layout.centred, style]}
-    />
+      style={[setting[variant], colours[colour], layout[direction], width, centred && layout.centred, style]}
+    >
+      {text ?? children}
+    </Words>
   );
 }

@@ -25,8 +25,7 @@ function shieldFor(ms: number) {
 }
 
 /** False for the second touch of a double tap. A control that `repeats` leaves its own spot live. */
-export function admitsTouch({ pageX: x = 0, pageY: y = 0 } = {}, repeats = false): boolean {
-  const touch = x || y ? { x, y } : null;
+export function admitsTouch(touch: Spot | null, repeats = false): boolean {
   if (touch && shield.stops(touch)) return false;
   lastTouch = touch;
   shieldedUntil = 0;

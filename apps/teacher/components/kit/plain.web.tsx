@@ -4,6 +4,7 @@ import type { AriaRole } from 'react';
 import { StyleSheet } from 'react-native';
 import './plain.css';
 import type { BoxProps, TargetProps, WordsProps } from './PlainProps';
+import { spotAt } from './Spot';
 import { stylesBy } from './stylesBy';
 import { useDomStyle } from './useDomStyle';
 
@@ -12,7 +13,14 @@ export function Box({ style, role, ...rest }: BoxProps) {
 }
 
 export function Target({ style, pressed, onPress, ...rest }: TargetProps) {
-  return <button {...rest} type="button" onClick={onPress} {...useDomStyle(`box target ${pressed}`, style)} />;
+  return (
+    <button
+      {...rest}
+      type="button"
+      onClick={({ clientX, clientY }) => onPress(spotAt(clientX, clientY))}
+      {...useDomStyle(`box target ${pressed}`, style)}
+    />
+  );
 }
 
 const clamped = stylesBy((lines) => ({ WebkitLineClamp: lines }) as object);

@@ -6,7 +6,8 @@ disc.hidden = true;
 disc.style.padding = `${SPOT_RADIUS}px`;
 // A field that the first touch brought up keeps its focus.
 disc.addEventListener('mousedown', (event) => event.preventDefault());
-document.body.append(disc);
+// The body moves with Safari's keyboard, and a touch's point does not.
+document.documentElement.append(disc);
 
 /** A clear disc over the page, so that the touch reaches nothing, not even a field. */
 export const shield: Shield = {

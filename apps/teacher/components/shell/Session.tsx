@@ -1,13 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { Directory } from '@tasmee/contract';
-import { SplashScreen } from 'expo-router';
+import { SplashScreen, usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccountContext, DirectoryContext, PhoneContext, type FacilityDirectory } from '@/contexts/SessionContext';
 import { followStore, queryClient } from '@/hooks/data/queryClient';
 import { useWatched } from '@/hooks/data/useWatched';
+import { askToKeepStorage } from '@/services/device/storage';
 import type { Phone } from '@/services/session/phone';
 import { starting } from '@/services/session/start';
-import { askToKeepStorage } from '@/services/store/open';
 import { keepInSync } from '@/services/sync/triggers';
 import { watched } from '@/services/watched';
 import { BannerContext } from '../kit/Page';
@@ -41,6 +41,11 @@ function SignedInState({ phone, children }: { phone: Phone; children: ReactNode 
   );
 }
 
+/** A reset link opens in a tab of its own, while the app's tab holds the database. */
+function Unstarted({ error, children }: { error: unknown; children: ReactNode }) {
+  return usePathname() === '/reset-password' ? <Appearance>{children}</Appearance> : <Breakdown error={error} />;
+}
+
 void SplashScreen.preventAutoHideAsync();
 
 /** Opens the phone's database, and provides whoever is signed in there. */
@@ -51,12 +56,15 @@ export function Session({ children }: { children: ReactNode }) {
   }, []);
 
   if (!started) return null;
-  if (!started.phone) return <Breakdown error={started.error} />;
   return (
     <QueryClientProvider client={queryClient}>
-      <PhoneContext value={started.phone}>
-        <SignedInState phone={started.phone}>{children}</SignedInState>
-      </PhoneContext>
+      {started.phone ? (
+        <PhoneContext value={started.phone}>
+          <SignedInState phone={started.phone}>{children}</SignedInState>
+        </PhoneContext>
+      ) : (
+        <Unstarted error={started.error}>{children}</Unstarted>
+      )}
     </QueryClientProvider>
   );
 }

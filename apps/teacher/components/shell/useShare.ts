@@ -1,14 +1,14 @@
 import { useText } from '@/hooks/useText';
-import { copyText, shareText } from '@/services/device/share';
+import { copyText, shareText, type Handover } from '@/services/device/share';
 import { toast } from '../kit';
 
 /** Sharing and copying, each saying how it went. */
 export function useShare() {
   const { t, failure } = useText();
-  const copied = () => toast(t('common.copied'));
-  const failed = (error: unknown) => toast(failure(error), { failed: true });
-  return {
-    share: (text: string) => void shareText(text).then((how) => (how === 'copied' ? copied() : undefined), failed),
-    copy: (text: string) => void copyText(text).then(copied, failed),
-  };
+  const report = (handover: Promise<Handover>) =>
+    void handover.then(
+      (how) => (how === 'copied' || how === 'notCopied') && toast(t(`common.${how}`), { failed: how === 'notCopied' }),
+      (error: unknown) => toast(failure(error), { failed: true }),
+    );
+  return { share: (text: string) => report(shareText(text)), copy: (text: string) => report(copyText(text)) };
 }

@@ -16,5 +16,5 @@ export const auth = {
   passwordChanged: 'Password changed. Sign in with the new one.',
   demo: 'Demo: nothing here is kept once the server stops.',
   enterDemo: 'Enter the demo',
-  otherLanguage: 'العربية',
+  passwordChangedElsewhere: 'Your password is changed. Close this page, and sign in with it in the app.',
 };

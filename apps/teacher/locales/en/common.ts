@@ -10,6 +10,7 @@ export const common = {
   share: 'Share',
   copy: 'Copy',
   copied: 'Copied',
+  notCopied: 'Not copied: this device did not allow it.',
   choose: 'Choose',
   continue: 'Continue',
   none: 'None',
@@ -29,10 +30,19 @@ export const common = {
   unreachable: "Can't reach the server",
   unexpected: 'Something went wrong. Your saved records are safe.',
   insecure_page: 'This browser keeps records only for https addresses. Open Tasmee at its https address.',
-  cannot_open:
-    'The records on this device could not be opened. If Tasmee is open in another tab, close that tab and try again.',
+  cannot_open: 'The records on this device could not be opened. Close Tasmee and open it again, or restart the device.',
+  other_tab: 'Tasmee is open in another tab. Carry on there, or close that tab and try again.',
+  storage_blocked:
+    'This browser will not store records. Open Tasmee outside private browsing, in an up-to-date browser that allows site data.',
+  no_room: 'This device has no room for the records. Free some space and try again.',
+  damaged:
+    "The records on this device are damaged. Those already sent are safe: clear the app's data and sign in again to get them back. Unsent ones will be lost.",
   newer_data: 'The records on this device are from a newer version of Tasmee. Update the app to open them.',
   cannot_write: 'Not saved: this device could not store it. Free some space and try again.',
+  mayClear: 'This browser may clear records that are not yet sent. Install Tasmee to keep them.',
+  installSteps:
+    "In the browser's menu or Share button, choose Add to Home Screen. The app may ask you to sign in again, so finish syncing here first.",
+  install: 'Install',
   missingTitle: 'Not available',
   missing: 'This is no longer here, or is out of your reach.',
   goHome: 'Go to Home',

@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { SCRIPTS, type Script } from '@tasmee/rules';
 import { loadAsync } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
@@ -11,8 +12,14 @@ export const loadFonts = (): Promise<void> =>
     'Naskh-Bold': require('@/assets/fonts/NotoNaskhArabic-Bold.ttf'),
   });
 
-/** A phone takes one family for a run of text. Naskh draws small, so it is set larger. */
-export const typeface = (size: number, bold: boolean, arabic: boolean): TextStyle => ({
-  fontFamily: `${arabic ? 'Naskh' : 'Inter'}-${bold ? 'Bold' : 'Regular'}`,
-  fontSize: arabic ? size * 1.12 : size,
+/** A phone takes one family for a run of text. */
+export const typeface = (size: number, bold: boolean, script: Script): TextStyle => ({
+  fontFamily: `${SCRIPTS[script].font}-${bold ? 'Bold' : 'Regular'}`,
+  fontSize: size * SCRIPTS[script].scale,
 });
+
+/** iOS cuts off what a font draws above a line shorter than its own. */
+export function lineHeightOf(size: number, script: Script): number {
+  const { lineHeight, glyphHeight, scale } = SCRIPTS[script];
+  return Math.max(Math.round(size * lineHeight), Math.ceil(size * scale * glyphHeight));
+}

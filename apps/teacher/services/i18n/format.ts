@@ -1,4 +1,4 @@
-import { toHijri, weekdayOf, type Day, type Locale, type PlanType } from '@tasmee/rules';
+import { LANGUAGES, toHijri, weekdayOf, WESTERN_DIGITS, type Day, type Locale, type PlanType } from '@tasmee/rules';
 import { isolate } from './bidi';
 import type { Translate } from './translate';
 
@@ -8,6 +8,9 @@ export const plainNumber = (value: number): string => String(Math.round(value * 
 /** Rounded down, so that nearly there never reads 100%. */
 export const percent = (value: number): string => `${Math.floor(value)}%`;
 
+export const inDigits = (text: string, digits: string): string =>
+  digits === WESTERN_DIGITS ? text : text.replace(/\d/g, (digit) => digits[Number(digit)]!);
+
 /** Ways to write figures and days. Days are taken apart as text, so no time zone can move them. */
 export function formatsFor(t: Translate, locale: Locale) {
   const pick = (key: Parameters<Translate>[0], index: number) => t(key).split(',')[index] ?? '';
@@ -15,7 +18,7 @@ export function formatsFor(t: Translate, locale: Locale) {
   const month = (number: number) => pick('calendar.months', number - 1);
   const hijriMonth = (number: number) => pick('calendar.hijriMonths', number - 1);
   const dayAndMonth = (day: Day) => `${Number(day.slice(8))} ${month(Number(day.slice(5, 7)))}`;
-  const comma = locale === 'ar' ? '، ' : ', ';
+  const { comma } = LANGUAGES[locale];
   return {
     weekday,
     shortWeekday: (index: number) => pick('calendar.shortWeekdays', index),

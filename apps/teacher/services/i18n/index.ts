@@ -1,14 +1,13 @@
-import './plural-rules';
-import type { Locale } from '@tasmee/rules';
+import { localeOf, type Locale } from '@tasmee/rules';
 import { createInstance } from 'i18next';
 import { deviceLanguage } from '../device/language';
 
 export const i18n = createInstance();
 void i18n.init({ lng: 'en', fallbackLng: false, resources: {}, initAsync: false });
 
-export const currentLocale = (): Locale => (i18n.language === 'ar' ? 'ar' : 'en');
+export const currentLocale = (): Locale => localeOf(i18n.language);
 
-export const phoneLocale = (): Locale => (deviceLanguage() === 'ar' ? 'ar' : 'en');
+export const phoneLocale = (): Locale => localeOf(deviceLanguage());
 
 const LOADERS = { ar: () => import('@/locales/ar'), en: () => import('@/locales/en') };
 

@@ -1,9 +1,12 @@
 import { phrase } from '@tasmee/contract/problems';
+import { LOCALES } from '@tasmee/rules';
 import { genderedWords } from './gendered-words';
 
 // Each check takes texts by their whole key, such as `units.pages_few`, and gives a line for each fault.
 
-const FORMS = { en: ['one', 'other'], ar: ['zero', 'one', 'two', 'few', 'many', 'other'] };
+const FORMS = Object.fromEntries(
+  LOCALES.map((locale) => [locale, new Intl.PluralRules(locale).resolvedOptions().pluralCategories]),
+);
 const PAIR = /\[([^|\]]*)\|([^\]]*)\]|<([^|>]*)\|([^>]*)>/g;
 
 // A problem's key has no dot, and no plurals whatever it ends in.
@@ -12,7 +15,7 @@ const stemsOf = (keys) => [...new Set(keys.map(stemOf))];
 const placeholders = (text) => [...new Set(text.match(/\{\w+\}/g))].sort();
 
 export function missingTexts(texts) {
-  const keys = [...Object.keys(texts.en), ...Object.keys(texts.ar)];
+  const keys = Object.values(texts).flatMap(Object.keys);
   const plurals = stemsOf(keys.filter((key) => key !== stemOf(key)));
   return stemsOf(keys).flatMap((stem) =>
     Object.entries(FORMS).flatMap(([language, forms]) =>
