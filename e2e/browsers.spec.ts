@@ -125,3 +125,11 @@ test.describe('in Arabic', () => {
     await expect(input(page, /وسيلة التواصل/)).toHaveCSS('direction', 'ltr');
   });
 });
+
+test("an invite's link fills in its code, for a teacher who signs in first", async ({ page, server }) => {
+  const { facility } = await seedCircle(server);
+  await page.goto(`/app/invite?code=${facility.inviteCode}`);
+  await tap(page, 'Continue');
+  await signIn(page, await seedTeacher(server));
+  await expect(input(page, 'Invite code')).toHaveValue(facility.inviteCode);
+});

@@ -8,6 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
 import { Button, Column, Emblem, FailureNotice, Field, Inline, Notice, Page, Submit, Text } from '../kit';
+import { ServerButton } from './InviteScreen';
 
 function DemoEntry() {
   const { t } = useText();
@@ -62,6 +63,7 @@ export function SignInScreen() {
           <Submit form={form} label={t('auth.signIn')} />
           <Button kind="outline" label={t('auth.createAccount')} onPress={() => router.push('/create-account')} />
           <Button kind="bare" compact label={t('auth.forgot')} onPress={() => router.push('/forgot-password')} />
+          <ServerButton />
         </Column>
       </Column>
     </Page>

@@ -6,6 +6,7 @@ import { AccountContext, DirectoryContext, PhoneContext, type FacilityDirectory 
 import { followStore, queryClient } from '@/hooks/data/queryClient';
 import { useWatched } from '@/hooks/data/useWatched';
 import { askToKeepStorage } from '@/services/device/storage';
+import { waitingCode } from '@/services/invite';
 import type { Phone } from '@/services/session/phone';
 import { starting } from '@/services/session/start';
 import { keepInSync } from '@/services/sync/triggers';
@@ -30,9 +31,14 @@ function SignedInState({ phone, children }: { phone: Phone; children: ReactNode 
     return () => stops.forEach((stop) => stop());
   }, [account]);
 
+  const isMember = hasFacility(directory);
+  useEffect(() => {
+    if (isMember) void waitingCode.set(null);
+  }, [isMember]);
+
   return (
     <AccountContext value={account}>
-      <DirectoryContext value={hasFacility(directory) ? directory : null}>
+      <DirectoryContext value={isMember ? directory : null}>
         <BannerContext value={account && <SyncBanner />}>
           <Appearance gender={directory?.teacher.gender}>{children}</Appearance>
         </BannerContext>

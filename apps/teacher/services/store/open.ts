@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { databaseName } from '../api/address';
 import { claimStorage, whyStorageFailed } from '../device/storage';
 import { StorageFailure } from '../failures';
 import { openLocalDatabase, type LocalDatabase } from './database';
@@ -7,7 +8,7 @@ import { openLocalDatabase, type LocalDatabase } from './database';
 export async function openPhoneDatabase(): Promise<LocalDatabase> {
   if (Platform.OS === 'web' && !window.isSecureContext) throw new StorageFailure('insecure_page');
   try {
-    const database = await openLocalDatabase(await openDatabaseAsync('tasmee.db'));
+    const database = await openLocalDatabase(await openDatabaseAsync(databaseName()));
     claimStorage();
     return database;
   } catch (error) {

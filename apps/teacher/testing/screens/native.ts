@@ -15,7 +15,25 @@ jest.mock('expo-constants', () => {
   };
 });
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// The library's own code for browsers, over Node's Web Crypto.
+jest.mock('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES', () =>
+  jest.requireActual('../../../../node_modules/expo-crypto/build/aes/ExpoCryptoAES.web'),
+);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  const getItem = (name) => items.get(name) ?? null;
+  return {
+    getItem,
+    getItemAsync: async (name) => getItem(name),
+    setItemAsync: async (name, value) => void items.set(name, value),
+    deleteItemAsync: async (name) => void items.delete(name),
+  };
+});
 
 jest.mock('expo-network', () => {
   const state = { type: 'WIFI', isConnected: true, isInternetReachable: true };
