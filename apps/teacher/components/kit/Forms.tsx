@@ -44,15 +44,26 @@ export function useLeaving() {
   return { lowerGuard, leave };
 }
 
+interface GuardProps {
+  dirty: boolean;
+  leaving: ReturnType<typeof useLeaving>;
+  /** For a screen that keeps its changes somewhere until then. */
+  onDiscard?: () => void;
+}
+
 /** Asks before a screen with unsaved changes is left. */
-export function LeaveGuard({ dirty, leaving }: { dirty: boolean; leaving: ReturnType<typeof useLeaving> }) {
+export function LeaveGuard({ dirty, leaving, onDiscard }: GuardProps) {
   const { t } = useText();
   const { lowerGuard, leave } = leaving;
   const [lowered, setLowered] = useState(false);
   // Raising the guard redraws every navigator, so the change that raises it is shown first.
   const guarded = useDeferredValue(dirty) && dirty && !lowered;
   const allow = usePreventRemove(guarded, ({ repeat }) => {
-    void mayDiscard(t).then((discard) => discard && leave(repeat));
+    void mayDiscard(t).then((discard) => {
+      if (!discard) return;
+      onDiscard?.();
+      leave(repeat);
+    });
   });
   useImperativeHandle(lowerGuard, () => () => {
     setLowered(true);

@@ -23,7 +23,7 @@ export const auth = {
   server: 'الخادم: {host}',
   yourServer: 'خادم مركزك',
   inviteLink: 'رابط الدعوة',
-  inviteLinkHint: 'الرابط الذي أرسله مركزك، أو عنوان خادمه.',
+  inviteLinkHint: 'الرابط الوارد من مركزك، أو عنوان خادمه.',
   badInvite: 'هذا ليس رابط دعوة ولا عنوان https. يُطلب الرابط من المركز.',
   signOutFirst: 'هذا الرابط لخادم آخر. يلزم تسجيل الخروج من الإعدادات ثم فتحه من جديد.',
   useServer: 'استخدام {host}؟',

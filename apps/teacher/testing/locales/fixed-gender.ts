@@ -13,6 +13,7 @@ export const FIXED_GENDER = {
   female_admin_needed: WOMEN_ONLY,
   man_in_womens_branch: WOMEN_ONLY,
   man_on_staff: WOMEN_ONLY,
+  man_supervises_women: WOMEN_ONLY,
   row_females_only: ONE_GENDER,
   row_males_only: ONE_GENDER,
   same_gender: BOTH,
