@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { LANGUAGES, localeAfter } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { usePhone } from '@/contexts/SessionContext';
@@ -7,6 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
 import { Button, Column, Emblem, FailureNotice, Field, Inline, Notice, Page, Submit, Text } from '../kit';
+import { ServerButton } from './InviteScreen';
 
 function DemoEntry() {
   const { t } = useText();
@@ -40,8 +42,8 @@ export function SignInScreen() {
           compact
           kind="soft"
           icon="globe"
-          label={t('auth.otherLanguage')}
-          onPress={() => void changeLanguage(locale === 'ar' ? 'en' : 'ar')}
+          label={LANGUAGES[localeAfter(locale)].name}
+          onPress={() => void changeLanguage(localeAfter(locale))}
         />
       </Inline>
       <Column gap={20} style={styles.middle}>
@@ -61,6 +63,7 @@ export function SignInScreen() {
           <Submit form={form} label={t('auth.signIn')} />
           <Button kind="outline" label={t('auth.createAccount')} onPress={() => router.push('/create-account')} />
           <Button kind="bare" compact label={t('auth.forgot')} onPress={() => router.push('/forgot-password')} />
+          <ServerButton />
         </Column>
       </Column>
     </Page>
