@@ -1,23 +1,18 @@
-import { router } from 'expo-router';
-import { useStudent } from '@/hooks/data/useStudents';
+import { useCircleState, useStudent } from '@/hooks/data/useStudents';
 import { useText } from '@/hooks/useText';
-import { awaitsAttendance, type Unsent } from '@/services/store/unsent';
+import { standingVersion } from '@/services/records/as-changes';
+import { isPending, type Unsent } from '@/services/store/unsent';
 import { STATUS_LOOKS } from '../attendance/statuses';
-import { Button, Card, Chip, Column, Hairline, Inline, Notice, RoundButton, Text } from '../kit';
+import { Card, Chip, Column, Hairline, Inline, Notice, RoundButton, Text } from '../kit';
 import { useShare } from '../shell/useShare';
-import { useSaveText } from './useSaveText';
-import { useUnsentActions } from './useUnsentActions';
+import { Remedies } from './Remedies';
+import { useChangeText } from './useChangeText';
+import { oneDayOf, useSaveText } from './useSaveText';
 
-function Record({ entry }: { entry: Unsent }) {
-  const lines = useSaveText().content(entry);
-  return entry.kind === 'mark' ? (
-    <Inline>
-      <Text fills>{entry.student.name}</Text>
-      <Chip label={lines.join()} {...STATUS_LOOKS[entry.record.status]} />
-    </Inline>
-  ) : (
+function Lines({ heading, lines }: { heading?: string; lines: string[] }) {
+  return (
     <Column gap={2}>
-      <Text>{entry.student.name}</Text>
+      {!!heading && <Text variant="control">{heading}</Text>}
       {lines.map((line, index) => (
         <Text key={index} variant="detail" colour="quiet">
           {line}
@@ -27,67 +22,78 @@ function Record({ entry }: { entry: Unsent }) {
   );
 }
 
-function Remedies({ save, first }: { save: Unsent[]; first: Unsent }) {
+function BothVersions({ entry: { change, student, circleId } }: { entry: Unsent }) {
   const { t } = useText();
-  const actions = useUnsentActions();
-  const student = useStudent(first.student.id);
-  const about = first.student.gender;
-  const params = `?date=${first.date}` as const;
-  const fix = student && {
-    label: t('sync.fix'),
-    onPress: () =>
-      router.push(
-        first.kind === 'mark'
-          ? `/circle/${student.circleId}/attendance${params}`
-          : `/student/${student.id}/recite${params}`,
-      ),
-  };
+  const linesOf = useChangeText();
+  const standing = standingVersion(change, useStudent(student?.id ?? '')?.state, useCircleState(circleId));
   return (
-    <Inline wraps>
-      {student && awaitsAttendance(first) && (
-        <>
-          <Button
-            compact
-            label={t('attendance.arrivedLate', { about })}
-            onPress={() => actions.attend(first, 'late')}
-          />
-          <Button
-            compact
-            label={t('attendance.markPresent', { about })}
-            onPress={() => actions.attend(first, 'present')}
-          />
-        </>
-      )}
-      {fix && <Button compact kind="soft" {...fix} />}
-      {first.delivery.state === 'refused' ? (
-        <>
-          <Button compact kind="soft" label={t('sync.retry')} onPress={() => actions.retry(save)} />
-          <Button compact kind="danger" label={t('sync.discard')} onPress={() => void actions.discard(save)} />
-        </>
-      ) : (
-        <Button compact kind="soft" label={t('sync.dismiss')} onPress={() => actions.dismiss(save)} />
-      )}
-    </Inline>
+    <Column gap={8}>
+      <Lines heading={t('sync.yours')} lines={linesOf(change, student)} />
+      {standing && <Lines heading={t('sync.standing')} lines={linesOf(standing, student)} />}
+    </Column>
   );
 }
 
-/** One save's records that share a state. Records with the same reason are listed together, above it. */
+/** `label` says whose it is, or of which day, where the entry before it does not. */
+function Entry({ entry, label }: { entry: Unsent; label: string }) {
+  const { change, student, delivery } = entry;
+  const lines = useChangeText()(change, student);
+  if (change.type === 'mark' && !change.deleted && delivery.state !== 'superseded') {
+    return (
+      <Inline>
+        <Text fills>{label}</Text>
+        <Chip label={lines.join()} {...STATUS_LOOKS[change.status!]} />
+      </Inline>
+    );
+  }
+  return (
+    <Column gap={2}>
+      {!!label && <Text>{label}</Text>}
+      {delivery.state === 'superseded' ? <BothVersions entry={entry} /> : <Lines lines={lines} />}
+    </Column>
+  );
+}
+
+/** Entries with the same reason are listed together, above it. */
+function Entries({ save }: { save: Unsent[] }) {
+  const { format } = useText();
+  const reasons = save.map(useSaveText().reason);
+  const isOneDay = oneDayOf(save) !== null;
+  const labelOf = (entry?: Unsent) =>
+    format.line(entry?.student?.name, entry && !isOneDay && format.dayName(entry.change.date));
+  return [...new Set(reasons)].map((reason) => (
+    <Column key={reason} gap={8}>
+      {save
+        .filter((_, index) => reasons[index] === reason)
+        .map((entry, index, group) => (
+          <Entry
+            key={entry.key}
+            entry={entry}
+            label={labelOf(entry) === labelOf(group[index - 1]) ? '' : labelOf(entry)}
+          />
+        ))}
+      {!!reason && <Notice tone={save[0]!.delivery.state === 'refused' ? 'bad' : 'calm'} text={reason} />}
+    </Column>
+  ));
+}
+
+/** One save's changes that share a state. */
 export function SaveCard({ save }: { save: Unsent[] }) {
-  const { t } = useText();
+  const { t, format } = useText();
   const words = useSaveText();
   const { share } = useShare();
   const first = save[0]!;
-  const { state } = first.delivery;
-  const { title, day } = words.heading(first);
-  const reasons = save.map(words.reason);
+  const day = oneDayOf(save);
   return (
     <Card>
       <Inline>
         <Column fills gap={0}>
-          <Text variant="strong">{title}</Text>
-          <Text variant="detail" colour="quiet">
-            {day}
-          </Text>
+          <Text variant="strong">{words.title(first)}</Text>
+          {day && (
+            <Text variant="detail" colour="quiet">
+              {format.dayName(day)}
+            </Text>
+          )}
         </Column>
         <RoundButton
           kind="bare"
@@ -97,13 +103,12 @@ export function SaveCard({ save }: { save: Unsent[] }) {
         />
       </Inline>
       <Hairline />
-      {[...new Set(reasons)].map((reason) => (
-        <Column key={reason} gap={8}>
-          {save.map((entry, index) => reasons[index] === reason && <Record key={entry.student.id} entry={entry} />)}
-          {!!reason && <Notice tone={state === 'refused' ? 'bad' : 'calm'} text={reason} />}
-        </Column>
-      ))}
-      {state !== 'pending' && <Remedies save={save} first={first} />}
+      {first.resent && isPending(first) ? (
+        <Lines heading={first.student?.name} lines={[t('sync.resent', { count: save.length })]} />
+      ) : (
+        <Entries save={save} />
+      )}
+      {!isPending(first) && <Remedies save={save} />}
     </Card>
   );
 }

@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SHADOW, SIDE } from '@/constants/metrics';
 import { toneColours } from '@/constants/palette';
+import { useAccount } from '@/contexts/SessionContext';
 import { useServerInfo } from '@/hooks/data/useServerInfo';
 import { useSyncIsSlow, useSyncStatus, useUnsent } from '@/hooks/data/useSync';
 import { themed, useLook } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
-import { countSaves, inState, isUnsynced } from '@/services/store/unsent';
+import { countSaves, isOverruled, isPending, isRefused, isUnsynced } from '@/services/store/unsent';
+import { hindranceTo } from '@/services/sync/queue';
 import { Box, Icon, Inline, Press, Text } from '../kit';
 
 /**
@@ -19,19 +21,22 @@ export function SyncBanner() {
   const { t, format, failure: wordsFor } = useText();
   const { failure } = useSyncStatus();
   const slow = useSyncIsSlow();
+  const { store } = useAccount();
   const entries = useUnsent();
   const demo = useServerInfo().data?.demo;
 
   const count = countSaves(entries.filter(isUnsynced));
-  const refused = countSaves(inState(entries, 'refused'));
-  const superseded = countSaves(inState(entries, 'superseded'));
+  const refused = countSaves(entries.filter(isRefused));
+  const superseded = countSaves(entries.filter(isOverruled));
+  const needsUpdate = entries.some((entry) => isPending(entry) && hindranceTo(store, entry) === 'older_server');
   const unsynced = count > 0 && t('sync.unsynced', { count });
   const trouble = format.line(
     refused > 0 && t('sync.refusedCount', { count: refused }),
     superseded > 0 && t('sync.supersededCount', { count: superseded }),
+    needsUpdate && t('sync.serverNeedsUpdate'),
     failure && wordsFor(failure),
   );
-  const tone = refused > 0 ? 'bad' : failure ? 'warn' : 'calm';
+  const tone = refused > 0 ? 'bad' : failure || needsUpdate ? 'warn' : 'calm';
   const { ink, wash } = toneColours(palette, tone);
   const spinner = <ActivityIndicator aria-label={t('sync.syncing')} size="small" color={ink} />;
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '@/contexts/SessionContext';
 import { useSyncStatus, useUnsent } from '@/hooks/data/useSync';
 import { useText } from '@/hooks/useText';
-import { countSaves, groupSaves, inState, saveOf, type Delivery, type Unsent } from '@/services/store/unsent';
+import { countSaves, groupSaves, type Unsent } from '@/services/store/unsent';
 import { Button, Inline, List, Notice, Page, RoundButton, Section, Text, Vacancy } from '../kit';
 import { BannerContext } from '../kit/Page';
 import { useShare } from '../shell/useShare';
@@ -10,10 +10,9 @@ import { SaveCard } from './SaveCard';
 import { useSaveText } from './useSaveText';
 import { useUnsentActions } from './useUnsentActions';
 
-type State = Delivery['state'];
-
 /** What needs the teacher comes first. */
-const STATES: State[] = ['refused', 'superseded', 'pending'];
+const STATES = ['refused', 'superseded', 'uncounted', 'pending'] as const;
+type State = (typeof STATES)[number];
 
 function StateHeading({ state, entries }: { state: State; entries: Unsent[] }) {
   const { t } = useText();
@@ -30,9 +29,14 @@ function StateHeading({ state, entries }: { state: State; entries: Unsent[] }) {
           <Button compact kind="outline" label={t('sync.discardAll')} onPress={() => void actions.discard(entries)} />
         </Inline>
       )}
-      {several && state === 'superseded' && (
+      {several && (state === 'superseded' || state === 'uncounted') && (
         <Inline>
-          <Button compact kind="outline" label={t('sync.dismissAll')} onPress={() => actions.dismiss(entries)} />
+          <Button
+            compact
+            kind="outline"
+            label={t('sync.dismissAll')}
+            onPress={() => void actions.dismissAll(entries)}
+          />
         </Inline>
       )}
     </Section>
@@ -48,9 +52,9 @@ export function UnsyncedScreen() {
   const { share } = useShare();
 
   const rows = STATES.flatMap((state) => {
-    const entries = inState(unsent, state);
+    const entries = unsent.filter(({ delivery }) => delivery.state === state);
     if (entries.length === 0) return [];
-    const saves = groupSaves(entries).map((save) => ({ key: `${state} ${saveOf(save[0]!)}`, state, entries: save }));
+    const saves = groupSaves(entries).map((save) => ({ key: `${state} ${save[0]!.save}`, state, entries: save }));
     return [{ key: state, state, entries }, ...saves];
   });
   const shareAll = () => share(groupSaves(unsent).map(words.asMessage).join('\n\n'));

@@ -1,60 +1,73 @@
 import { isProblemKey } from '@tasmee/contract/problems';
-import { blankDay, stampDay, stampTime } from '@tasmee/rules';
-import { useAccount, usePhone } from '@/contexts/SessionContext';
+import { stampDay, stampTime, type Change, type Stamped } from '@tasmee/rules';
+import { useAccount } from '@/contexts/SessionContext';
 import { useWatched } from '@/hooks/data/useWatched';
-import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import { isolate } from '@/services/i18n/bidi';
 import { staffName } from '@/services/records/people';
 import type { Unsent } from '@/services/store/unsent';
+import { hindranceTo } from '@/services/sync/queue';
+import { useChangeText } from './useChangeText';
 
 /** Unsent saves in words, from the entries alone: their students may be out of reach. */
 export function useSaveText() {
   const { t, format, locale, problem } = useText();
-  const words = useRecordText();
-  const { clock } = usePhone();
-  const { store } = useAccount();
+  const linesOf = useChangeText();
+  const { store, clock } = useAccount();
   const directory = useWatched(store.directory);
+  const circleName = ({ circleId }: Unsent) => directory?.circles.find(({ id }) => id === circleId)?.name;
 
-  function heading({ kind, date, student }: Unsent) {
-    const circle = directory?.circles.find(({ id }) => id === student.circleId);
-    const what = t(kind === 'mark' ? 'attendance.title' : 'recitation.title');
-    return { title: format.line(what, circle?.name), day: format.dayName(date) };
+  function title(entry: Unsent) {
+    const type: Change['type'] = entry.resent ? 'reinstate' : entry.change.type;
+    const isHearing = type === 'recitation' || type === 'review';
+    const key = type === 'mark' ? 'attendance.title' : isHearing ? 'recitation.title' : (`sync.title_${type}` as const);
+    return format.line(t(key, { about: entry.student?.gender }), circleName(entry));
   }
 
-  function content(entry: Unsent): string[] {
-    const { student, date } = entry;
-    if (entry.kind === 'mark') return [t(`attendance.${entry.record.status}`, { about: student.gender })];
-    const { record } = entry;
-    if (record.deleted) return [t('sync.removed')];
-    const { title, detail, reviews } = words.result(record, blankDay(date), student);
-    const { mistakes, hesitations } = record;
-    const slips = mistakes + hesitations > 0 ? t('sync.slips', { mistakes, hesitations }) : '';
-    return [format.line(title, detail), slips, ...reviews, isolate(record.note, locale)].filter(Boolean);
+  function versionBy({ teacherId, editedAt }: Stamped) {
+    const local = clock.stamp(stampTime(editedAt));
+    return {
+      isOwn: teacherId === store.teacherId,
+      name: (directory && staffName(directory, teacherId)) ?? t('common.formerTeacher'),
+      when: format.list([format.dayAndMonth(stampDay(local)), local.slice(11, 16)]),
+    };
   }
 
-  /** Why it was refused, or whose version won. */
-  function reason({ delivery, student, resent }: Unsent): string {
-    if (delivery.state === 'pending') return '';
+  /** Why it waits or was refused, or whose version won. */
+  function reason(entry: Unsent): string {
+    const { delivery, student, resent } = entry;
+    const about = student?.gender;
     if (delivery.state === 'refused') {
       const { code, message } = delivery;
-      const about = student.gender;
       if (code === 'not_found') return t(resent ? 'sync.lostInRestore' : 'sync.outOfReach', { about });
       // A rule's refusal is worded again, as the language may have changed since.
-      return code !== 'invalid' && isProblemKey(code) ? problem(code, { about }) : isolate(message, locale);
+      const values = { name: student?.name ?? '', circle: circleName(entry) ?? '' };
+      return code !== 'invalid' && isProblemKey(code) ? problem(code, { about, values }) : isolate(message, locale);
     }
-    const { teacherId, editedAt } = delivery.winner;
-    const local = clock.stamp(stampTime(editedAt));
-    const when = format.list([format.dayAndMonth(stampDay(local)), local.slice(11, 16)]);
-    if (teacherId === store.teacherId) return t('sync.wonByYou', { when });
-    return t('sync.wonBy', { when, name: (directory && staffName(directory, teacherId)) ?? t('common.formerTeacher') });
+    if (!('winner' in delivery)) {
+      const hindrance = hindranceTo(store, entry);
+      return hindrance ? t(`sync.${hindrance}`, { about }) : '';
+    }
+    if (!delivery.winner) return t('sync.wonElsewhere');
+    const { isOwn, name, when } = versionBy(delivery.winner);
+    if (delivery.state === 'superseded') return t(isOwn ? 'sync.wonByYou' : 'sync.wonBy', { name, when });
+    return t(isOwn ? 'sync.markedAwayByYou' : 'sync.markedAwayBy', { name, when, about });
   }
 
   function asMessage(save: readonly Unsent[]): string {
-    const { title } = heading(save[0]!);
-    const lines = save.map((entry) => `${isolate(entry.student.name, locale)}: ${content(entry).join('\n')}`);
-    return [format.line(title, format.date(save[0]!.date)), ...lines].join('\n');
+    const day = oneDayOf(save);
+    const lines = save.map(({ change, student }) => {
+      const who = format.line(student?.name, !day && format.date(change.date));
+      return (who && `${who}: `) + linesOf(change, student).join('\n');
+    });
+    return [format.line(title(save[0]!), day && format.date(day)), ...lines].join('\n');
   }
 
-  return { heading, content, reason, asMessage };
+  return { title, reason, asMessage };
+}
+
+/** Null for a save that spans several, such as leave. */
+export function oneDayOf(save: readonly Unsent[]): string | null {
+  const { date } = save[0]!.change;
+  return save.every(({ change }) => change.date === date) ? date : null;
 }

@@ -2,7 +2,7 @@ import type { Change } from '@tasmee/rules';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAccount } from '@/contexts/SessionContext';
-import { isDelivered, isInForce, type Unsent } from '@/services/store/unsent';
+import { isInForce, isListed, type Unsent } from '@/services/store/unsent';
 import { useWatched } from './useWatched';
 
 export const useSyncStatus = () => useWatched(useAccount().syncer.status);
@@ -27,7 +27,7 @@ export function useSyncIsSlow(): boolean {
 /** Every pending, refused, superseded and uncounted change. */
 export function useUnsent(): Unsent[] {
   const entries = useWatched(useAccount().store.outbox.entries);
-  return useMemo(() => entries.filter((entry) => !isDelivered(entry)), [entries]);
+  return useMemo(() => entries.filter(isListed), [entries]);
 }
 
 /**

@@ -1,4 +1,18 @@
-import type { CircleChange, CircleState, Hearing, RecordChange, StudentDay, Day } from '@tasmee/rules';
+import {
+  dayIn,
+  isCircleChange,
+  isRecordChange,
+  type Change,
+  type CircleChange,
+  type CircleState,
+  type Day,
+  type Details,
+  type Hearing,
+  type RecordChange,
+  type StudentDay,
+  type StudentState,
+} from '@tasmee/rules';
+import { slotOf } from '../store/unsent';
 
 // Stored records as the changes that would store them again, whole and with their authors.
 
@@ -24,4 +38,15 @@ export function changesOfCircle(circleId: string, state: CircleState, today: Day
   }));
   if (!reviewWeek) return changes;
   return [...changes, { type: 'review_week', circleId, date: today, on: reviewWeek.on, editedAt: reviewWeek.editedAt }];
+}
+
+/** What is stored where `change` was to be, in the same terms. Undefined where the two cannot be set side by side. */
+export function standingVersion(change: Change, student?: StudentState, circle?: CircleState): Change | undefined {
+  const isSameSlot = (other: Change) => slotOf(other) === slotOf(change);
+  if (isCircleChange(change)) return circle && changesOfCircle(change.circleId, circle, change.date).find(isSameSlot);
+  if (!student) return undefined;
+  if (isRecordChange(change)) return changesOfDay(change.studentId, dayIn(student.days, change.date)).find(isSameSlot);
+  if (change.type !== 'edit') return undefined;
+  const edited = Object.keys(change).filter((key): key is keyof Details => key in student.profile);
+  return { ...change, ...Object.fromEntries(edited.map((key) => [key, student.profile[key]])) };
 }

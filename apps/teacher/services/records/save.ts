@@ -15,6 +15,7 @@ import {
   type CircleState,
   type Day,
   type Gender,
+  type RecordChange,
   type ReinstateChange,
   type Stamp,
   type StudentChange,
@@ -26,7 +27,7 @@ import { endCovers } from '../store';
 import type { Transaction } from '../store/database';
 import { isInForce, nameStudent, saveOfRecord, slotOf, subjectOf, type Unsent } from '../store/unsent';
 import { reviseWaiting } from '../sync/resend';
-import { changesOfDay } from './as-changes';
+import { changesOfDay, standingVersion } from './as-changes';
 import { circleStateOf, judgingOf } from './judging';
 import { readFiles } from './students';
 
@@ -127,10 +128,9 @@ function stampsBefore(change: StudentChange, { profile, days, adjustments }: Stu
 }
 
 /** A record is queued whole, so that it keeps the plan and penalties that the teacher saw. */
-function completed(change: StudentChange, { days }: StudentState): StudentChange {
+function completed(change: StudentChange, state: StudentState): StudentChange {
   if (!isRecordChange(change)) return change;
-  const stored = changesOfDay(change.studentId, dayIn(days, change.date));
-  const { teacherId, ...whole } = stored.find((each) => slotOf(each) === slotOf(change))!;
+  const { teacherId, ...whole } = standingVersion(change, state) as RecordChange;
   return whole;
 }
 

@@ -22,7 +22,7 @@ import {
 } from '@tasmee/rules';
 import type { Store } from '../store';
 import type { Reading } from '../store/database';
-import { isDelivered, isInForce, type Unsent } from '../store/unsent';
+import { isInForce, isListed, type Unsent } from '../store/unsent';
 import { circleStateOf, curriculumOf, withUnsent } from './judging';
 
 /** A student as screens show them, with the outbox's changes. It stays the same object until something in it changes. */
@@ -67,7 +67,7 @@ function fileOf(store: Store, directory: Directory, id: string, stored: StudentS
   const reviewWeek = isReviewWeek(store, profile.circleId);
   const course = courseOf(profile, curriculumOf(directory, profile.levelId), reviewWeek);
   const tally = last?.file.state === state ? last.file.tally : tallyOf(state);
-  const unsent = entries.filter((entry) => !isDelivered(entry));
+  const unsent = entries.filter(isListed);
   const standing = standingOf(tally, course);
   const file = { ...profile, state, history: state, level: course.level, course, tally, standing, unsent };
   known.set(id, { stored, entries, directory, reviewWeek, file });

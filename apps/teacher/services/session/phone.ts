@@ -4,16 +4,23 @@ import { api } from '../api';
 import type { SignInBody, SignUpBody } from '../api/client.generated';
 import { createSend, type Connection } from '../api/http';
 import type { Send } from '../api/request';
-import { clearStore, openStore } from '../store';
+import { clearStore, openStore, type Store } from '../store';
 import type { LocalDatabase } from '../store/database';
 import { KeyValues } from '../store/key-values';
 import { Clock, type DeviceClock } from '../sync/clock';
 import { watched } from '../watched';
 import { openAccount, realTokens, type Account } from './account';
+import { tellFarewells, withFarewell } from './farewells';
 
 interface KeptSession extends Tokens {
   serverUrl: string;
   teacherId: string;
+}
+
+/** A sign-out that is under way. If the app is closed meanwhile, the next start finishes it. */
+interface Clearing {
+  teacherId: string;
+  keepsUnsent: boolean;
 }
 
 /** Who is signed in on this phone, and what belongs to the phone itself. */
@@ -38,6 +45,8 @@ export class Phone {
     const phone = new Phone(database, connection, values, new Clock(values, deviceClock));
     const session = values.get<KeptSession>('session');
     if (session?.serverUrl === connection.serverUrl) phone.account.set(await phone.accountOf(session));
+    phone.leaving = Promise.allSettled([phone.finishClearing()]);
+    void phone.endSignIns();
     return phone;
   }
 
@@ -49,17 +58,22 @@ export class Phone {
     await this.enter(await api.signUp({ ...body, locale: this.connection.locale() }, this.send));
   }
 
-  /** Clears all but the unsynced records, which wait for this same teacher unless the account was deleted. */
+  /** Clears all but what the server does not hold, which waits for this same teacher unless the account was deleted. */
   async signOut({ accountDeleted = false } = {}): Promise<void> {
     const account = this.account.get();
     const session = this.values.get<KeptSession>('session');
     if (!account || !session) return;
-    await this.leave(account);
-    // Offline the server is not told, but the tokens are gone from the only place that held them.
-    void Promise.allSettled([api.signOut({ refreshToken: session.refreshToken }, this.send)]);
+    const clearing: Clearing = { teacherId: session.teacherId, keepsUnsent: !accountDeleted };
+    await this.leave(account, { clearing, ...withFarewell(this.values, session) });
+    void this.endSignIns(session);
     // A pull still under way would fill the store again.
-    this.leaving = this.leaving.then(() => clearStore(account.store, !accountDeleted));
+    this.leaving = this.leaving.then(() => this.finishClearing(account.store));
     await this.leaving;
+  }
+
+  /** Tells the server of the sign-outs that it has missed. */
+  endSignIns(justEnded?: Tokens): Promise<void> {
+    return tellFarewells(this.values, this.connection.serverUrl, this.send, justEnded);
   }
 
   /** The server words praise in the teacher's language, so it hears of a change at the next sync. */
@@ -74,15 +88,25 @@ export class Phone {
     const { accessToken, refreshToken, teacher } = realTokens(reply);
     await this.leave(this.account.get());
     await Promise.allSettled([this.leaving]);
+    await this.finishClearing();
+    await this.endSignIns();
     const session = { accessToken, refreshToken, teacherId: teacher.id, serverUrl: this.connection.serverUrl };
     const account = await this.accountOf(session);
     await this.values.set('session', session);
     this.account.set(account);
   }
 
-  private async leave(account: Account | null) {
+  private async finishClearing(opened?: Store) {
+    const clearing = this.values.get<Clearing>('clearing');
+    if (!clearing) return;
+    const store = opened ?? (await openStore(this.database, clearing.teacherId, this.clock.now()));
+    await clearStore(store, clearing.keepsUnsent);
+    await this.values.set('clearing', undefined);
+  }
+
+  private async leave(account: Account | null, alsoKept: Record<string, unknown> = {}) {
     if (!account || this.account.get() !== account) return;
-    await this.values.set('session', undefined);
+    await this.values.setAll({ ...alsoKept, session: undefined });
     this.leaving = account.syncer.stop();
     this.account.set(null);
   }

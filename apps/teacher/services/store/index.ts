@@ -6,7 +6,7 @@ import { KeyValues } from './key-values';
 import { Outbox } from './outbox';
 import { Receipts } from './receipts';
 import { Replica } from './replica';
-import { isDelivered } from './unsent';
+import { isListed } from './unsent';
 
 export type CircleStates = Readonly<Record<string, CircleState>>;
 
@@ -53,7 +53,7 @@ export async function clearStore(store: Store, keepUnsent: boolean): Promise<voi
   const { database, values, replica, outbox, receipts } = store;
   await database.write(async (tx) => {
     for (const part of [values, replica, receipts]) await part.clear(tx);
-    const dropped = outbox.entries.get().filter((entry) => !keepUnsent || isDelivered(entry));
+    const dropped = outbox.entries.get().filter((entry) => !keepUnsent || !isListed(entry));
     await outbox.change(tx, [], dropped);
   });
   await database.dropTraces();

@@ -22,7 +22,7 @@ export interface StudentOnDay extends Pick<Profile, 'id' | 'circleId' | 'status'
 const LISTED = '(select value from json_each(?2))';
 
 /** A student who leaves the teacher's circles is hidden and kept this long, in case the server is restored. */
-const HIDDEN_MS = 14 * 86_400_000;
+export const HIDDEN_MS = 14 * 86_400_000;
 
 /** The phone's copy of what the server holds. Students stay in memory once read, so a tap never parses history. */
 export class Replica {

@@ -13,6 +13,8 @@ export type Delivery =
   | { state: 'pending' }
   /** The server has it. It still lies over the replica, until a pull has brought it back. */
   | { state: 'delivered' }
+  /** Sent back after a restore, and none of this teacher's to answer for. It goes again if its student comes back. */
+  | { state: 'parked' }
   | { state: 'refused'; code: string; message: string }
   // These two no longer wait. They tell the teacher what became of their version, and keep it.
   | { state: 'superseded'; winner: Stamped | null }
@@ -80,6 +82,9 @@ export const nameStudent = ({ id, name, gender, direction }: NamedStudent): Name
 
 export const isPending = ({ delivery }: Unsent): boolean => delivery.state === 'pending';
 export const isDelivered = ({ delivery }: Unsent): boolean => delivery.state === 'delivered';
+export const isParked = ({ delivery }: Unsent): boolean => delivery.state === 'parked';
+/** Whether the teacher is told of it. */
+export const isListed = (entry: Unsent): boolean => !isDelivered(entry) && !isParked(entry);
 export const isRefused = ({ delivery }: Unsent): boolean => delivery.state === 'refused';
 export const isUnsynced = (entry: Unsent): boolean => isPending(entry) || isRefused(entry);
 export const isOverruled = ({ delivery }: Unsent): boolean => 'winner' in delivery;

@@ -76,7 +76,7 @@ export class Clock {
       // The reply may be old by now, which errs towards the past: the server refuses only stamps that are ahead.
       const error = (isOff || this.told()) && { clockError: serverTime - received, toldDate: undefined };
       await this.values.setAll({ ...error, lastServerTime: serverTime });
-      this.revision.set(this.revision.get() + 1);
+      if (error) this.revision.set(this.revision.get() + 1);
     }
     return reply;
   }

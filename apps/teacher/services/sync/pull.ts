@@ -6,8 +6,8 @@ import { upgradeDirectory } from '../format-1/directory';
 import { readFirstFeed } from '../format-1/server';
 import { endCovers, type CircleStates, type Store } from '../store';
 import type { Reading, Transaction } from '../store/database';
-import type { PulledCircle } from '../store/replica';
-import { isRefusedAs, pendingAgain } from '../store/unsent';
+import { HIDDEN_MS, type PulledCircle } from '../store/replica';
+import { isParked, isRefusedAs, pendingAgain } from '../store/unsent';
 import { noticesOfPull, reviewDelivered } from './notices';
 import type { SyncParts } from './parts';
 import { PROTOCOL, protocolOf, serverProtocol } from './queue';
@@ -72,7 +72,7 @@ async function applyPage(tx: Transaction, { store, clock }: SyncParts, page: Cha
 
   const backInReach = students
     .flatMap(({ whole, profile }) => (whole && protocolOf(page) >= PROTOCOL ? outbox.of(profile.id) : []))
-    .filter((entry) => isRefusedAs(entry, 'not_found'));
+    .filter((entry) => isParked(entry) || isRefusedAs(entry, 'not_found'));
   const ofErased = circles.flatMap(({ erasedIds }) => erasedIds.flatMap((id) => outbox.of(id)));
   const notices = await noticesOfPull(tx, store, students);
   await outbox.change(tx, [...backInReach.map(pendingAgain), ...notices], ofErased);
@@ -88,12 +88,15 @@ async function applyPage(tx: Transaction, { store, clock }: SyncParts, page: Cha
 }
 
 /** What the outbox need not keep, now that the replica is up to date. */
-async function tidyOutbox(store: Store) {
+async function tidyOutbox({ store, clock }: SyncParts) {
   const { database, outbox } = store;
   if (outbox.entries.get().length === 0) return;
   await database.write(async (tx) => {
     const { delivered, notices } = await reviewDelivered(tx, store);
-    await outbox.change(tx, notices, [...delivered, ...(await survivorsIn(tx, store))]);
+    const expired = outbox.entries
+      .get()
+      .filter((entry) => isParked(entry) && clock.correct(entry.madeAt) + HIDDEN_MS < clock.now());
+    await outbox.change(tx, notices, [...delivered, ...expired, ...(await survivorsIn(tx, store))]);
   });
   await database.write((tx) => reviseWaiting(tx, store));
 }
@@ -126,5 +129,5 @@ export async function pull(parts: SyncParts): Promise<void> {
     endCovers(store, clock.now());
     more = page.more || othersToKeep(store).join() !== also;
   }
-  await tidyOutbox(store);
+  await tidyOutbox(parts);
 }

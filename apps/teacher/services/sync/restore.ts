@@ -13,7 +13,16 @@ import { changesOfCircle, changesOfDay } from '../records/as-changes';
 import { judgingOf } from '../records/judging';
 import type { Store } from '../store';
 import type { Reading, Transaction } from '../store/database';
-import { isDelivered, isRefused, nameStudent, pendingAgain, slotOf, subjectOf, type Unsent } from '../store/unsent';
+import {
+  isDelivered,
+  isParked,
+  isRefused,
+  nameStudent,
+  pendingAgain,
+  slotOf,
+  subjectOf,
+  type Unsent,
+} from '../store/unsent';
 import type { Clock } from './clock';
 
 /** After a restore the server may lack anything that this phone holds, so all of it is queued. */
@@ -42,7 +51,9 @@ export async function queueAfterRestore(tx: Transaction, store: Store, clock: Cl
   );
   // Whatever the server said of the rest, it said without knowing all this. They follow it, as they were built on it.
   const own = outbox.entries.get();
-  const again = own.map((entry) => (isDelivered(entry) || isRefused(entry) ? pendingAgain(entry) : entry));
+  const again = own.map((entry) =>
+    isDelivered(entry) || isRefused(entry) || isParked(entry) ? pendingAgain(entry) : entry,
+  );
   await outbox.change(tx, [...students, ...circles, ...again], own);
 }
 

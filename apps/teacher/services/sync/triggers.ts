@@ -8,6 +8,16 @@ const AFTER_SAVE_MS = 400;
 const FIRST_RETRY_MS = 2000;
 const QUIET_MS = 60_000;
 
+/** Only as the network comes or goes: Android also reports every change of its strength or type. */
+export function onSignalChange(listener: () => void): { remove: () => void } {
+  let wasOnline: boolean | undefined;
+  return addNetworkStateListener(({ isConnected, isInternetReachable }) => {
+    const isOnline = !!isConnected && isInternetReachable !== false;
+    if (isOnline !== wasOnline) listener();
+    wasOnline = isOnline;
+  });
+}
+
 /** Syncs now, after each save, on reconnect, on return to the app, and again after a failure, ever more slowly. */
 export function keepInSync({ syncer, store }: Account): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -36,13 +46,7 @@ export function keepInSync({ syncer, store }: Account): () => void {
     if (!syncer.status.get().running && hasSendable(store)) syncIn(AFTER_SAVE_MS);
   });
   // Also when the network goes: the banner then says so before the next save, and not because of it.
-  // Android also reports every change of signal strength or network type, which is no reason to sync.
-  let wasOnline: boolean | undefined;
-  const network = addNetworkStateListener(({ isConnected, isInternetReachable }) => {
-    const isOnline = !!isConnected && isInternetReachable !== false;
-    if (isOnline !== wasOnline) resume();
-    wasOnline = isOnline;
-  });
+  const network = onSignalChange(resume);
   const focus = AppState.addEventListener('change', (state) => state === 'active' && resume());
   // A phone that has nothing to show yet has nothing to wait for.
   syncIn(store.directory.get() ? AFTER_SAVE_MS : 0);
