@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { queryClient } from '@/hooks/data/queryClient';
 import { setLanguage } from '@/services/i18n';
 import { Phone } from '@/services/session/phone';
 
@@ -10,6 +11,13 @@ export { seedCircle } from '../../../../e2e/support/seed';
 export const server = { url: process.env.TASMEE_API_URL };
 
 configure({ asyncUtilTimeout: 60_000 });
+
+// Otherwise the timers that clear the cache keep Jest running for five minutes.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 // The app opens its database once, so the tests of a file share a phone, which each leaves signed out.
 const opening = jest.spyOn(Phone, 'open');
