@@ -2,8 +2,12 @@ import { fileURLToPath } from 'node:url';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type { Session } from './database';
 import { StorageError } from './errors';
+import { upgradeTeaching } from './upgrades/teaching';
 
 const MIGRATION_LOCK = 0x7a5_3ee;
+
+/** What SQL cannot do. Each runs after the migration that brings the data to its version. */
+const DATA_STEPS: Record<number, (tx: Session) => Promise<void>> = { 3: upgradeTeaching };
 
 /** The release bundle keeps the folder at the same relative place. */
 export const readMigrations = () =>
@@ -35,6 +39,7 @@ export async function migrate(tx: Session, upTo = Infinity): Promise<void> {
   refuseNewerData(version);
   for (const migration of readMigrations().slice(version, upTo)) {
     for (const statement of migration.sql) await tx.query(statement);
-    await tx.query('insert into schema_versions (version) values ($1)', [++version]);
+    await DATA_STEPS[++version]?.(tx);
+    await tx.query('insert into schema_versions (version) values ($1)', [version]);
   }
 }

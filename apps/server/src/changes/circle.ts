@@ -1,47 +1,62 @@
 import type { Changes, StudentChange } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
-import type { StudentDay } from '@tasmee/rules';
-import { settledBaseline } from '../records/baselines';
-import { DAY_JSON } from '../records/histories';
-import { readActiveRows, readAdjustments } from '../students/read';
-import { profileOf } from '../students/rows';
+import { addDays, BEFORE_ALL_DAYS, LIMITS, utcDay, type Day } from '@tasmee/rules';
+import { settledDateFor } from '../records/baselines';
+import { readCircleStates } from '../records/circle-states';
+import { readStates } from '../records/histories';
+import { dayEntryOf } from '../records/replies';
 
-const CHANGED_DAYS = `
-  select (select coalesce(json_agg(${DAY_JSON} order by d.date), '[]')
-    from student_days d
-    where d.facility_id = $1 and d.student_id = s.id and d.date >= s.since and d.version > s.version) as days
-  from unnest($2::uuid[], $3::date[], $4::int8[]) with ordinality as s (id, since, version, place)
-  order by s.place`;
+const MEMBERS = `
+  select id, status = 'active' as "isActive", joined_version > $3 as whole, settled_before as "settledBefore",
+    version > $3 or exists (select from student_days d where d.facility_id = $1 and d.student_id = s.id
+      and d.date >= coalesce(s.settled_before, '-infinity') and d.version > $3) as changed
+  from students s where facility_id = $1 and circle_id = $2 and (status = 'active' or archived_at >= $4::date)
+  order by name, id`;
+
+interface Member {
+  id: string;
+  isActive: boolean;
+  whole: boolean;
+  changed: boolean;
+  settledBefore: Day | null;
+}
 
 /** What happened in a circle after version `held`, which is -1 for a phone that has none of it. */
 export async function readCircleChange(
   tx: Session,
-  facilityId: string,
-  id: string,
+  { id, facilityId }: { id: string; facilityId: string },
   held: number,
+  now: number,
 ): Promise<Changes['circles'][number]> {
-  const rows = await readActiveRows(tx, facilityId, id);
-  const isWhole = ({ joinedVersion }: (typeof rows)[number]) => joinedVersion > held;
-  const found = await tx.query<{ days: StudentDay[] }>(CHANGED_DAYS, [
-    facilityId,
-    rows.map((row) => row.id),
-    rows.map((row) => settledBaseline(row).before),
-    rows.map((row) => (isWhole(row) ? -1 : held)),
-  ]);
-  const changed = rows
-    .map((row, index) => ({ row, days: found[index]!.days }))
-    .filter(({ row, days }) => days.length > 0 || row.version > held);
-  const adjustments = await readAdjustments(
-    tx,
-    facilityId,
-    changed.map(({ row }) => row.id),
-  );
-  const students = changed.map(({ row, days }): StudentChange => ({
-    student: profileOf(row),
-    baseline: settledBaseline(row),
-    whole: isWhole(row),
-    days,
-    adjustments: adjustments.get(row.id) ?? [],
+  const today = utcDay(now);
+  const members = await tx.query<Member>(MEMBERS, [facilityId, id, held, addDays(today, -LIMITS.recordDays)]);
+  const changed = members.filter((member) => member.changed);
+  const spans = changed.map((member) => ({
+    id: member.id,
+    since: member.settledBefore ?? BEFORE_ALL_DAYS,
+    afterVersion: member.whole ? -1 : held,
   }));
-  return { id, studentIds: rows.map((row) => row.id), students };
+  const entries = (await readStates(tx, facilityId, spans)).map(
+    ({ profile, baseline, days, adjustments }, index) =>
+      ({
+        student: profile,
+        baseline,
+        whole: changed[index]!.whole,
+        days: days.map(dayEntryOf),
+        adjustments,
+      }) as StudentChange,
+  );
+  const erased = await tx.query<{ id: string }>('select student_id as id from erasures where circle_id = $1', [id]);
+  const { cancellations, reviewWeek } = (await readCircleStates(tx, [id], settledDateFor(today))).get(id)!;
+  const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
+  return {
+    id,
+    studentIds: idsOf(members.filter(({ isActive }) => isActive)),
+    students: entries.filter(({ student }) => student.status === 'active'),
+    archivedIds: idsOf(members.filter(({ isActive }) => !isActive)),
+    archived: entries.filter(({ student }) => student.status === 'archived'),
+    erasedIds: idsOf(erased),
+    cancellations: [...cancellations],
+    reviewWeek,
+  };
 }

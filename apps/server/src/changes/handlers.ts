@@ -1,25 +1,22 @@
-import type { Changes, Routes } from '@tasmee/contract';
+import { PROTOCOL, type Changes, type Routes } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
 import { seesStudents } from '@tasmee/rules';
 import { circlesInReach, type ReachedCircle } from '../access/reach';
 import { isMember, readCaller } from '../accounts/caller';
-import { digestOf } from '../accounts/secrets';
 import type { Call, Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
 import { readCircleChange } from './circle';
-import { readCursor, writeCursor } from './cursor';
+import { fingerprintOf, readCursor, writeCursor, type Cursor } from './cursor';
 import { readDirectory } from './directory';
 
 /** A page ends with the circle that takes it past this many students and days. */
 const PAGE_ROWS = 1500;
 
-const fingerprintOf = (value: unknown) => digestOf(JSON.stringify(value)).slice(0, 16);
-
 async function readChanges(
   tx: Session,
   { caller: { signInId }, query, now }: Call<Routes['pullChanges']>,
-): Promise<Changes> {
-  const sent = readCursor(query.cursor);
+): Promise<Omit<Changes, 'cursor'> & { cursor: Cursor }> {
+  const sent = await readCursor(tx, signInId, query.cursor);
   // Read again, so that the whole page shows one moment.
   const caller = await readCaller(tx, signInId);
   if (!caller) throw new Refusal('unauthorized');
@@ -50,8 +47,9 @@ async function readChanges(
       if (heldVersion !== undefined) versions.set(number, heldVersion);
       continue;
     }
-    const change = await readCircleChange(tx, circle.facilityId, circle.id, heldVersion ?? -1);
-    rows += change.students.reduce((sum, { days }) => sum + days.length, change.studentIds.length + 1);
+    const change = await readCircleChange(tx, circle, heldVersion ?? -1, now());
+    const sentStudents = [...change.students, ...change.archived];
+    rows += sentStudents.reduce((sum, { days }) => sum + days.length, change.studentIds.length + 1);
     circles.push(change);
     versions.set(number, version);
   }
@@ -59,7 +57,8 @@ async function readChanges(
   const directory = await readDirectory(tx, caller, reached);
   const digest = fingerprintOf(directory);
   return {
-    cursor: writeCursor({ epoch, directory: digest, versions }),
+    protocol: PROTOCOL,
+    cursor: { epoch, directory: digest, versions },
     more,
     serverTime: new Date(now()).toISOString(),
     restored,
@@ -70,5 +69,9 @@ async function readChanges(
 }
 
 export const changeHandlers = {
-  pullChanges: (call) => call.database.transaction((tx) => readChanges(tx, call), { snapshot: true }),
+  async pullChanges(call) {
+    const { database, caller, query } = call;
+    const page = await database.transaction((tx) => readChanges(tx, call), { snapshot: true });
+    return { ...page, cursor: await writeCursor(database, caller.signInId, page.cursor, query.cursor) };
+  },
 } satisfies Handlers;

@@ -1,6 +1,15 @@
 import type { Session } from '@tasmee/db';
-import { addDays, baselineBefore, dayFromNumber, dayNumber, LIMITS, type Baseline, type Day } from '@tasmee/rules';
-import { baselineFor, openingOf, readHistories, type Origin } from './histories';
+import {
+  addDays,
+  baselineBefore,
+  BEFORE_ALL_DAYS,
+  dayFromNumber,
+  dayNumber,
+  LIMITS,
+  type Day,
+  type History,
+} from '@tasmee/rules';
+import { readStates } from './histories';
 
 // A student keeps two baselines. The recent one spares reads and writes all but a week of history. The settled one
 // goes to phones, and leaves out every day that can still be recorded. Its date never moves back, as phones hold no more.
@@ -9,18 +18,58 @@ const roundDown = (day: Day, step: number) => dayFromNumber(Math.floor(dayNumber
 
 /** Two days' grace, so that yesterday's record, in any time zone, leaves the recent baseline alone. */
 const recentDateFor = (day: Day) => roundDown(addDays(day, -2), 7);
-const settledDateFor = (day: Day) => roundDown(addDays(day, -2 - LIMITS.recordDays), 14);
+export const settledDateFor = (day: Day): Day => roundDown(addDays(day, -2 - LIMITS.recordDays), 14);
 
-const earlierOf = (a: Day, b: Day) => (a < b ? a : b);
-const laterOf = (a: Day, b: Day) => (a > b ? a : b);
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
-export const settledBaseline = (student: Origin): Baseline => student.baselines[0] ?? openingOf(student);
+/** What a write knows of a student's baselines without reading them. */
+export interface BaselineDates {
+  settledBefore: Day;
+  recentBefore: Day;
+  hasRecent: boolean;
+}
 
-export interface Written {
-  student: Origin;
-  /** The earliest date that the write touched. */
-  date: Day;
-  version: number;
+/** Selects `BaselineDates` from `students` aliased `s`. */
+export const BASELINE_DATES = `coalesce(s.settled_before, '${BEFORE_ALL_DAYS}') as "settledBefore",
+  coalesce(s.recent_before, '${BEFORE_ALL_DAYS}') as "recentBefore", s.recent is not null as "hasRecent"`;
+
+export const NO_BASELINES: BaselineDates = {
+  settledBefore: BEFORE_ALL_DAYS,
+  recentBefore: BEFORE_ALL_DAYS,
+  hasRecent: false,
+};
+
+/** The first and last date among the days and adjustments that were written for a student. */
+export interface Written extends BaselineDates {
+  id: string;
+  first: Day;
+  last: Day;
+}
+
+const holdsAnything = ({ baseline, days, adjustments }: History, before: Day) =>
+  days.length > 0 || adjustments.some(({ date }) => date >= baseline.before && date < before);
+
+/** Each baseline moves on from the nearest one that still holds, so the two months between them are not read. */
+async function rebuild(tx: Session, facilityId: string, stale: (Written & { day: Day })[], version: number) {
+  const spans = stale.flatMap(({ id, first, day, settledBefore, recentBefore }) => {
+    const settled = laterOf(settledBefore, settledDateFor(day));
+    const recent = [settled, recentBefore, recentDateFor(day)].reduce(laterOf);
+    return [settled, recent].map((before) => ({ id, before, since: earlierOf(first, before) }));
+  });
+  const histories = await readStates(tx, facilityId, spans);
+  const rows = stale.map(({ id, first, settledBefore }, index) => {
+    const [settled, recent] = [2 * index, 2 * index + 1].map((at) => baselineBefore(histories[at]!, spans[at]!.before));
+    const moves = first < settledBefore || holdsAnything(histories[2 * index]!, settled!.before);
+    return { id, settled: moves ? settled : null, recent };
+  });
+  await tx.query(
+    `update students s set recent = n.recent, recent_before = (n.recent ->> 'before')::date,
+      settled = coalesce(n.settled, s.settled), settled_before = coalesce((n.settled ->> 'before')::date, s.settled_before),
+      version = case when n.settled is null then s.version else $2 end
+    from json_to_recordset($1::text::json) as n (id uuid, settled jsonb, recent jsonb) where s.id = n.id`,
+    [JSON.stringify(rows), version],
+  );
 }
 
 /** Call after writing days or adjustments, under the circle's lock. Most writes find nothing to do. */
@@ -28,34 +77,19 @@ export async function keepBaselines(
   tx: Session,
   facilityId: string,
   written: readonly Written[],
-  today: Day,
+  { today, version }: { today: Day; version: number },
 ): Promise<void> {
-  const stale = written.filter(({ student, date }) => {
-    const current = baselineFor(student).before;
-    return current > date || current < recentDateFor(earlierOf(date, today));
-  });
-  if (stale.length === 0) return;
-
-  // Each moves on from the nearest one that still holds, so the two months between them are not read.
-  const spans = stale.flatMap(({ student, date }) => {
-    const day = earlierOf(date, today);
-    const settled = laterOf(settledBaseline(student).before, settledDateFor(day));
-    return [settled, laterOf(settled, recentDateFor(day))].map((before) => ({
-      id: student.id,
-      baseline: baselineFor(student, earlierOf(date, before)),
-      before,
-    }));
-  });
-  const histories = await readHistories(tx, facilityId, spans);
-  const moved = spans.map(({ before }, index) => baselineBefore(histories[index]!, before));
-  const baselines = stale.map((_, index) => {
-    const { baseline, days, adjustments } = histories[2 * index]!;
-    const [settled, recent] = moved.slice(2 * index, 2 * index + 2);
-    return JSON.stringify([days.length + adjustments.length > 0 ? settled : baseline, recent]);
-  });
-  await tx.query(
-    `update students s set baselines = n.baselines::jsonb, version = n.version
-    from unnest($1::uuid[], $2::text[], $3::int8[]) as n (id, baselines, version) where s.id = n.id`,
-    [stale.map(({ student }) => student.id), baselines, stale.map(({ version }) => version)],
-  );
+  const stale: (Written & { day: Day })[] = [];
+  const dropped: string[] = [];
+  for (const student of written) {
+    const day = earlierOf(student.last, today);
+    const due = recentDateFor(day);
+    const holds = student.hasRecent && student.first >= student.recentBefore;
+    // An earlier day only drops the recent baseline. The next current one brings it back.
+    const isDue = holds ? due > student.recentBefore : due >= student.recentBefore;
+    if (isDue || student.first < student.settledBefore) stale.push({ ...student, day });
+    else if (student.hasRecent && !holds) dropped.push(student.id);
+  }
+  if (dropped.length > 0) await tx.query('update students set recent = null where id = any($1::uuid[])', [dropped]);
+  if (stale.length > 0) await rebuild(tx, facilityId, stale, version);
 }

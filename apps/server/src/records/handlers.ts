@@ -1,76 +1,51 @@
-import { describeProblem, problemOfIssue, syncedAttendance, syncedRecitation, type Reader } from '@tasmee/contract';
-import { LIMITS } from '@tasmee/rules';
-import type { ZodType } from 'zod';
-import { isMember } from '../accounts/caller';
+import { reviewsOn, type Change, type RecordChange } from '@tasmee/rules';
 import type { Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
 import { listDays } from './lists';
-import { attendanceRecordOf, recitationRecordOf } from './replies';
-import { writeRecords, type Outcome } from './write';
+import { attendanceRecordOf, dayEntryOf, markRecordOf, recitationRecordOf, reviewRecordOf } from './replies';
+import { pushChanges } from './sync';
+import { writeChanges } from './write';
 
-function storedOrRefuse<Stored>([result]: Outcome<Stored>[]): Stored {
-  if (result instanceof Refusal) throw result;
-  return result!.record;
+type WriteCall = Parameters<typeof writeChanges>[0];
+
+async function writeOne(call: WriteCall, change: Change) {
+  const { outcomes, ledger } = await writeChanges(call, [change]);
+  if (outcomes[0] instanceof Refusal) throw outcomes[0];
+  return ledger;
 }
 
-const readEach = <Edit>(schema: ZodType<Edit>, records: unknown[]) =>
-  records.map((record) => {
-    const result = schema.safeParse(record);
-    return result.success ? result.data : new Refusal(...problemOfIssue(result.error.issues[0]!));
-  });
+const writeRecord = async (call: WriteCall, change: RecordChange) =>
+  (await writeOne(call, change)).pages.get(change.studentId)!.day(change.date);
 
-const worded = <Stored>(results: Outcome<Stored>[], reader: Reader) =>
-  results.map((result) =>
-    result instanceof Refusal
-      ? { outcome: 'refused' as const, ...describeProblem(result.key, reader, result.details) }
-      : result,
-  );
+const keyOf = ({ params }: { params: { id: string; date: string } }) => ({ studentId: params.id, date: params.date });
 
 export const recordHandlers = {
-  async putAttendance(call) {
-    const attendance = [{ ...call.body, studentId: call.params.id, date: call.params.date }];
-    return storedOrRefuse((await writeRecords(call, { attendance, recitations: [] })).attendance);
+  pushRecords: pushChanges,
+
+  putAttendance: async (call) => markRecordOf(await writeRecord(call, { ...call.body, ...keyOf(call), type: 'mark' })),
+
+  putRecitation: async (call) =>
+    recitationRecordOf(await writeRecord(call, { ...call.body, ...keyOf(call), type: 'recitation' })),
+
+  async putReview(call) {
+    const { kind } = call.params;
+    return reviewRecordOf(await writeRecord(call, { ...call.body, ...keyOf(call), type: 'review', kind }), kind);
   },
 
-  async putRecitation(call) {
-    const recitations = [{ ...call.body, studentId: call.params.id, date: call.params.date }];
-    return storedOrRefuse((await writeRecords(call, { attendance: [], recitations })).recitations);
+  async putCancellation(call) {
+    const { id: circleId, date } = call.params;
+    const { circles } = await writeOne(call, { ...call.body, type: 'cancellation', circleId, date });
+    return circles.get(circleId)!.state!.cancellations.find((each) => each.date === date)!;
   },
 
-  async pushRecords({ database, now, logger, caller, reader, body }) {
-    if (body.attendance.length + body.recitations.length > LIMITS.syncBatch) throw new Refusal('batch_too_large');
-    const outOfReach = (records: unknown[]) => records.map(() => new Refusal('not_found'));
-    const results = isMember(caller)
-      ? await writeRecords(
-          { database, now, logger, caller },
-          {
-            attendance: readEach(syncedAttendance, body.attendance),
-            recitations: readEach(syncedRecitation, body.recitations),
-          },
-        )
-      : { attendance: outOfReach(body.attendance), recitations: outOfReach(body.recitations) };
-    return {
-      serverTime: new Date(now()).toISOString(),
-      attendance: worded(results.attendance, reader),
-      recitations: worded(results.recitations, reader),
-    };
+  listAttendance: async (call) => (await listDays(call, 'attended')).map(attendanceRecordOf),
+
+  listRecitations: async (call) => (await listDays(call, 'heard')).map(recitationRecordOf),
+
+  async listReviews(call) {
+    const days = await listDays(call, 'reviewed');
+    return days.flatMap((day) => reviewsOn(day).map(({ kind }) => reviewRecordOf(day, kind))).slice(0, call.query.limit);
   },
 
-  async listAttendance(call) {
-    return (await listDays(call, 'marked', false)).days.map(attendanceRecordOf);
-  },
-
-  async listRecitations(call) {
-    const { days, ranges } = await listDays(call, 'heard', true);
-    return days.map((day) => recitationRecordOf(day, ranges.get(day.date)));
-  },
-
-  async listDays(call) {
-    const { days, ranges } = await listDays(call, 'marked', true);
-    return days.map(({ date, mark, recitation }) => ({
-      date,
-      mark,
-      recitation: recitation && { ...recitation, ...ranges.get(date) },
-    }));
-  },
+  listDays: async (call) => (await listDays(call, 'attended')).map(dayEntryOf),
 } satisfies Handlers;

@@ -1,92 +1,169 @@
 import type { Session } from '@tasmee/db';
-import { blankDay, seesStudents, type Day, type Gender } from '@tasmee/rules';
-import { ACCESS_FACTS, accessOf, type AccessFacts } from '../access/reach';
+import {
+  isCircleChange,
+  isRecordChange,
+  needsHistory,
+  type Change,
+  type CircleFacts,
+  type CircleState,
+  type Day,
+  type Judging,
+  type LevelFacts,
+  type Profile,
+  type StudentChange,
+  type StudentDay,
+} from '@tasmee/rules';
+import { ACCESS_FACTS, type AccessFacts } from '../access/reach';
 import type { Member } from '../accounts/caller';
-import type { StudentRow } from '../students/rows';
-import type { Origin } from './histories';
-import type { StoredDay } from './replies';
+import { curriculumOf, LEVELS_JSON, PROFILE_JSON } from '../students/rows';
+import { BASELINE_DATES, earlierOf, type BaselineDates } from './baselines';
+import { inReviewWeek, readCircleStates } from './circle-states';
+import { AFTER_ALL_DAYS, DAY_JSON, readStates } from './histories';
+import { Page, UNREAD } from './page';
 
-export type LedgerStudent = Origin &
-  Pick<StudentRow, 'circleId' | 'levelId' | 'planType' | 'dailyAmount' | 'reviewOnly'> & {
-    name: string;
-    gender: Gender;
-  };
-
-/** One student's part in a write: the days that it names, as they stand so far. */
-export class Page {
-  readonly days = new Map<Day, StoredDay>();
-  readonly changed = new Set<Day>();
-
-  constructor(
-    readonly student: LedgerStudent,
-    /** What the circle's version becomes if anything changes. */
-    readonly version: number,
-  ) {}
-
-  day(date: Day): StoredDay {
-    return this.days.get(date) ?? { ...blankDay(date), studentId: this.student.id, circleId: this.student.circleId };
-  }
+export interface LockedCircle extends AccessFacts, CircleFacts {
+  id: string;
+  name: string;
+  version: number;
+  /** Read where a change is the circle's own. */
+  stored?: CircleState;
+  state?: CircleState;
 }
 
+/** All that a batch of changes is judged against, read under the locks of its circles. */
+export interface Ledger {
+  circles: Map<string, LockedCircle>;
+  pages: Map<string, Page>;
+  judging: Judging;
+}
+
+/** A student went to another circle between the lock and the read, so the transaction must start again. */
+export class StudentMoved extends Error {}
+
+/** The circle that a change names, beside its student's own. */
+export const circleNamed = (change: Change): string | undefined =>
+  change.type === 'reinstate' ? change.profile.circleId : 'circleId' in change ? change.circleId : undefined;
+
+// Only a student's arrival asks how full a circle is, and the change then names the circle or restores the student.
 const LOCK_CIRCLES = `
-  select c.id, c.version, ${ACCESS_FACTS} from circles c
-  where c.id = any(array(select circle_id from students where id = any($2::uuid[]))) and c.facility_id = $1
+  select c.id, c.name, c.version, c.audience, c.closed, ${ACCESS_FACTS},
+    case when $4 then (select count(*) from students where facility_id = $1 and circle_id = c.id and status = 'active')
+      else 0 end as "studentCount"
+  from circles c
+  where c.id = any($3::uuid[] || array(select circle_id from students where id = any($2::uuid[]))) and c.facility_id = $1
   order by c.id for no key update`;
 
-const READ_PAGES = `
-  select
-    (select json_agg(s) from (
-      select id, circle_id as "circleId", name, gender, level_id as "levelId", plan_type as "planType",
-        daily_amount as "dailyAmount", review_only as "reviewOnly", start_surah as "startSurah",
-        start_ayah as "startAyah", direction, opening_units as "openingUnits", baselines, facility_id as "facilityId"
-      from students where id = any($2::uuid[]) offset 0) s where s."facilityId" = $1) as students,
-    (select json_agg(d) from unnest($3::uuid[], $4::date[]) as k (id, date), lateral (
-      select student_id as "studentId", circle_id as "circleId", date, mark, recitation from student_days
-      where facility_id = $1 and student_id = k.id and date = k.date limit 1) d) as days`;
+const READ = `
+  select ${LEVELS_JSON} as levels,
+    (select value from settings where key = 'restoredAt') as "restoredAt",
+    to_json(array(select id from unnest($6::uuid[]) as c (id) where ${inReviewWeek('c.id')})) as "inReviewWeek",
+    (select json_agg(s) from unnest($2::uuid[], $3::date[]) as k (id, lesson), lateral (
+      select s.facility_id = $1 as "isOurs", ${PROFILE_JSON} as profile, ${BASELINE_DATES},
+        k.lesson is not null and exists (select from student_days where facility_id = $1 and student_id = s.id
+          and date > k.lesson and recitation -> 'proposed' = 'true') as "proposesLater"
+      from students s where s.id = k.id offset 0) s where s."isOurs") as students,
+    (select json_agg(d order by k.date) from unnest($4::uuid[], $5::date[]) as k (id, date), lateral (
+      select d.student_id as "studentId", d.circle_id as "circleId", ${DAY_JSON} as day from student_days d
+      where d.facility_id = $1 and d.student_id = k.id and d.date = k.date limit 1) d) as days`;
 
-/**
- * Locks the students' circles, then reads the days named. Students out of reach are left out.
- * Null if one of them moved to another circle between the two steps: the transaction must then start again.
- */
-export async function openPages(
-  tx: Session,
-  caller: Member,
-  keys: readonly { studentId: string; date: Day }[],
-  now: number,
-): Promise<Map<string, Page> | null> {
-  const distinct = [...new Map(keys.map((key) => [key.studentId + key.date, key])).values()];
-  const scope = [caller.facility.id, [...new Set(distinct.map(({ studentId }) => studentId))]];
-  const locked = await tx.query<AccessFacts & { id: string; version: number }>(LOCK_CIRCLES, scope);
-  const [read] = await tx.query<{ students: LedgerStudent[] | null; days: StoredDay[] | null }>(READ_PAGES, [
-    ...scope,
-    distinct.map(({ studentId }) => studentId),
-    distinct.map(({ date }) => date),
-  ]);
-
-  const circles = new Map(locked.map((circle) => [circle.id, circle]));
-  const pages = new Map<string, Page>();
-  for (const student of read?.students ?? []) {
-    const circle = circles.get(student.circleId);
-    if (!circle) return null;
-    if (seesStudents(accessOf(caller, circle, now))) pages.set(student.id, new Page(student, circle.version + 1));
-  }
-  for (const day of read?.days ?? []) pages.get(day.studentId)?.days.set(day.date, day);
-  return pages;
+interface Read {
+  levels: LevelFacts[];
+  restoredAt: string | null;
+  inReviewWeek: string[];
+  students: (BaselineDates & { profile: Profile; proposesLater: boolean })[] | null;
+  days: { studentId: string; circleId: string; day: StudentDay }[] | null;
 }
 
-const WRITE_DAYS = `
-  with raised as (
-    update circles set version = version + 1, author_ids = array_remove(author_ids, $4::uuid) || $4::uuid
-    where id = any($2::uuid[]))
-  insert into student_days (facility_id, student_id, date, circle_id, mark, recitation, version)
-  select $1, "studentId", date, "circleId", mark, recitation, version
-  from jsonb_to_recordset($3::text::jsonb)
-    as day ("studentId" uuid, date date, "circleId" uuid, mark jsonb, recitation jsonb, version int8)
-  on conflict (facility_id, student_id, date)
-  do update set mark = excluded.mark, recitation = excluded.recitation, version = excluded.version`;
+function groupBy<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) (groups.get(item.studentId) ?? groups.set(item.studentId, []).get(item.studentId)!).push(item);
+  return groups;
+}
 
-export async function writePages(tx: Session, { facility, teacher }: Member, pages: readonly Page[]): Promise<void> {
-  const circleIds = [...new Set(pages.map(({ student }) => student.circleId))];
-  const days = pages.flatMap((page) => [...page.changed].map((date) => ({ ...page.day(date), version: page.version })));
-  await tx.query(WRITE_DAYS, [facility.id, circleIds, JSON.stringify(days), teacher.id]);
+const earliest = (dated: readonly { date: Day }[]) => dated.map(({ date }) => date).reduce(earlierOf, AFTER_ALL_DAYS);
+
+const lessonsIn = (changes: StudentChange[]) => changes.filter((change) => change.type === 'recitation');
+
+/** Whether one of these lessons may have to make room for another of them. */
+function proposesLaterIn(changes: StudentChange[]): boolean {
+  const lessons = lessonsIn(changes);
+  const first = earliest(lessons);
+  return lessons.some(({ date, proposed }) => proposed && date > first);
+}
+
+const firstDateIn = (changes: StudentChange[]) =>
+  earliest(changes.flatMap((change) => (change.type === 'reinstate' ? [change, ...change.adjustments] : [change])));
+
+/**
+ * Locks the circles of the students and changes, then reads what the rules will ask for. The app sends plan and range
+ * with every record, so most students come with only the days named, unless `withHistories` is set.
+ */
+export async function openLedger(
+  tx: Session,
+  { facility, teacher }: Member,
+  changes: readonly Change[],
+  { now, withHistories }: { now: number; withHistories: boolean },
+): Promise<Ledger> {
+  const byStudent = groupBy(changes.filter((change): change is StudentChange => !isCircleChange(change)));
+  const ids = [...byStudent.keys()];
+  const named = [...new Set(changes.flatMap((change) => circleNamed(change) ?? []))];
+  const records = changes.filter(isRecordChange);
+  const locked = await tx.query<LockedCircle>(LOCK_CIRCLES, [
+    facility.id,
+    ids,
+    named,
+    records.length < changes.length,
+  ]);
+
+  const keys = [...new Map(records.map((key) => [key.studentId + key.date, key])).values()];
+  const lessons = [...byStudent.values()].map(lessonsIn);
+  const [read] = (await tx.query<Read>(READ, [
+    facility.id,
+    ids,
+    lessons.map((own) => (own.length > 0 ? earliest(own) : null)),
+    keys.map(({ studentId }) => studentId),
+    keys.map(({ date }) => date),
+    locked.map(({ id }) => id),
+  ])) as [Read];
+
+  const circles = new Map(locked.map((circle) => [circle.id, circle]));
+  for (const circle of locked) circle.reviewWeek = read.inReviewWeek.includes(circle.id);
+  const ofCircles = changes.filter(isCircleChange).filter(({ circleId }) => circles.has(circleId));
+  const circleIds = [...new Set(ofCircles.map(({ circleId }) => circleId))];
+  for (const [id, state] of await readCircleStates(tx, circleIds, earliest(ofCircles)))
+    Object.assign(circles.get(id)!, { stored: state, state });
+
+  const { mistakePenalty, hesitationPenalty, reviewGradePages } = facility;
+  const judging: Judging = {
+    ...{ now, teacherId: teacher.id, mistakePenalty, hesitationPenalty, reviewGradePages },
+    curriculum: curriculumOf(facility, read.levels),
+    circle: (id) => circles.get(id),
+    restoredAt: read.restoredAt ? Date.parse(read.restoredAt) : undefined,
+  };
+
+  const students = read.students ?? [];
+  if (students.some(({ profile }) => !circles.has(profile.circleId))) throw new StudentMoved();
+  const spans = students.flatMap(({ profile, proposesLater }) => {
+    const own = byStudent.get(profile.id)!;
+    const isNeeded =
+      withHistories ||
+      proposesLater ||
+      proposesLaterIn(own) ||
+      own.some((change) => needsHistory(change, profile, judging));
+    return isNeeded ? [{ id: profile.id, since: firstDateIn(own) }] : [];
+  });
+  const histories = new Map((await readStates(tx, facility.id, spans)).map((state) => [state.profile.id, state]));
+
+  const daysOf = groupBy(read.days ?? []);
+  const pages = new Map<string, Page>();
+  for (const student of students) {
+    const { profile } = student;
+    const rows = daysOf.get(profile.id) ?? [];
+    const inPart = { profile, baseline: UNREAD, days: rows.map(({ day }) => day), adjustments: [] };
+    const page = new Page(profile.id, histories.get(profile.id) ?? inPart, student);
+    for (const { day, circleId } of rows) page.circleOn.set(day.date, circleId);
+    pages.set(profile.id, page);
+  }
+  for (const id of ids) if (!pages.has(id)) pages.set(id, new Page(id, null));
+  return { circles, pages, judging };
 }

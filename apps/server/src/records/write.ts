@@ -1,153 +1,131 @@
-import type { AttendanceRecord, RecitationRecord } from '@tasmee/contract';
+// The one way in for every teaching change: lock and read, check the right, judge by the rules, store what differs.
 import type { Session } from '@tasmee/db';
 import {
-  judgeMark,
-  judgeRecitation,
-  lessonOn,
-  measureOf,
-  mergeDays,
-  rangesByDay,
-  utcDay,
-  type Course,
-  type Day,
-  type EditContext,
-  type History,
-  type MarkEdit,
-  type RecitationEdit,
-  type StudentDay,
-  type Verdict,
+  dayIn,
+  inJudgingOrder,
+  isCircleChange,
+  judgeCircleChange,
+  rightNeeded,
+  type Change,
+  type CircleChange,
+  type Profile,
+  type RefusalCode,
+  type StudentChange,
 } from '@tasmee/rules';
 import type { Member } from '../accounts/caller';
-import { pushPraise, writePraise } from '../chat/praise';
+import { keepPraise, pushPraise } from '../chat/praise';
+import { changeFacility } from '../facility/change';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { courseOfRow, readLadder } from '../students/rows';
-import { keepBaselines } from './baselines';
-import { baselineFor, readHistories } from './histories';
-import { openPages, writePages, type Page } from './ledger';
-import { attendanceRecordOf, lacksRange, recitationRecordOf } from './replies';
+import { authorCheck, barredIds, rightRefusal } from './guards';
+import { circleNamed, openLedger, StudentMoved, type Ledger } from './ledger';
+import { HistoryUnread } from './page';
+import { storeLedger } from './store';
 
-type Keyed<Edit> = Edit & { studentId: string; date: Day };
+export type Outcome = 'applied' | 'superseded' | Refusal;
 
-/** A record that was malformed travels as its refusal, so that results keep the order sent. */
-export interface Batch {
-  attendance: (Keyed<MarkEdit> | Refusal)[];
-  recitations: (Keyed<RecitationEdit> | Refusal)[];
+/** An outcome for each change in the order given, and everything as it is now stored. */
+export interface Judged {
+  outcomes: Outcome[];
+  ledger: Ledger;
 }
 
-export type Outcome<Stored> = { outcome: 'applied' | 'superseded'; record: Stored } | Refusal;
+const FIELD_AT_FAULT: Partial<Record<RefusalCode, string>> = {
+  daily_pages: 'dailyAmount',
+  daily_lines: 'dailyAmount',
+  daily_verses: 'dailyAmount',
+  level_needed: 'levelId',
+  level_is_gone: 'levelId',
+  circle_is_closed: 'circleId',
+  below_zero: 'pages',
+};
 
-interface Outcomes {
-  attendance: Outcome<AttendanceRecord>[];
-  recitations: Outcome<RecitationRecord>[];
+/** A refusal that names the student and the circle as the change would have left them. */
+function refusalOf(code: RefusalCode, change: StudentChange, { pages, circles }: Ledger): Refusal {
+  const stored = pages.get(change.studentId)!.state?.profile;
+  const said = change.type === 'reinstate' ? change.profile : change.type === 'enrol' || change.type === 'edit' ? change : {};
+  const { name = '', gender, circleId = '' }: Partial<Profile> = { ...stored, ...said };
+  const values = { name, circle: circles.get(circleNamed(change) ?? circleId)?.name ?? '' };
+  return new Refusal(code, { about: gender, values, field: FIELD_AT_FAULT[code] });
 }
 
-const wellFormed = <Edit>(edits: (Edit | Refusal)[]) =>
-  edits.filter((edit): edit is Edit => !(edit instanceof Refusal));
+function judgeOfStudent(change: StudentChange, ledger: Ledger): Outcome {
+  const page = ledger.pages.get(change.studentId)!;
+  const before = page.state?.profile;
+  const verdict = page.judge(change, ledger.judging);
+  if (verdict.outcome === 'refused') return refusalOf(verdict.code, change, ledger);
+  const after = verdict.state.profile;
+  if (before?.status === 'active') ledger.circles.get(before.circleId)!.studentCount--;
+  if (after.status === 'active') ledger.circles.get(after.circleId)!.studentCount++;
+  return verdict.outcome;
+}
 
-const earliest = (dates: Iterable<Day>) => [...dates].reduce((first, date) => (date < first ? date : first));
+function judgeOfCircle(change: CircleChange, { circles, judging }: Ledger): Outcome {
+  const circle = circles.get(change.circleId)!;
+  const verdict = judgeCircleChange(circle.state!, change, judging);
+  if (verdict.outcome === 'refused') return new Refusal(verdict.code);
+  circle.state = verdict.state;
+  return verdict.outcome;
+}
 
-/** The app sends plan and range with every record. History is read only for students whose records lack them. */
-async function readPasts(tx: Session, { facility }: Member, pages: Map<string, Page>, batch: Batch) {
-  const since = new Map<Page, Day>();
-  const need = (page: Page | undefined, date: Day) =>
-    page && since.set(page, earliest([date, since.get(page) ?? date]));
-  for (const edit of wellFormed(batch.attendance)) {
-    if (edit.plannedPages === undefined) need(pages.get(edit.studentId), edit.date);
+async function judgeAll(tx: Session, caller: Member, changes: readonly Change[], now: number, withHistories = false) {
+  const ledger = await openLedger(tx, caller, changes, { now, withHistories });
+  const barred = await barredIds(tx, caller, changes, ledger);
+  const withKnownAuthors = await authorCheck(tx, caller, changes, ledger);
+  const outcomes: Outcome[] = [];
+  for (const [index, sent] of inJudgingOrder([...changes.entries()], ([, change]) => change)) {
+    const change = withKnownAuthors(sent);
+    outcomes[index] =
+      rightRefusal(caller, change, ledger, barred) ??
+      (isCircleChange(change) ? judgeOfCircle(change, ledger) : judgeOfStudent(change, ledger));
   }
-  for (const edit of wellFormed(batch.recitations)) {
-    const page = pages.get(edit.studentId);
-    const stored = page?.days.get(edit.date)?.recitation;
-    if (edit.plannedPages === undefined || lacksRange(edit) || (stored && lacksRange(stored))) need(page, edit.date);
-  }
+  return { outcomes, ledger };
+}
 
-  const pasts = new Map<Page, { history: History; course: Course }>();
-  if (since.size === 0) return pasts;
-  for (const edit of [...wellFormed(batch.attendance), ...wellFormed(batch.recitations)]) {
-    const page = pages.get(edit.studentId);
-    if (page && since.has(page)) need(page, edit.date);
-  }
-  const ladder = await readLadder(tx, facility.id);
-  const starts = [...since].map(([{ student }, date]) => ({ id: student.id, baseline: baselineFor(student, date) }));
-  const histories = await readHistories(tx, facility.id, starts);
-  [...since.keys()].forEach((page, index) => {
-    pasts.set(page, { history: histories[index]!, course: courseOfRow(page.student, ladder, facility.levelsFollow) });
+const judge = (tx: Session, caller: Member, changes: readonly Change[], now: number): Promise<Judged> =>
+  judgeAll(tx, caller, changes, now).catch((error: unknown) => {
+    if (error instanceof HistoryUnread) return judgeAll(tx, caller, changes, now, true);
+    throw error;
   });
-  return pasts;
+
+/** For changes to students' details and places, inside `changeFacility`. It stores all, or throws the first refusal. */
+export async function applyAll(tx: Session, caller: Member, changes: readonly Change[], now: number): Promise<Ledger> {
+  const { outcomes, ledger } = await judge(tx, caller, changes, now);
+  const refusal = outcomes.find((outcome) => outcome instanceof Refusal);
+  if (refusal) throw refusal;
+  await storeLedger(tx, caller, ledger);
+  return ledger;
 }
 
-async function writeIn(tx: Session, caller: Member, batch: Batch, now: number) {
-  const { facility, teacher } = caller;
-  const pages = await openPages(tx, caller, [...wellFormed(batch.attendance), ...wellFormed(batch.recitations)], now);
-  if (!pages) return null;
-  const pasts = await readPasts(tx, caller, pages, batch);
+const changedDays = ({ pages }: Ledger) =>
+  [...pages.values()].flatMap((page) =>
+    page.changedDates().map((date) => ({
+      studentId: page.id,
+      before: dayIn(page.stored?.days ?? [], date),
+      after: dayIn(page.state!.days, date),
+    })),
+  );
 
-  function judge<Edit extends { plannedPages?: number }>(
-    edit: Keyed<Edit> | Refusal,
-    rule: (day: StudentDay, edit: Edit, context: EditContext) => Verdict,
-  ) {
-    if (edit instanceof Refusal) return edit;
-    const page = pages?.get(edit.studentId);
-    if (!page) return new Refusal('not_found');
-    const past = pasts.get(page);
-    const plannedPages = edit.plannedPages ?? lessonOn(past!.history, past!.course, edit.date).plannedPages;
-    const { planType, weighed } = measureOf(page.student.planType, facility.levelsFollow);
-    const { mistakePenalty, hesitationPenalty } = facility;
-    const context = { now, teacherId: teacher.id, plannedPages, planType, weighed, mistakePenalty, hesitationPenalty };
-
-    const before = page.day(edit.date);
-    const verdict = rule(before, edit, context);
-    if (verdict.outcome === 'refused') return new Refusal(verdict.code, { about: page.student.gender });
-    const day = { ...before, ...verdict.day };
-    if (verdict.day !== before) {
-      page.days.set(day.date, day);
-      page.changed.add(day.date);
-      if (past) past.history = { ...past.history, days: mergeDays(past.history.days, [day]) };
-    }
-    return { outcome: verdict.outcome, page, day };
-  }
-
-  const marks = batch.attendance.map((edit) => judge(edit, judgeMark));
-  const recitations = batch.recitations.map((edit) => judge(edit, judgeRecitation));
-
-  const changed = [...pages.values()].filter((page) => page.changed.size > 0);
-  if (changed.length > 0) {
-    await writePages(tx, caller, changed);
-    const written = changed.map(({ student, changed: dates, version }) => ({
-      student,
-      version,
-      date: earliest(dates),
-    }));
-    await keepBaselines(tx, facility.id, written, utcDay(now));
-  }
-
-  const ranges = new Map([...pasts].map(([page, { history }]) => [page, rangesByDay(history)]));
-  const outcomes: Outcomes = {
-    attendance: marks.map((result) =>
-      result instanceof Refusal ? result : { outcome: result.outcome, record: attendanceRecordOf(result.day) },
-    ),
-    recitations: recitations.map((result) => {
-      if (result instanceof Refusal) return result;
-      const { outcome, page, day } = result;
-      const derived = lacksRange(day.recitation!) ? ranges.get(page)?.get(day.date) : undefined;
-      return { outcome, record: recitationRecordOf(day, derived) };
-    }),
-  };
-  const applied = wellFormed(outcomes.recitations).filter(({ outcome }) => outcome === 'applied');
-  const praised = applied.map(({ record }) => record).filter(({ praise, deleted }) => praise && !deleted);
-  return { outcomes, notifications: await writePraise(tx, caller, praised) };
-}
-
-/** The one way in for attendance and recitation. Each record is judged on its own, attendance first. */
-export async function writeRecords(
+/** Judges each change on its own, in one transaction. */
+export async function writeChanges(
   call: Pick<Services, 'database' | 'now' | 'logger'> & { caller: Member },
-  batch: Batch,
-): Promise<Outcomes> {
-  const { database, now, caller } = call;
+  changes: readonly Change[],
+): Promise<Judged> {
+  async function write(tx: Session, caller: Member) {
+    const judged = await judge(tx, caller, changes, call.now());
+    await storeLedger(tx, caller, judged.ledger);
+    return { ...judged, notifications: await keepPraise(tx, caller, changedDays(judged.ledger)) };
+  }
+
+  // Managing a student takes turns with the facility's own changes, such as a level's deletion. Hearing waits for none.
+  const manages = changes.some((change) => rightNeeded(change) === 'manage');
   for (;;) {
-    const written = await database.transaction((tx) => writeIn(tx, caller, batch, now()));
-    if (!written) continue;
-    await pushPraise(call, written.notifications);
-    return written.outcomes;
+    try {
+      const written = await (manages ? changeFacility(call, write) : call.database.transaction((tx) => write(tx, call.caller)));
+      await pushPraise(call, written.notifications);
+      return written;
+    } catch (error) {
+      if (!(error instanceof StudentMoved)) throw error;
+    }
   }
 }

@@ -1,19 +1,35 @@
 import { students, type Session } from '@tasmee/db';
-import { managesStudents, toUnits, utcDay } from '@tasmee/rules';
+import { managesStudents, tallyOf, utcDay } from '@tasmee/rules';
 import { and, asc, eq, inArray } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { circlesInReach, reachCircle, reachStudentsCircle } from '../access/reach';
+import type { Member } from '../accounts/caller';
 import { changeFacility } from '../facility/change';
 import type { Handlers } from '../http/handlers';
+import { Refusal } from '../http/refusal';
+import { readCircleStates } from '../records/circle-states';
+import { AFTER_ALL_DAYS } from '../records/histories';
+import { applyAll } from '../records/write';
 import type { Services } from '../services';
-import { editStudent } from './edit';
-import { enrolStudents, levelInUse, raiseVersion } from './enrol';
-import { describeStudent, describeStudents, readActiveRows, readAdjustments } from './read';
-import { readLadder } from './rows';
-import { changeLevel, enterCircle, promote, updateStudent } from './update';
+import { changeStudent, detailsOf, Door, enrolStudents, stampAfter, withStudent } from './doors';
+import { describeStudent, describeStudents, readActiveRows, readPupil } from './read';
 
 /** A student's row and history must be read at one moment, or a promotion could show half done. */
 const atOneMoment = <Result>({ database }: Services, work: (tx: Session) => Promise<Result>) =>
   database.transaction(work, { snapshot: true });
+
+const readState = (call: Services & { caller: Member; params: { id: string } }) =>
+  atOneMoment(call, async (tx) => {
+    await reachStudentsCircle(tx, call, call.params.id, 'hear');
+    return (await readPupil(tx, call.caller.facility, call.params.id)).state;
+  });
+
+const ERASE = `
+  with days as (delete from student_days where facility_id = $1 and student_id = $2),
+    chat as (delete from messages where facility_id = $1 and (conversation_id = $2 or sender_id = $2)),
+    noted as (insert into erasures (facility_id, student_id, circle_id) values ($1, $2, $3)),
+    raised as (update circles set version = version + 1 where id = $3)
+  delete from students where id = $2`;
 
 export const studentHandlers = {
   listStudents: (call) =>
@@ -37,7 +53,7 @@ export const studentHandlers = {
         : await circlesInReach(tx, caller, now(), { closedToo: true });
       const circleIds = reached.filter(({ circle }) => managesStudents(circle.access)).map(({ circle }) => circle.id);
       const rows = await tx.orm
-        .select()
+        .select({ id: students.id })
         .from(students)
         .where(
           and(
@@ -52,87 +68,57 @@ export const studentHandlers = {
       return describeStudents(tx, caller.facility, rows);
     }),
 
-  async listAdjustments(call) {
-    const { database, caller, params } = call;
-    await reachStudentsCircle(database, call, params.id, 'hear');
-    return (await readAdjustments(database, caller.facility.id, [params.id])).get(params.id)!.reverse();
-  },
+  listAdjustments: async (call) => (await readState(call)).adjustments.toReversed(),
+
+  listWeakPlaces: async (call) => tallyOf(await readState(call)).weakPlaces.map(({ cleanPasses, ...place }) => place),
 
   createStudent: (call) =>
     changeFacility(call, async (tx, caller) => {
-      const { body, now } = call;
-      const reached = await reachCircle(tx, { caller, now }, body.circleId, 'manage');
-      const sameAgain = and(eq(students.id, body.id!), eq(students.circleId, body.circleId));
-      const [earlier] = body.id ? await tx.orm.select().from(students).where(sameAgain) : [];
-      const [row] = earlier ? [earlier] : await enrolStudents(tx, caller, reached, [body], body.date ?? utcDay(now()));
-      return describeStudent(tx, caller.facility, row!.id);
+      const { id = randomUUID(), date, ...fields } = detailsOf(call.body);
+      await enrolStudents(tx, caller, [{ ...fields, id }], { now: call.now(), date });
+      return describeStudent(tx, caller.facility, id);
     }),
 
-  updateStudent: (call) =>
-    editStudent(call, (edit) => updateStudent(edit, call.body).then(() => edit.describe()), call.body.circleId),
+  updateStudent(call) {
+    const { levelId, positionPages, start, direction, juzOrder, memorised, date, ...details } = detailsOf(call.body);
+    const wish = { levelId, positionPages, start, direction, juzOrder, memorised };
+    return changeStudent(call, (door) => [...door.edit(details), ...door.move(wish)]);
+  },
 
   promoteStudent: (call) =>
-    editStudent(call, (edit) =>
-      promote(edit, call.body.fromLevelId, call.body.date ?? edit.today).then(() => edit.describe()),
-    ),
+    changeStudent(call, ({ key }) => [{ ...key, type: 'promotion', id: randomUUID(), fromLevelId: call.body.fromLevelId }]),
+
+  archiveStudent: (call) => changeStudent(call, (door) => door.edit({ status: 'archived' })),
+
+  // The level comes first, as nobody can be restored to one that was deleted.
+  restoreStudent: (call) =>
+    changeStudent(call, (door) => {
+      const { status, circleId: own } = door.pupil.state.profile;
+      const { levelId, circleId = own } = call.body;
+      return status === 'active' ? [] : [...door.move({ levelId }), ...door.edit({ status: 'active', circleId })];
+    }),
 
   correctPosition: (call) =>
-    editStudent(call, async (edit) => {
-      const { id, pages, reason, date = edit.today } = call.body;
-      const earlier = (await readAdjustments(edit.tx, edit.row.facilityId, [edit.row.id])).get(edit.row.id);
-      return (
-        earlier?.find((each) => each.id === id) ??
-        edit.adjust({ id, kind: 'correction', date, units: toUnits(pages), reason })
-      );
+    withStudent(call, async (tx, caller, pupil) => {
+      const { id = randomUUID(), pages, reason, date } = call.body;
+      const now = call.now();
+      const { key } = new Door(pupil, now, date);
+      const { pages: written } = await applyAll(tx, caller, [{ ...key, type: 'correction', id, pages, reason }], now);
+      return written.get(key.studentId)!.state!.adjustments.find((each) => each.id === id)!;
     }),
-
-  archiveStudent: (call) =>
-    editStudent(call, async (edit) => {
-      await edit.set({ status: 'archived' });
-      await edit.revokeLinks();
-      return edit.describe();
-    }),
-
-  restoreStudent: (call) =>
-    editStudent(
-      call,
-      async (edit) => {
-        const { levelId = edit.row.levelId, date = edit.today } = call.body;
-        if (edit.row.status === 'archived') {
-          levelInUse(await readLadder(edit.tx, edit.row.facilityId), levelId);
-          await enterCircle(edit, date);
-          await changeLevel(edit, { levelId }, date);
-        }
-        return edit.describe();
-      },
-      call.body.circleId,
-    ),
 
   eraseStudent: (call) =>
-    editStudent(call, async (edit) => {
-      if (edit.row.status !== 'archived') throw edit.refusal('not_archived');
-      await edit.tx.query(
-        `with days as (delete from student_days where facility_id = $1 and student_id = $2),
-          chat as (delete from messages where facility_id = $1 and (conversation_id = $2 or sender_id = $2))
-        delete from students where id = $2`,
-        [edit.row.facilityId, edit.row.id],
-      );
+    withStudent(call, async (tx, caller, { state }) => {
+      const { id, circleId, status, name, gender } = state.profile;
+      if (status !== 'archived') throw new Refusal('not_archived', { about: gender, values: { name } });
+      await tx.query(ERASE, [caller.facility.id, id, circleId]);
     }),
 
   setReviewWeek: (call) =>
     changeFacility(call, async (tx, caller) => {
-      const { params, body, now } = call;
-      await reachCircle(tx, { caller, now }, params.id, 'manage');
-      const version = await raiseVersion(tx, caller, [params.id]);
-      await tx.orm
-        .update(students)
-        .set({ reviewOnly: body.reviewOnly, version })
-        .where(
-          and(
-            eq(students.facilityId, caller.facility.id),
-            eq(students.circleId, params.id),
-            eq(students.status, 'active'),
-          ),
-        );
+      const [circleId, now] = [call.params.id, call.now()];
+      const { reviewWeek } = (await readCircleStates(tx, [circleId], AFTER_ALL_DAYS)).get(circleId)!;
+      const dated = { date: utcDay(now), editedAt: stampAfter(now, [reviewWeek?.editedAt]) };
+      await applyAll(tx, caller, [{ ...dated, type: 'review_week', circleId, on: call.body.reviewOnly }], now);
     }),
 } satisfies Handlers;

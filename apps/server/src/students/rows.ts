@@ -1,56 +1,36 @@
-import type { AdjustmentEntry, StudentProfile } from '@tasmee/contract';
-import type { adjustments, Session, students } from '@tasmee/db';
-import { courseOf, toPages, type Course, type Direction } from '@tasmee/rules';
+import type { Facility } from '@tasmee/contract';
+import type { Session, students } from '@tasmee/db';
+import { toUnits, type Curriculum, type LevelFacts, type Profile } from '@tasmee/rules';
 
-export type StudentRow = typeof students.$inferSelect;
+/** Selects a `Profile` from `students` aliased `s`. */
+export const PROFILE_JSON = `json_build_object('id', s.id, 'circleId', s.circle_id, 'status', s.status, 'name', s.name,
+  'gender', s.gender, 'parentName', s.parent_name, 'parentContact', s.parent_contact, 'planType', s.plan_type,
+  'dailyAmount', s.daily_amount, 'reviewOnly', s.review_only, 'reviewPlan', s.review_plan, 'levelId', s.level_id,
+  'start', json_build_object('surah', s.start_surah, 'ayah', s.start_ayah), 'direction', s.direction,
+  'juzOrder', s.juz_order, 'openingPages', s.opening_units::float8 / 300, 'cameWith', s.came_with,
+  'enrolledOn', s.enrolled_on, 'levelStartedAt', s.level_started_at, 'stamps', s.stamps)`;
 
-export function profileOf(row: StudentRow): StudentProfile {
-  const { id, circleId, name, gender, parentName, parentContact, levelId, planType, dailyAmount, reviewOnly } = row;
-  const { direction, status, enrolledOn, levelStartedAt } = row;
-  const start = { surah: row.startSurah, ayah: row.startAyah };
-  const plan = { levelId, planType, dailyAmount, reviewOnly, start, direction };
-  return { id, circleId, name, gender, parentName, parentContact, ...plan, status, enrolledOn, levelStartedAt };
+export const rowOfProfile = ({ start, openingPages, ...profile }: Profile) =>
+  ({
+    ...profile,
+    startSurah: start.surah,
+    startAyah: start.ayah,
+    openingUnits: toUnits(openingPages),
+  }) satisfies Partial<typeof students.$inferInsert>;
+
+/** Selects facility `$1`'s levels in order, with the deleted ones that archived students still stand on. */
+export const LEVELS_JSON = `to_json(array(
+  select json_build_object('id', id, 'name', name, 'sizePages', size_units::float8 / 300, 'juz', juz, 'primer', primer,
+    'removed', removed)
+  from levels where facility_id = $1 order by sort_order))`;
+
+export const curriculumOf = ({ levelsFollow, juzOrder }: Facility, levels: LevelFacts[]): Curriculum => ({
+  levelsFollow,
+  juzOrder,
+  levels,
+});
+
+export async function readCurriculum(session: Session, facility: Facility): Promise<Curriculum> {
+  const [read] = await session.query<{ levels: LevelFacts[] }>(`select ${LEVELS_JSON} as levels`, [facility.id]);
+  return curriculumOf(facility, read!.levels);
 }
-
-export function adjustmentOf(row: typeof adjustments.$inferSelect): AdjustmentEntry {
-  const { id, date, kind, restart, reason, fromLevelName, toLevelName, teacherId } = row;
-  const [pages, createdAt] = [toPages(row.units), row.createdAt.toISOString()];
-  return { id, date, kind, pages, restart, reason, fromLevelName, toLevelName, teacherId, createdAt };
-}
-
-export interface Rung {
-  id: string;
-  name: string;
-  sizePages: number;
-  removed: boolean;
-  isLast: boolean;
-  next: Rung | null;
-}
-
-/** A facility's levels by id and in order, with the deleted ones that archived students still stand on. */
-export async function readLadder(session: Session, facilityId: string): Promise<Map<string, Rung>> {
-  const rows = await session.query<Pick<Rung, 'id' | 'name' | 'removed'> & { sizeUnits: number }>(
-    'select id, name, size_units as "sizeUnits", removed from levels where facility_id = $1 order by sort_order',
-    [facilityId],
-  );
-  const rungs = rows.map(({ id, name, sizeUnits, removed }): Rung => ({
-    id,
-    name,
-    removed,
-    sizePages: toPages(sizeUnits),
-    isLast: false,
-    next: null,
-  }));
-  rungs
-    .filter(({ removed }) => !removed)
-    .forEach((rung, index, inUse) =>
-      Object.assign(rung, { next: inUse[index + 1] ?? null, isLast: !inUse[index + 1] }),
-    );
-  return new Map(rungs.map((rung) => [rung.id, rung]));
-}
-
-export const courseOfRow = (
-  row: Pick<StudentRow, 'levelId' | 'planType' | 'dailyAmount' | 'reviewOnly'>,
-  ladder: Map<string, Rung>,
-  levelsFollow: Direction | null,
-): Course => courseOf(row, ladder.get(row.levelId)!, levelsFollow);

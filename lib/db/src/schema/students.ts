@@ -1,12 +1,15 @@
 import type {
   Adjustment,
-  AdjustmentKind,
   Baseline,
   Direction,
   Gender,
   Mark,
+  Passage,
   PlanType,
+  Profile,
   Recitation,
+  Review,
+  ReviewPlan,
 } from '@tasmee/rules';
 import {
   boolean,
@@ -21,7 +24,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { createdAt, version } from './columns';
+import { signIns } from './accounts';
+import { createdAt, moment, version } from './columns';
 import { circles, facilityId, levels } from './facility';
 
 export const students = pgTable(
@@ -42,17 +46,27 @@ export const students = pgTable(
     planType: text('plan_type').$type<PlanType>().notNull(),
     dailyAmount: doublePrecision('daily_amount').notNull(),
     reviewOnly: boolean('review_only').notNull().default(false),
+    reviewPlan: jsonb('review_plan').$type<ReviewPlan>().notNull().default({ recentPages: 0, olderPages: 0 }),
+    /** From here to `cameWith`: where they stood at enrolment. Later changes are adjustments. */
     startSurah: smallint('start_surah').notNull(),
     startAyah: smallint('start_ayah').notNull(),
     direction: text('direction').$type<Direction>().notNull(),
+    juzOrder: jsonb('juz_order').$type<readonly number[]>().notNull().default([]),
     openingUnits: integer('opening_units').notNull().default(0),
+    cameWith: jsonb('came_with').$type<Passage[]>().notNull().default([]),
     status: text('status').$type<'active' | 'archived'>().notNull().default('active'),
+    archivedAt: moment('archived_at'),
     enrolledOn: date('enrolled_on').notNull(),
     levelStartedAt: date('level_started_at').notNull(),
-    /** Oldest first. They only save replaying the history, and can be rebuilt from it. */
-    baselines: jsonb('baselines').$type<Baseline[]>().notNull().default([]),
+    stamps: jsonb('stamps').$type<Profile['stamps']>().notNull().default({}),
+    /** Two baselines, which only save replaying the history. Their dates stand apart, so a write need not read them. */
+    settled: jsonb('settled').$type<Baseline>(),
+    settledBefore: date('settled_before'),
+    recent: jsonb('recent').$type<Baseline>(),
+    /** It stays when `recent` is dropped. */
+    recentBefore: date('recent_before'),
     version: version(),
-    /** When the student entered this circle or left the archive: a phone behind it needs the whole recent history. */
+    /** When the student entered this circle, or entered or left the archive: a phone behind it needs the whole recent history. */
     joinedVersion: version('joined_version'),
     createdAt: createdAt(),
   },
@@ -63,7 +77,7 @@ export const students = pgTable(
 );
 
 /**
- * A student's attendance and recitation for one day. It has no foreign keys, whose checks would double the cost of a
+ * All that is recorded of a student on one day. It has no foreign keys, whose checks would double the cost of a
  * sync: writers hold the circle's lock, and erasing a student deletes the days under that lock.
  */
 export const studentDays = pgTable(
@@ -75,7 +89,9 @@ export const studentDays = pgTable(
     /** The circle in which the day was recorded, whatever the student's circle is now. */
     circleId: uuid('circle_id').notNull(),
     mark: jsonb('mark').$type<Mark>(),
+    clearedMark: jsonb('cleared_mark').$type<Mark>(),
     recitation: jsonb('recitation').$type<Recitation>(),
+    reviews: jsonb('reviews').$type<Review[]>().notNull().default([]),
     version: version(),
   },
   (table) => [
@@ -87,22 +103,69 @@ export const studentDays = pgTable(
 export const adjustments = pgTable(
   'adjustments',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
+    id: uuid('id').notNull(),
     facilityId: facilityId(),
     studentId: uuid('student_id')
       .notNull()
       .references(() => students.id, { onDelete: 'cascade' }),
     date: date('date').notNull(),
-    kind: text('kind').$type<AdjustmentKind>().notNull(),
-    units: integer('units').notNull().default(0),
-    restart: jsonb('restart').$type<Adjustment['restart']>(),
-    reason: text('reason').notNull().default(''),
-    fromLevelName: text('from_level_name'),
-    toLevelName: text('to_level_name'),
-    /** No foreign key: the entry outlives its author's account. */
-    teacherId: uuid('teacher_id').notNull(),
+    /** Counts the student's adjustments as they were stored, which orders those that have no stamp. */
+    place: integer('place').notNull(),
+    entry: jsonb('entry').$type<Adjustment>().notNull(),
     version: version(),
+  },
+  (table) => [primaryKey({ columns: [table.facilityId, table.studentId, table.id] })],
+);
+
+const circleId = () =>
+  uuid('circle_id')
+    .notNull()
+    .references(() => circles.id, { onDelete: 'cascade' });
+
+/** No foreign key: an entry outlives its author's account. The stamp is text, as it keeps its offset. */
+const stamped = () => ({ editedAt: text('edited_at').notNull(), teacherId: uuid('teacher_id').notNull() });
+
+export const cancellations = pgTable(
+  'cancellations',
+  {
+    facilityId: facilityId(),
+    circleId: circleId(),
+    date: date('date').notNull(),
+    reason: text('reason').notNull(),
+    /** The lesson takes place after all. */
+    deleted: boolean('deleted').notNull(),
+    ...stamped(),
+  },
+  (table) => [primaryKey({ columns: [table.circleId, table.date] })],
+);
+
+export const reviewWeeks = pgTable('review_weeks', {
+  facilityId: facilityId(),
+  circleId: circleId().primaryKey(),
+  on: boolean('is_on').notNull(),
+  ...stamped(),
+});
+
+/** The id of each erased student, so that phones forget them and none can bring them back. */
+export const erasures = pgTable(
+  'erasures',
+  { facilityId: facilityId(), studentId: uuid('student_id').notNull(), circleId: circleId() },
+  (table) => [
+    primaryKey({ columns: [table.facilityId, table.studentId] }),
+    index('erasures_by_circle').on(table.circleId),
+  ],
+);
+
+/** The long part of a feed's cursor. Losing one only makes its circles come whole again. */
+export const cursors = pgTable(
+  'cursors',
+  {
+    signInId: uuid('sign_in_id')
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    digest: text('digest').notNull(),
+    versions: text('versions').notNull(),
     createdAt: createdAt(),
   },
-  (table) => [index('adjustments_by_student').on(table.facilityId, table.studentId, table.date)],
+  (table) => [primaryKey({ columns: [table.signInId, table.digest] })],
 );

@@ -1,0 +1,86 @@
+// What only the server can check of a change, before the rules judge it.
+import type { Session } from '@tasmee/db';
+import {
+  isCircleChange,
+  isRecordChange,
+  managesStudents,
+  rightNeeded,
+  seesStudents,
+  stampTime,
+  type Change,
+  type EnrolChange,
+  type ReinstateChange,
+} from '@tasmee/rules';
+import { isIdTaken } from '../access/chosen-ids';
+import { accessAt } from '../access/reach';
+import type { Member } from '../accounts/caller';
+import { Refusal } from '../http/refusal';
+import { circleNamed, type Ledger } from './ledger';
+
+const bringsStudent = (change: Change): change is EnrolChange | ReinstateChange =>
+  change.type === 'enrol' || change.type === 'reinstate';
+
+/** It reads the same whoever holds the id, so it shows nothing of them. */
+export const idIsTaken = (): Refusal => new Refusal('invalid_field', { field: 'id' });
+
+/** The ids that no new student may take, each with its refusal. */
+export async function barredIds(tx: Session, { facility }: Member, changes: readonly Change[], { pages }: Ledger) {
+  const barred = new Map<string, Refusal>();
+  const ids = changes.filter(bringsStudent).flatMap(({ studentId }) => (pages.get(studentId)!.stored ? [] : studentId));
+  if (ids.length === 0) return barred;
+  if (await isIdTaken(tx, ids)) for (const id of ids) if (await isIdTaken(tx, [id])) barred.set(id, idIsTaken());
+  const erased = await tx.query<{ id: string }>(
+    'select student_id as id from erasures where facility_id = $1 and student_id = any($2::uuid[])',
+    [facility.id, ids],
+  );
+  for (const { id } of erased) barred.set(id, new Refusal('not_found'));
+  return barred;
+}
+
+/** Null where the caller holds the right that the change needs, or held it when the change was saved. */
+export function rightRefusal(caller: Member, change: Change, ledger: Ledger, barred: Map<string, Refusal>) {
+  const { circles, pages, judging } = ledger;
+  function refusalIn(circleId: string | undefined): Refusal | null {
+    if (!circleId) return null;
+    const circle = circles.get(circleId);
+    const access = circle ? accessAt(caller, circle, stampTime(change.editedAt), judging.now) : null;
+    if (!seesStudents(access)) return new Refusal('not_found');
+    return rightNeeded(change) === 'manage' && !managesStudents(access) ? new Refusal('cover_only') : null;
+  }
+
+  const inNamed = refusalIn(circleNamed(change));
+  if (isCircleChange(change)) return inNamed;
+  const inOwn = refusalIn(pages.get(change.studentId)!.state?.profile.circleId);
+  if (!bringsStudent(change)) return inOwn ?? inNamed;
+  const isHidden = change.type === 'enrol' && inOwn?.key === 'not_found';
+  return inNamed ?? (isHidden ? idIsTaken() : inOwn) ?? barred.get(change.studentId) ?? null;
+}
+
+/** The authors that a change claims, as one that is sent back after a restore does. */
+export const authorsNamed = (change: Change): string[] =>
+  change.type === 'reinstate'
+    ? change.adjustments.map(({ teacherId }) => teacherId)
+    : isRecordChange(change) && change.teacherId
+      ? [change.teacherId]
+      : [];
+
+const KNOWN_AUTHORS = `
+  select id from unnest($2::uuid[]) as named (id)
+  where exists (select from teachers where id = named.id and facility_id = $1)
+    or exists (select from circles where facility_id = $1 and named.id = any(author_ids))`;
+
+/** Gives a function that puts the caller in place of any claimed author who never taught in this facility. */
+export async function authorCheck(tx: Session, caller: Member, changes: readonly Change[], { judging }: Ledger) {
+  const { teacher, facility } = caller;
+  const claimed = judging.restoredAt ? [...new Set(changes.flatMap(authorsNamed))].filter((id) => id !== teacher.id) : [];
+  if (claimed.length === 0) return (change: Change) => change;
+  const known = new Set((await tx.query<{ id: string }>(KNOWN_AUTHORS, [facility.id, claimed])).map(({ id }) => id));
+  const checked = <Authored extends { teacherId?: string }>(item: Authored): Authored =>
+    !item.teacherId || known.has(item.teacherId) ? item : { ...item, teacherId: teacher.id };
+  return (change: Change): Change =>
+    change.type === 'reinstate'
+      ? { ...change, adjustments: change.adjustments.map(checked) }
+      : isRecordChange(change)
+        ? checked(change)
+        : change;
+}
