@@ -1,15 +1,37 @@
-import { phrase, type RecitationRecord } from '@tasmee/contract';
+import { phrase } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
-import { rangeLabel, type Gender, type Locale } from '@tasmee/rules';
+import {
+  creditedPages,
+  earnsPraise,
+  isSameValue,
+  passedReviews,
+  rangeLabel,
+  rangeOf,
+  type Day,
+  type Gender,
+  type Locale,
+  type Passage,
+  type StudentDay,
+} from '@tasmee/rules';
 import { createHash } from 'node:crypto';
 import type { Member } from '../accounts/caller';
 import { loggable } from '../http/errors';
 import type { Services } from '../services';
 import { teacherAsMember } from './members';
-import { postMessage } from './messages';
+import { MESSAGE_CHANNEL, postMessage, roomOf } from './messages';
 import { localPushSender } from './push';
 
-type Praise = Pick<RecitationRecord, 'studentId' | 'date' | 'from' | 'to'>;
+interface Praise {
+  teacherId: string;
+  range: Passage | null;
+}
+
+/** It names the lesson or, where only a review was passed, that review. */
+function praiseOn(day: StudentDay): Praise | null {
+  if (!earnsPraise(day)) return null;
+  const passed = creditedPages(day) > 0 ? day.recitation! : passedReviews(day)[0]!;
+  return { teacherId: day.recitation!.teacherId, range: rangeOf(passed) };
+}
 
 // Praise may arrive days after the lesson, so it never says "today".
 const WORDING: Record<Locale, { named: string; plain: string }> = {
@@ -23,14 +45,13 @@ const WORDING: Record<Locale, { named: string; plain: string }> = {
   },
 };
 
-function wordPraise(locale: Locale, { name, gender }: { name: string; gender: Gender }, { from, to }: Praise) {
-  const range = from && to && { from, to };
+function wordPraise(locale: Locale, { name, gender }: { name: string; gender: Gender }, { range }: Praise) {
   const values = { name, portion: range ? rangeLabel(range, locale) : '' };
   return phrase(WORDING[locale][range ? 'named' : 'plain'], { locale }, { about: gender, values });
 }
 
 /** One id for a student's day, whoever sends the record and however often, so the table holds its praise once. */
-const praiseId = ({ studentId, date }: Praise) =>
+const praiseId = (studentId: string, date: Day) =>
   createHash('sha256')
     .update(`praise ${studentId} ${date}`)
     .digest('hex')
@@ -43,23 +64,47 @@ export interface Notification {
   text: string;
 }
 
-/** Call it in the records' own transaction, and pass what it gives to `pushPraise` after the commit. */
-export async function writePraise(tx: Session, caller: Member, praises: Praise[]): Promise<Notification[]> {
-  if (praises.length === 0) return [];
-  const students = await tx.query<{ id: string; name: string; gender: Gender; reachable: boolean }>(
-    `select id, name, gender, exists (select from member_links l where l.facility_id = $1 and l.student_id = s.id
-       and l.member = 'parent' and l.push_token is not null) as reachable
-     from students s where facility_id = $1 and id = any($2::uuid[])`,
-    [caller.facility.id, praises.map(({ studentId }) => studentId)],
-  );
-  const byId = new Map(students.map((student) => [student.id, student]));
+const PEOPLE = `
+  select s.name, s.gender, (select locale from teachers where id = $3) as locale,
+    exists (select from member_links l where l.facility_id = $1 and l.student_id = s.id and l.member = 'parent'
+      and l.push_token is not null) as reachable
+  from students s where s.facility_id = $1 and s.id = $2`;
+
+// Open threads hear of these as of a new message, and read what now stands under its id.
+const announced = (statement: string) =>
+  `with changed as (${statement} where id = $1 returning id) select pg_notify('${MESSAGE_CHANNEL}', $2) from changed`;
+const CORRECT = announced('update messages set text = $3, sender_id = $4');
+const WITHDRAW = announced('delete from messages');
+
+/**
+ * Writes, corrects or withdraws each day's praise, to follow its records. Call it in their own transaction, and pass
+ * what it gives to `pushPraise` after the commit.
+ */
+export async function keepPraise(
+  tx: Session,
+  caller: Member,
+  days: readonly { studentId: string; before: StudentDay; after: StudentDay }[],
+): Promise<Notification[]> {
   const notifications: Notification[] = [];
-  for (const praise of praises) {
-    const student = byId.get(praise.studentId)!;
-    const text = wordPraise(caller.teacher.locale, student, praise);
-    const draft = { id: praiseId(praise), conversationId: student.id, text };
-    const isNew = await postMessage(tx, teacherAsMember(caller), draft);
-    if (isNew && student.reachable) notifications.push({ studentId: student.id, text });
+  for (const { studentId, before, after } of days) {
+    const praise = praiseOn(after);
+    if (isSameValue(praise, praiseOn(before))) continue;
+    const id = praiseId(studentId, after.date);
+    const notice = `${roomOf(caller.facility.id, studentId)}/${id}`;
+    if (!praise) {
+      await tx.query(WITHDRAW, [id, notice]);
+      continue;
+    }
+    const [people] = await tx.query<{ name: string; gender: Gender; locale: Locale | null; reachable: boolean }>(
+      PEOPLE,
+      [caller.facility.id, studentId, praise.teacherId],
+    );
+    const isOwn = praise.teacherId === caller.teacher.id;
+    const text = wordPraise((!isOwn && people!.locale) || caller.teacher.locale, people!, praise);
+    const sender = { ...teacherAsMember(caller), senderId: praise.teacherId };
+    const isNew = await postMessage(tx, sender, { id, conversationId: studentId, text });
+    if (!isNew) await tx.query(CORRECT, [id, notice, text, praise.teacherId]);
+    else if (isOwn && people!.reachable) notifications.push({ studentId, text });
   }
   return notifications;
 }

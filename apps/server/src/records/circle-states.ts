@@ -17,7 +17,8 @@ export async function readCircleStates(
   circleIds: readonly string[],
   since: Day,
 ): Promise<Map<string, CircleState>> {
-  const rows = circleIds.length > 0 ? await session.query<CircleState & { id: string }>(STATES, [circleIds, since]) : [];
+  const rows =
+    circleIds.length > 0 ? await session.query<CircleState & { id: string }>(STATES, [circleIds, since]) : [];
   return new Map(rows.map(({ id, ...state }) => [id, state]));
 }
 

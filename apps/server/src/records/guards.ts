@@ -72,7 +72,9 @@ const KNOWN_AUTHORS = `
 /** Gives a function that puts the caller in place of any claimed author who never taught in this facility. */
 export async function authorCheck(tx: Session, caller: Member, changes: readonly Change[], { judging }: Ledger) {
   const { teacher, facility } = caller;
-  const claimed = judging.restoredAt ? [...new Set(changes.flatMap(authorsNamed))].filter((id) => id !== teacher.id) : [];
+  const claimed = judging.restoredAt
+    ? [...new Set(changes.flatMap(authorsNamed))].filter((id) => id !== teacher.id)
+    : [];
   if (claimed.length === 0) return (change: Change) => change;
   const known = new Set((await tx.query<{ id: string }>(KNOWN_AUTHORS, [facility.id, claimed])).map(({ id }) => id));
   const checked = <Authored extends { teacherId?: string }>(item: Authored): Authored =>

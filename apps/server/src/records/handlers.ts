@@ -44,7 +44,9 @@ export const recordHandlers = {
 
   async listReviews(call) {
     const days = await listDays(call, 'reviewed');
-    return days.flatMap((day) => reviewsOn(day).map(({ kind }) => reviewRecordOf(day, kind))).slice(0, call.query.limit);
+    return days
+      .flatMap((day) => reviewsOn(day).map(({ kind }) => reviewRecordOf(day, kind)))
+      .slice(0, call.query.limit);
   },
 
   listDays: async (call) => (await listDays(call, 'attended')).map(dayEntryOf),

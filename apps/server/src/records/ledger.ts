@@ -76,7 +76,8 @@ interface Read {
 
 function groupBy<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
-  for (const item of items) (groups.get(item.studentId) ?? groups.set(item.studentId, []).get(item.studentId)!).push(item);
+  for (const item of items)
+    (groups.get(item.studentId) ?? groups.set(item.studentId, []).get(item.studentId)!).push(item);
   return groups;
 }
 
@@ -92,7 +93,11 @@ function proposesLaterIn(changes: StudentChange[]): boolean {
 }
 
 const firstDateIn = (changes: StudentChange[]) =>
-  earliest(changes.flatMap((change) => (change.type === 'reinstate' ? [change, ...change.adjustments] : [change])));
+  earliest(
+    changes.flatMap<{ date: Day }>((change) =>
+      change.type === 'reinstate' ? [change, ...change.adjustments] : [change],
+    ),
+  );
 
 /**
  * Locks the circles of the students and changes, then reads what the rules will ask for. The app sends plan and range
@@ -108,12 +113,7 @@ export async function openLedger(
   const ids = [...byStudent.keys()];
   const named = [...new Set(changes.flatMap((change) => circleNamed(change) ?? []))];
   const records = changes.filter(isRecordChange);
-  const locked = await tx.query<LockedCircle>(LOCK_CIRCLES, [
-    facility.id,
-    ids,
-    named,
-    records.length < changes.length,
-  ]);
+  const locked = await tx.query<LockedCircle>(LOCK_CIRCLES, [facility.id, ids, named, records.length < changes.length]);
 
   const keys = [...new Map(records.map((key) => [key.studentId + key.date, key])).values()];
   const lessons = [...byStudent.values()].map(lessonsIn);

@@ -87,6 +87,8 @@ export class Page {
 
   changedDates(): Day[] {
     const unchanged = new Set(this.stored?.days);
-    return this.state?.days.filter((day) => !unchanged.has(day) || this.resent.has(day.date)).map(({ date }) => date) ?? [];
+    return (
+      this.state?.days.filter((day) => !unchanged.has(day) || this.resent.has(day.date)).map(({ date }) => date) ?? []
+    );
   }
 }

@@ -32,7 +32,12 @@ async function storeProfiles({ orm }: Session, pages: Page[], { facilityId, vers
       .filter((page) => joins(page) === joining)
       .map(({ state }) => {
         const archivedAt = state!.profile.status === 'archived' ? new Date(now) : null;
-        return { ...rowOfProfile(state!.profile), facilityId, version, ...(joining && { joinedVersion: version, archivedAt }) };
+        return {
+          ...rowOfProfile(state!.profile),
+          facilityId,
+          version,
+          ...(joining && { joinedVersion: version, archivedAt }),
+        };
       });
     if (!rows[0]) continue;
     const keys = Object.keys(rows[0]) as (keyof typeof columns)[];
@@ -62,7 +67,9 @@ async function revokeLinks({ orm }: Session, pages: Page[], { circles }: Ledger,
 function newAdjustments({ stored, state }: Page) {
   if (!state || state.adjustments === stored?.adjustments) return [];
   const known = new Set(stored?.adjustments);
-  return state.adjustments.filter((each) => !known.has(each)).map((entry, index) => ({ entry, place: known.size + index }));
+  return state.adjustments
+    .filter((each) => !known.has(each))
+    .map((entry, index) => ({ entry, place: known.size + index }));
 }
 
 // The circles of a student who moves share their authors, whom the new circle's phones must be able to name.
@@ -86,7 +93,10 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
   const facilityId = facility.id;
   const written = [...ledger.pages.values()]
     .map((page) => ({ page, days: page.changedDates().map((date) => page.day(date)), added: newAdjustments(page) }))
-    .map((each) => ({ ...each, rowChanges: each.added.length > 0 || each.page.state?.profile !== each.page.stored?.profile }))
+    .map((each) => ({
+      ...each,
+      rowChanges: each.added.length > 0 || each.page.state?.profile !== each.page.stored?.profile,
+    }))
     .filter(({ days, rowChanges }) => rowChanges || days.length > 0);
   const circles = [...ledger.circles.values()];
   const changedCircles = circles.filter(({ stored, state }) => stored !== state);
@@ -107,7 +117,12 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
     await tx.orm.insert(adjustments).values(entries.slice(first, first + ROWS_AT_ONCE));
 
   const days = written.flatMap((each) => each.days);
-  const records = days.flatMap(({ mark, clearedMark, recitation, reviews }) => [mark, clearedMark, recitation, ...reviews]);
+  const records = days.flatMap(({ mark, clearedMark, recitation, reviews }) => [
+    mark,
+    clearedMark,
+    recitation,
+    ...reviews,
+  ]);
   const authors = [...records, ...entries.map(({ entry }) => entry)].map((record) => record?.teacherId ?? teacher.id);
   const circlesOf = (pages: Page[]) => pages.flatMap(({ profiles }) => profiles.map(({ circleId }) => circleId));
   const moved = edited.filter(({ movedOn }) => movedOn);
@@ -119,13 +134,21 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
     circlesOf(moved),
     JSON.stringify(days),
   ]);
-  for (const { id, state, movedOn } of moved) await tx.query(MOVE_DAYS, [facilityId, id, state!.profile.circleId, movedOn]);
+  for (const { id, state, movedOn } of moved)
+    await tx.query(MOVE_DAYS, [facilityId, id, state!.profile.circleId, movedOn]);
 
   const dated = written.flatMap(({ page, days, added }) => {
     const dates = [...days, ...added.map(({ entry }) => entry)].map(({ date }) => date);
     const { settledBefore, recentBefore, hasRecent } = page.baselines;
     return dates.length > 0
-      ? { id: page.id, settledBefore, recentBefore, hasRecent, first: dates.reduce(earlierOf), last: dates.reduce(laterOf) }
+      ? {
+          id: page.id,
+          settledBefore,
+          recentBefore,
+          hasRecent,
+          first: dates.reduce(earlierOf),
+          last: dates.reduce(laterOf),
+        }
       : [];
   });
   await keepBaselines(tx, facilityId, dated, { today: utcDay(now), version });

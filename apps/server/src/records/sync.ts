@@ -24,14 +24,18 @@ function read<Parsed>(schema: ZodType<Parsed>, item: unknown): Parsed | Refusal 
 }
 
 const readRecords = <Body extends object, const Type>(schema: ZodType<Body>, type: Type, items: unknown[]) =>
-  items.map((item) => read(schema, item)).map((body) => (body instanceof Refusal ? body : Object.assign(body, { type })));
+  items
+    .map((item) => read(schema, item))
+    .map((body) => (body instanceof Refusal ? body : Object.assign(body, { type })));
 
 const KNOWN_TYPES: unknown[] = syncedChange.options.map(({ shape }) => shape.type.value);
 
 /** A later release may know a type that this one does not, and its phone then keeps the change. */
 function readChange(item: unknown) {
   const type = (item as { type?: unknown } | null)?.type;
-  return typeof type === 'string' && !KNOWN_TYPES.includes(type) ? new Refusal('unknown_change') : read(syncedChange, item);
+  return typeof type === 'string' && !KNOWN_TYPES.includes(type)
+    ? new Refusal('unknown_change')
+    : read(syncedChange, item);
 }
 
 export async function pushChanges(call: Call<Routes['pushRecords']>): Promise<SyncReply> {
@@ -42,10 +46,13 @@ export async function pushChanges(call: Call<Routes['pushRecords']>): Promise<Sy
   const reviews = readRecords(syncedReview, 'review', body.reviews);
   const others = body.changes.map(readChange);
 
-  const changes: Change[] = [attendance, recitations, reviews, others].flat().flatMap((sent) => (sent instanceof Refusal ? [] : sent));
+  const changes: Change[] = [attendance, recitations, reviews, others]
+    .flat()
+    .flatMap((sent) => (sent instanceof Refusal ? [] : sent));
   const judged = isMember(caller) && changes.length > 0 ? await writeChanges({ ...call, caller }, changes) : null;
   const outcomes = new Map(changes.map((change, index) => [change, judged?.outcomes[index]]));
-  const dayOf = ({ studentId, date }: { studentId: string; date: string }) => judged!.ledger.pages.get(studentId)!.day(date);
+  const dayOf = ({ studentId, date }: { studentId: string; date: string }) =>
+    judged!.ledger.pages.get(studentId)!.day(date);
 
   const resultsOf = <Sent extends Change, Stored>(list: (Sent | Refusal)[], storedOf: (change: Sent) => Stored) =>
     list.map((sent) => {

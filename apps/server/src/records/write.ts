@@ -43,7 +43,8 @@ const FIELD_AT_FAULT: Partial<Record<RefusalCode, string>> = {
 /** A refusal that names the student and the circle as the change would have left them. */
 function refusalOf(code: RefusalCode, change: StudentChange, { pages, circles }: Ledger): Refusal {
   const stored = pages.get(change.studentId)!.state?.profile;
-  const said = change.type === 'reinstate' ? change.profile : change.type === 'enrol' || change.type === 'edit' ? change : {};
+  const said =
+    change.type === 'reinstate' ? change.profile : change.type === 'enrol' || change.type === 'edit' ? change : {};
   const { name = '', gender, circleId = '' }: Partial<Profile> = { ...stored, ...said };
   const values = { name, circle: circles.get(circleNamed(change) ?? circleId)?.name ?? '' };
   return new Refusal(code, { about: gender, values, field: FIELD_AT_FAULT[code] });
@@ -121,7 +122,9 @@ export async function writeChanges(
   const manages = changes.some((change) => rightNeeded(change) === 'manage');
   for (;;) {
     try {
-      const written = await (manages ? changeFacility(call, write) : call.database.transaction((tx) => write(tx, call.caller)));
+      const written = await (manages
+        ? changeFacility(call, write)
+        : call.database.transaction((tx) => write(tx, call.caller)));
       await pushPraise(call, written.notifications);
       return written;
     } catch (error) {

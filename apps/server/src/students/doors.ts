@@ -61,10 +61,20 @@ export async function enrolStudents(
 ): Promise<void> {
   const { levels } = await readCurriculum(tx, caller.facility);
   for (const { levelId } of enrolments) if (levelId) found(levels.find(({ id }) => id === levelId));
-  const earlier = await readStates(tx, caller.facility.id, [...enrolments, ...edits].map(({ id }) => ({ id })));
+  const earlier = await readStates(
+    tx,
+    caller.facility.id,
+    [...enrolments, ...edits].map(({ id }) => ({ id })),
+  );
   const editedAt = stampAfter(now, earlier.flatMap(stampsIn));
   const changes = [
-    ...enrolments.map(({ id, ...fields }): EnrolChange => ({ ...fields, type: 'enrol', studentId: id, date, editedAt })),
+    ...enrolments.map(({ id, ...fields }): EnrolChange => ({
+      ...fields,
+      type: 'enrol',
+      studentId: id,
+      date,
+      editedAt,
+    })),
     ...edits.map(({ id, ...fields }): EditChange => ({ ...fields, type: 'edit', studentId: id, date, editedAt })),
   ];
   await applyAll(tx, caller, changes, now);
@@ -90,7 +100,11 @@ export class Door {
     const { profile, days, adjustments } = pupil.state;
     const done = [...days.filter(heardOn), ...adjustments].map((each) => each.date);
     this.latestDay = done.reduce(laterOf, date ?? utcDay(now));
-    this.key = { studentId: profile.id, date: date ?? this.latestDay, editedAt: stampAfter(now, stampsIn(pupil.state)) };
+    this.key = {
+      studentId: profile.id,
+      date: date ?? this.latestDay,
+      editedAt: stampAfter(now, stampsIn(pupil.state)),
+    };
   }
 
   edit(details: Partial<Details>): EditChange[] {

@@ -86,7 +86,9 @@ export const studentHandlers = {
   },
 
   promoteStudent: (call) =>
-    changeStudent(call, ({ key }) => [{ ...key, type: 'promotion', id: randomUUID(), fromLevelId: call.body.fromLevelId }]),
+    changeStudent(call, ({ key }) => [
+      { ...key, type: 'promotion', id: randomUUID(), fromLevelId: call.body.fromLevelId },
+    ]),
 
   archiveStudent: (call) => changeStudent(call, (door) => door.edit({ status: 'archived' })),
 

@@ -18,6 +18,10 @@ export const recordProblems = {
     'This phone’s clock is ahead. Set it to the right time.',
     'ساعة الهاتف متقدمة. [اضبطها|اضبطيها] على الوقت الصحيح.',
   ),
+  clock_behind: refusal(
+    'This phone’s clock has gone back. Give today’s date first.',
+    'رجعت ساعة الهاتف إلى الوراء. [حدّد|حدّدي] تاريخ اليوم أولًا.',
+  ),
   future_day: refusal('A day that has not come can only be excused.', 'لا يُسجَّل ليوم قادم إلا الاستئذان.'),
   too_far_ahead: refusal('A student can be excused up to 60 days ahead.', 'الاستئذان المسبق حتى 60 يومًا فقط.'),
   too_old: refusal('A day can be recorded up to 60 days back.', 'يمكن التسجيل عن آخر 60 يومًا فقط.'),

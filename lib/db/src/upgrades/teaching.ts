@@ -70,7 +70,8 @@ export async function upgradeTeaching(tx: Session): Promise<void> {
     for (let first = 0; first < studentIds.length; first += STUDENTS_AT_ONCE) {
       const rows = await tx.query<FirstRow>(READ, [id, studentIds.slice(first, first + STUDENTS_AT_ONCE)]);
       const upgraded = rows.map((row) => upgradeRow(row, curriculum));
-      const all = (table: keyof (typeof upgraded)[number]) => JSON.stringify(upgraded.map((each) => each[table]).flat());
+      const all = (table: keyof (typeof upgraded)[number]) =>
+        JSON.stringify(upgraded.map((each) => each[table]).flat());
       await tx.query(WRITE, [id, all('students'), all('days'), all('adjustments')]);
     }
   }
