@@ -5,7 +5,7 @@ import { lessonStart, nextAyah, portionOfAmount, type LessonStart, type Portion 
 import { holdsIndex, union, without, type AyahSet } from './mushaf/ayah-sets';
 import { indexOfAyah } from './mushaf/ayahs';
 import { lessonAyahs } from './mushaf/paths';
-import { creditedPages, heardOn, rangeOf, type DayPlan, type Recitation, type StudentDay } from './records';
+import { creditedPages, rangeOf, type DayPlan, type Recitation, type StudentDay } from './records';
 import type { ReviewPortions } from './review';
 import { standingOf } from './standing';
 import type { History } from './students';
@@ -34,15 +34,15 @@ function courseOn({ adjustments }: History, course: Course, date: Day): Course {
 }
 
 function heldAyahs(day: StudentDay, tally: Tally): AyahSet {
-  const lesson = heardOn(day);
-  const range = lesson && creditedPages(day) > 0 && !mayMove(lesson) ? rangeOf(lesson) : null;
+  const range = rangeOf(day.recitation!);
   return range ? without(lessonAyahs(range, tally.bookmark), tally.memorised) : [];
 }
 
 export function turnOn(history: History, current: Course, date: Day): Turn {
   const course = courseOn(history, current, date);
   const tally = tallyOn(history, date);
-  const later = history.days.filter((day) => day.date > date).map((day) => ({ day, held: heldAyahs(day, tally) }));
+  const isHeld = (day: StudentDay) => day.date > date && creditedPages(day) > 0 && !mayMove(day.recitation!);
+  const later = history.days.filter(isHeld).map((day) => ({ day, held: heldAyahs(day, tally) }));
   const start = lessonStart(tally, course, union(...later.map(({ held }) => held)));
   const portion = portionOfAmount(start, course.dailyAmount, course);
   const due = later.length > 0 && !course.level.primer ? nextAyah(tally, course) : null;

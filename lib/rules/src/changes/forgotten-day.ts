@@ -6,6 +6,7 @@ import { ayahsOf, overlaps, union } from '../mushaf/ayah-sets';
 import { creditedPages, dayIn, heardOn, rangeOf, withDay, type StudentDay } from '../records';
 import { stampTime } from '../stamps';
 import type { History } from '../students';
+import { baselineBefore } from '../tally';
 import { mayMove, turnOn } from '../turn';
 
 /**
@@ -13,7 +14,7 @@ import { mayMove, turnOn } from '../turn';
  * twice. A lesson entered after it stays: its teacher was not asked, and heard those very ayahs.
  */
 export function withRoomMade(history: History, course: Course, date: Day): readonly StudentDay[] {
-  let { days } = history;
+  let { days, baseline } = history;
   if (days.at(-1)?.date === date) return days;
   const forgotten = dayIn(days, date);
   const range = creditedPages(forgotten) > 0 ? rangeOf(forgotten.recitation!) : null;
@@ -27,7 +28,8 @@ export function withRoomMade(history: History, course: Course, date: Day): reado
     if (!lesson || !old || !overlaps(ayahsOf(old), taken)) continue;
     if (!lesson.rangeDerived && stampTime(lesson.enteredAt) > enteredAt) continue;
 
-    const { start } = turnOn({ ...history, days }, course, day.date);
+    baseline = baselineBefore({ ...history, baseline, days }, day.date);
+    const { start } = turnOn({ ...history, baseline, days }, course, day.date);
     const wasPlan = toUnits(lesson.achievedPages) === toUnits(lesson.plannedPages);
     const amount =
       wasPlan && lesson.weighed

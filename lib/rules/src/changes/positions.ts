@@ -1,7 +1,8 @@
 import { roundPages, toPages, toUnits } from '../amounts';
+import { addDays } from '../days';
 import type { LevelFacts } from '../levels';
 import { correctionOf } from '../placement';
-import { stampTime } from '../stamps';
+import { stampDay, stampTime } from '../stamps';
 import { climb } from '../standing';
 import { inOrderOfEffect, type Adjustment, type AdjustmentKind, type StudentState } from '../students';
 import { tallyOf } from '../tally';
@@ -19,6 +20,8 @@ export function judgePosition(state: StudentState, change: PositionChange, judgi
   const { profile, adjustments } = state;
   if (adjustments.some((stored) => stored.id === id)) return applied(state);
   if (isAhead(editedAt, judging)) return refused('clock_ahead');
+  // A day of grace, for a sender who names their own day and leaves the stamp to the server.
+  if (date > addDays(stampDay(editedAt), 1)) return refused('future_day');
   const course = courseIn(profile, judging);
 
   function store(kind: AdjustmentKind, effects: Effects, to?: LevelFacts) {

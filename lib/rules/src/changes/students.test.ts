@@ -74,6 +74,12 @@ test('a correction cannot take the position below 0', () => {
   expect(pupil.take({ type: 'correction', pages: -2, reason: 'Slip' }).standing.positionPages).toBe(0);
 });
 
+test('a move cannot be dated ahead, where it would outrank every later one', () => {
+  expect(new Pupil().judge({ type: 'move', add: [passage('36:1-36:83')], date: dayAt(2), ...when('11:00') }).code).toBe(
+    'future_day',
+  );
+});
+
 test('two phones promote once, and two changes of level do not add up', () => {
   const pupil = new Pupil({ positionPages: 51 }, ownLevels(20, 30, 40));
   const promotion = { type: 'promotion', fromLevelId: 'L1' };
