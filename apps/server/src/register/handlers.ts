@@ -10,7 +10,7 @@ export const registerHandlers = {
     const { database, caller, reader, now } = call;
     const { format, date: today = utcDay(now()), ...period } = call.query;
     const { circle } = await reachCircle(database, call, call.params.id, 'manage');
-    const students = await database.transaction(
+    const register = await database.transaction(
       async (tx) => {
         const reached = await circlesInReach(tx, caller, now(), { closedToo: true });
         const seenCircles = new Set(
@@ -20,7 +20,7 @@ export const registerHandlers = {
       },
       { snapshot: true },
     );
-    const table = registerTable(students, { circle, period, facility: caller.facility, locale: reader.locale });
+    const table = registerTable(register, { circle, period, facility: caller.facility, locale: reader.locale });
     return tableFile(table, format, `register-${period.from}-${period.to}`);
   },
 } satisfies Handlers;

@@ -1,76 +1,72 @@
 import type { Circle } from '@tasmee/contract';
-import { studentDays, students, type Session } from '@tasmee/db';
+import type { Session } from '@tasmee/db';
 import {
-  addDays,
   attendanceOn,
+  cancelledDays,
+  discountCancelled,
   isAway,
-  rangesByDay,
-  type Passage,
   type Day,
-  type Gender,
   type Period,
+  type Profile,
   type StudentDay,
 } from '@tasmee/rules';
-import { and, between, eq, inArray, sql } from 'drizzle-orm';
-import { baselineFor, readHistories } from '../records/histories';
+import { readCircleStates } from '../records/circle-states';
+import { DAY_JSON } from '../records/histories';
 
-export interface RegisterStudent {
+export interface RegisterStudent extends Pick<Profile, 'gender'> {
   /** Null once they are in a circle whose students the reader may not see. */
   name: string | null;
-  gender: Gender;
   /** Why they are no longer in the circle. */
   gone: 'archived' | 'moved' | null;
   /** Those recorded in this circle, oldest first. */
-  days: StudentDay[];
-  ranges: Map<Day, Passage>;
+  days: readonly StudentDay[];
 }
 
-/** Histories come a few at a time, so that a large register lets other requests through. */
-const STUDENTS_AT_ONCE = 25;
+export interface Register {
+  students: RegisterStudent[];
+  cancelled: Day[];
+}
 
 interface Scope extends Period {
   today: Day;
   seenCircles: Set<string>;
 }
 
-/** Everyone with a record in the circle within the period, wherever they are now. */
-export async function readRegister(tx: Session, circle: Circle, scope: Scope): Promise<RegisterStudent[]> {
-  const { from, to, today, seenCircles } = scope;
-  // Leave is marked ahead of its days.
-  const hasHappened = (day: StudentDay) => attendanceOn(day) && (day.date <= today || !isAway(day));
-  const { facilityId } = circle;
-  const recorded = await tx.orm
-    .select({
-      id: studentDays.studentId,
-      dates: sql<string>`string_agg(to_char(${studentDays.date}, 'YYYY-MM-DD'), ' ')`,
-    })
-    .from(studentDays)
-    .where(
-      and(
-        eq(studentDays.facilityId, facilityId),
-        eq(studentDays.circleId, circle.id),
-        between(studentDays.date, from, to),
-      ),
-    )
-    .groupBy(studentDays.studentId);
-  const datesOf = new Map(recorded.map(({ id, dates }) => [id, new Set(dates.split(' '))]));
-  const rows = await tx.orm
-    .select()
-    .from(students)
-    .where(and(eq(students.facilityId, facilityId), inArray(students.id, [...datesOf.keys()])));
+const IN_PERIOD = 'd.facility_id = $1 and d.circle_id = $2 and d.date between $3 and $4';
 
-  const register: RegisterStudent[] = [];
-  for (let first = 0; first < rows.length; first += STUDENTS_AT_ONCE) {
-    const some = rows.slice(first, first + STUDENTS_AT_ONCE);
-    const starts = some.map((row) => ({ id: row.id, baseline: baselineFor(row, from), before: addDays(to, 1) }));
-    const histories = await readHistories(tx, facilityId, starts);
-    some.forEach(({ id, name, gender, status, circleId }, index) => {
-      const history = histories[index]!;
-      const days = history.days.filter((day) => datesOf.get(id)!.has(day.date) && hasHappened(day));
+const STUDENTS = `
+  select s.name, s.gender, s.status, s.circle_id as "circleId",
+    to_json(array(select ${DAY_JSON} from student_days d where ${IN_PERIOD} and d.student_id = s.id order by d.date))
+      as days
+  from students s where s.facility_id = $1 and s.id = any($5::uuid[])`;
+
+type StudentRow = Pick<Profile, 'name' | 'gender' | 'status' | 'circleId'> & { days: StudentDay[] };
+
+/** Days come a few students at a time, so that a large register lets other requests through. */
+const STUDENTS_AT_ONCE = 25;
+
+/** Everyone with a record in the circle within the period, wherever they are now. */
+export async function readRegister(tx: Session, circle: Circle, scope: Scope): Promise<Register> {
+  const { from, to, today, seenCircles } = scope;
+  const within = [circle.facilityId, circle.id, from, to];
+  const state = (await readCircleStates(tx, [circle.id], from)).get(circle.id)!;
+  const cancelled = cancelledDays(state).filter((date) => date <= to && date <= today);
+  // Nobody has missed a lesson that was cancelled, or one that their leave is still to cover.
+  const counts = (day: StudentDay) =>
+    isAway(day) ? day.date <= today && !cancelled.includes(day.date) : attendanceOn(day);
+
+  const recorded = await tx.query<{ id: string }>(
+    `select distinct student_id as id from student_days d where ${IN_PERIOD}`,
+    within,
+  );
+  const students: RegisterStudent[] = [];
+  for (let first = 0; first < recorded.length; first += STUDENTS_AT_ONCE) {
+    const ids = recorded.slice(first, first + STUDENTS_AT_ONCE).map(({ id }) => id);
+    for (const { name, gender, status, circleId, ...row } of await tx.query<StudentRow>(STUDENTS, [...within, ids])) {
+      const days = discountCancelled(row.days.filter(counts), cancelled);
       const gone = status === 'archived' ? 'archived' : circleId === circle.id ? null : 'moved';
-      const shown = seenCircles.has(circleId) ? name : null;
-      if (days.length > 0) register.push({ name: shown, gender, gone, days, ranges: rangesByDay(history) });
-    });
+      if (days.length > 0) students.push({ name: seenCircles.has(circleId) ? name : null, gender, gone, days });
+    }
   }
-  return register;
+  return { students, cancelled };
 }

@@ -29,7 +29,7 @@ beforeAll(async () => {
   server = await startTestServer();
   centre = await server.centre();
   const { admin, enrol } = centre;
-  bilal = await enrol({ name: 'Bilal', start: { surah: 2, ayah: 1 } });
+  bilal = await enrol({ name: 'Bilal', start: { surah: 2, ayah: 1 }, reviewPlan: { recentPages: 1, olderPages: 0 } });
   const hind = await enrol({ name: '=Hind', gender: 'female' });
   const [left, moved] = [await enrol({ name: 'Left' }), await enrol({ name: 'Moved' })];
   await enrol({ name: 'Never came' });
@@ -39,6 +39,12 @@ beforeAll(async () => {
   await hear(bilal, 2, { mistakes: 6, repeat: true });
   await mark(bilal, 1, 'excused');
   await mark(bilal, -2, 'excused');
+  await mark(bilal, 5, 'absent');
+  await ok(admin.put(`/circles/${centre.circle.id}/cancellations/${daysAgo(5)}`, { editedAt: stampNow() }));
+  await mark(hind, 6, 'absent');
+  await ok(admin.put(`/students/${hind.id}/attendance/${daysAgo(6)}`, { deleted: true, editedAt: stampNow() }));
+  const review = { pages: 3, mistakes: 4, hesitations: 0, repeat: true, editedAt: stampNow() };
+  await ok(admin.put(`/students/${bilal.id}/reviews/${daysAgo(4)}/recent`, review));
   await mark(hind, 3, 'absent');
   await mark(hind, 2, 'late');
   await hear(hind, 2, { achievedPages: 0, unprepared: true });
@@ -57,19 +63,26 @@ test('a row for each student with a record in the circle, with the ranges of the
   const [repeated, passed] = history.map((record) => rangeLabel(record, 'en'));
   expect(rows.Bilal).toMatchObject({
     Reached: `Al-Baqarah ${history[1].to.ayah}`,
-    Present: 2,
+    Present: 3,
+    Absent: 0,
     Excused: 1,
     'Pages achieved': 1,
+    'Review planned': expect.closeTo(3, -0.5),
     'Pages reviewed': 2,
+    'Review grade': 7,
     'Average grade': 6.5,
     [`${daysAgo(3)} New lesson`]: passed,
     [`${daysAgo(3)} Grade`]: 9,
-    [`${daysAgo(3)} Review`]: 'Older: 2 p., grade 9',
+    [`${daysAgo(3)} Review`]: 'Older: 2 p., grade 8',
+    [`${daysAgo(4)} Review`]: 'Recent: 3 p., grade 6 (repeat)',
+    [`${daysAgo(4)} New lesson`]: null,
+    [`${daysAgo(5)} Attendance`]: 'Lesson cancelled',
     [`${daysAgo(2)} New lesson`]: `${repeated} (repeat)`,
     [`${daysAgo(2)} Pages`]: 0,
     [`${daysAgo(1)} Attendance`]: 'Excused',
   });
   expect(rows["'=Hind"]).toMatchObject({ 'Attendance %': 50, [`${daysAgo(2)} New lesson`]: 'Not prepared' });
+  expect(rows.Bilal).not.toHaveProperty([`${daysAgo(6)} Attendance`]);
   expect(rows.Left).toMatchObject({ Now: 'Archived', 'Pages achieved': 2 });
   expect(rows.Moved).toMatchObject({ Now: 'Moved', 'Pages achieved': 0.5 });
 });
@@ -82,6 +95,8 @@ test('its totals are those of the statistics', async () => {
     'Average grade': expect.closeTo(statistics.averageGrade),
     'Pages planned': statistics.plannedPages,
     'Pages achieved': statistics.achievedPages,
+    'Review planned': expect.closeTo(statistics.plannedReviewPages),
+    'Pages reviewed': statistics.reviewedPages,
   });
   expect(rows.Total['Pages achieved']).toBe(statistics.achievedPages + 2);
 });

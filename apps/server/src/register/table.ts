@@ -3,7 +3,7 @@ import { genderOfAll, LANGUAGES, type Locale, type Period } from '@tasmee/rules'
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { dayColumns, reachedBy, summarise, totalColumns, type Style } from './columns';
 import { datesIn } from './dates';
-import type { RegisterStudent } from './read';
+import type { Register, RegisterStudent } from './read';
 import type { Cell, Table } from './sheet';
 import { WORDING, type Word } from './wording';
 
@@ -14,14 +14,14 @@ interface Subject {
   locale: Locale;
 }
 
-export function registerTable(students: RegisterStudent[], { circle, facility, period, locale }: Subject): Table {
+export function registerTable({ students, cancelled }: Register, { circle, facility, period, locale }: Subject): Table {
   const everyone = genderOfAll(students);
   const say: Style['say'] = (word, values, about = everyone) =>
     phrase(WORDING[locale][word], { locale }, { about, values });
   const style = { locale, gradingMode: facility.gradingMode, say };
   const [totals, daily] = [totalColumns(style), dayColumns(style)];
   const named = students.filter(({ name }) => name !== null);
-  const dates = [...new Set(named.flatMap(({ days }) => days.map(({ date }) => date)))].sort();
+  const dates = [...new Set([...cancelled, ...named.flatMap(({ days }) => days.map(({ date }) => date))])].sort();
 
   const headed = (columns: { heading: Word; width: number }[]) =>
     columns.map(({ heading, width }) => ({ heading: say(heading), width }));
@@ -36,7 +36,8 @@ export function registerTable(students: RegisterStudent[], { circle, facility, p
     const days = new Map(student.days.map((day) => [day.date, day]));
     const entries = dates.flatMap((date) => {
       const day = days.get(date);
-      return daily.map(({ cell }) => (day ? cell({ student, day }) : null));
+      if (day) return daily.map(({ cell }) => cell({ student, day }));
+      return daily.map((_, index) => (index === 0 && cancelled.includes(date) ? say('cancelled') : null));
     });
     const gone = student.gone && say(student.gone, {}, student.gender);
     return [student.name, gone, reachedBy(student, style), ...totalCells([student]), ...entries];

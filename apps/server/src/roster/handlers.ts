@@ -10,8 +10,8 @@ import {
 import {
   defaultStudentGender,
   lacksUnit,
+  LIMITS,
   mayEnrol,
-  utcDay,
   withListDefaults,
   type Curriculum,
   type Day,
@@ -21,11 +21,11 @@ import { randomUUID } from 'node:crypto';
 import { reachCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import { changeFacility } from '../facility/change';
-import { readLevels } from '../facility/lists';
 import type { Handlers } from '../http/handlers';
 import { found, parsed, Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { checkRoom } from '../students/enrol';
+import { detailsOf } from '../students/doors';
+import { readCurriculum } from '../students/rows';
 import { storeList } from './enrol';
 import { refusalOf } from './entry';
 import { newcomersOf } from './newcomers';
@@ -78,13 +78,8 @@ function enrolNewcomers(call: CircleCall, list: ClassList<Enrolment>, { date, wi
   return changeFacility(call, async (tx, caller) => {
     const reached = await reachCircle(tx, { caller, now: call.now }, call.params.id, 'manage');
     const newcomers = await newcomersOf(tx, reached.circle, list, withdrawn);
-    const rows = newcomers.students.map((student) => ({
-      ...student,
-      id: student.id ?? randomUUID(),
-      parentName: student.parentName ?? undefined,
-      parentContact: student.parentContact ?? undefined,
-    }));
-    await storeList(tx, caller, reached, { rows, withdrawn, date: date ?? utcDay(call.now()) });
+    const rows = newcomers.students.map((student) => ({ ...detailsOf(student), id: student.id ?? randomUUID() }));
+    await storeList(tx, caller, { circleId: reached.circle.id, rows, withdrawn, date, now: call.now() });
     return replyOf({ ...newcomers, students: rows }, call.reader);
   });
 }
@@ -94,11 +89,11 @@ export const rosterHandlers = {
     const { database, caller, reader, query } = call;
     const { facility } = caller;
     const reached = await reachCircle(database, call, call.params.id, 'manage');
-    const levels = await readLevels(database, facility.id);
+    const curriculum = await readCurriculum(database, facility);
+    const levels = curriculum.levels.filter(({ removed }) => !removed);
     if (query.levelId) found(levels.find(({ id }) => id === query.levelId));
 
-    const curriculum = { levels, levelsFollow: facility.levelsFollow, juzOrder: facility.juzOrder };
-    const read = await readClassList(call.body, curriculum, query.gender);
+    const read = await readClassList(call.body, { ...curriculum, levels }, query.gender);
     read.warnings = read.students.flatMap((student) => levelWarning(student, curriculum, reader.locale));
     const gender = query.gender ?? defaultStudentGender(facility.type, reached.circle.audience) ?? undefined;
     // Asked for no defaults, a preview shows only what the file says, so that the app can fill in the rest.
@@ -106,7 +101,8 @@ export const rosterHandlers = {
       query.preview && [query.levelId, query.planType, query.dailyAmount, query.gender].every((each) => !each);
     const filled = asRead ? read : withDefaults(read, { ...query, gender }, curriculum);
     const list = await newcomersOf(database, reached.circle, withinAudience(filled, reached.circle));
-    checkRoom(reached, list.students.length);
+    if (reached.closed) throw new Refusal('circle_is_closed');
+    if (reached.circle.studentCount + list.students.length > LIMITS.studentsInCircle) throw new Refusal('circle_full');
     if (query.preview) return replyOf(list, reader);
     return enrolNewcomers(call, { ...list, students: list.students.map((row) => completed(row, reader)) }, query);
   },

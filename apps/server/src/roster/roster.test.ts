@@ -98,6 +98,23 @@ test('a level that disagrees with the start is flagged, and a juz is entered whe
   expect(students[2].start).toEqual({ surah: 77, ayah: 1 });
 });
 
+test('an order of learning and what is memorised place the student', async () => {
+  const admin = await server.signUp();
+  await ok(admin.post('/facilities', { name: 'Centre', type: 'centre', gradingMode: 'both' }));
+  const levels = await ok(admin.post('/levels/juz', { direction: 'backward' }));
+  const circle = await ok(admin.post('/circles', { name: 'Circle', weekdays: [0], remote: false }));
+  const list = 'Name;Order;Memorised\nA;Juz 30, then Al-Baqarah;Juz 30, Ya-Sin\nB;;Juz 30\nC;From Al-Fatihah;';
+  await ok(upload(admin, circle, list, usual({ levels })));
+  const students = await enrolled(admin, circle);
+  expect(students.map(({ levelName, nextPortion }) => [levelName, nextPortion.from.surah])).toEqual([
+    ['Juz 1', 2],
+    ['Juz 29', 77],
+    ['Juz 1', 1],
+  ]);
+  expect(students[0].juzOrder).toEqual([30]);
+  expect(students[0].memorised.map(({ from }) => from.surah)).toEqual([1, 36, 78]);
+});
+
 test('an amount that fits no unit skips its row alone', async () => {
   const centre = await server.centre();
   const query = { ...usual(centre), planType: 'lines', dailyAmount: 15 };
@@ -123,6 +140,8 @@ test('a retry stores the list as it is now, once, and says whom it added', async
     { name: 'Hind', gender: 'female', dailyAmount: 2, nextPortion: { from: changed.start } },
     { name: 'Zayd' },
   ]);
+  await send({ students: [bilal, changed, zayd] });
+  expect(await enrolled(centre.admin, centre.circle)).toHaveLength(3);
 });
 
 test('limits and reach', async () => {
