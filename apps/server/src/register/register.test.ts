@@ -67,7 +67,7 @@ test('a row for each student with a record in the circle, with the ranges of the
     Absent: 0,
     Excused: 1,
     'Pages achieved': 1,
-    'Review planned': expect.closeTo(3, -0.5),
+    'Review planned': 3,
     'Pages reviewed': 2,
     'Review grade': 7,
     'Average grade': 6.5,
