@@ -106,8 +106,8 @@ class Save {
 
   private checkRight(change: Change, circleId: string) {
     const access = this.directory.circles.find(({ id }) => id === circleId)?.access ?? null;
-    const mayDo = rightNeeded(change) === 'manage' ? managesStudents : seesStudents;
-    if (!mayDo(access)) throw refusal(this.account, 'not_found');
+    if (!seesStudents(access)) throw refusal(this.account, 'not_found');
+    if (rightNeeded(change) === 'manage' && !managesStudents(access)) throw refusal(this.account, 'cover_only');
   }
 
   private push(entry: Pick<Unsent, 'change' | 'replaces' | 'circleId' | 'student'>) {

@@ -4,6 +4,7 @@ import { api } from '../api';
 import type { SignInBody, SignUpBody } from '../api/client.generated';
 import { createSend, type Connection } from '../api/http';
 import type { Send } from '../api/request';
+import type { Sealer } from '../device/Sealer';
 import { clearStore, openStore, type Store } from '../store';
 import type { LocalDatabase } from '../store/database';
 import { KeyValues } from '../store/key-values';
@@ -34,16 +35,22 @@ export class Phone {
   private constructor(
     private readonly database: LocalDatabase,
     private readonly connection: Connection,
+    private readonly sealer: Sealer,
     readonly values: KeyValues,
     readonly clock: Clock,
   ) {
     this.send = createSend(connection);
   }
 
-  static async open(database: LocalDatabase, connection: Connection, deviceClock: DeviceClock): Promise<Phone> {
+  static async open(
+    database: LocalDatabase,
+    connection: Connection,
+    deviceClock: DeviceClock,
+    sealer: Sealer,
+  ): Promise<Phone> {
     const values = await KeyValues.load(database, '');
-    const phone = new Phone(database, connection, values, new Clock(values, deviceClock));
-    const session = values.get<KeptSession>('session');
+    const phone = new Phone(database, connection, sealer, values, new Clock(values, deviceClock));
+    const session = await phone.keptSession();
     if (session?.serverUrl === connection.serverUrl) phone.account.set(await phone.accountOf(session));
     phone.leaving = Promise.allSettled([phone.finishClearing()]);
     void phone.endSignIns();
@@ -61,7 +68,7 @@ export class Phone {
   /** Clears all but what the server does not hold, which waits for this same teacher unless the account was deleted. */
   async signOut({ accountDeleted = false } = {}): Promise<void> {
     const account = this.account.get();
-    const session = this.values.get<KeptSession>('session');
+    const session = await this.keptSession();
     if (!account || !session) return;
     const clearing: Clearing = { teacherId: session.teacherId, keepsUnsent: !accountDeleted };
     await this.leave(account, { clearing, ...withFarewell(this.values, session) });
@@ -92,8 +99,27 @@ export class Phone {
     await this.endSignIns();
     const session = { accessToken, refreshToken, teacherId: teacher.id, serverUrl: this.connection.serverUrl };
     const account = await this.accountOf(session);
-    await this.values.set('session', session);
+    await this.values.set('session', await this.sealed(session));
     this.account.set(account);
+  }
+
+  private async sealed(session: KeptSession): Promise<KeptSession> {
+    const { accessToken, refreshToken } = session;
+    return {
+      ...session,
+      accessToken: await this.sealer.seal(accessToken),
+      refreshToken: await this.sealer.seal(refreshToken),
+    };
+  }
+
+  /** Null also where the database was copied from another phone, whose key sealed the tokens. */
+  private async keptSession(): Promise<KeptSession | null> {
+    const kept = this.values.get<KeptSession>('session');
+    if (!kept) return null;
+    const [accessToken, refreshToken] = await Promise.all(
+      [kept.accessToken, kept.refreshToken].map((token) => this.sealer.unseal(token)),
+    );
+    return accessToken && refreshToken ? { ...kept, accessToken, refreshToken } : null;
   }
 
   private async finishClearing(opened?: Store) {
@@ -117,7 +143,7 @@ export class Phone {
       keep: (tokens) =>
         this.database.write(async (tx) => {
           const stillIn = this.account.get() === account && this.values.get('session') !== undefined;
-          if (stillIn) await this.values.setIn(tx, 'session', { ...session, ...tokens });
+          if (stillIn) await this.values.setIn(tx, 'session', await this.sealed({ ...session, ...tokens }));
         }),
       // The store stays: a restore from backup also ends sign-ins, and then this phone may hold the only copy.
       expire: () => this.leave(account),

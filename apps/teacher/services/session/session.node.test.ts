@@ -1,7 +1,11 @@
 import { clientOf, ok } from '@tasmee/server/testing';
 import { once } from 'node:events';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { describe, expect, it } from 'vitest';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, describe, expect, it } from 'vitest';
+import { Disk } from '../../testing/sync/disk';
 import { answers, at, captivePortal, deliver, losesReply, offline } from '../../testing/sync/network';
 import { statesOf, shareServer } from '../../testing/sync/scene';
 import { MINUTE } from '../../testing/sync/time';
@@ -9,6 +13,8 @@ import { api } from '../api';
 import { Refused, Unreachable } from '../failures';
 
 const world = shareServer();
+const folder = await mkdtemp(join(tmpdir(), 'tasmee-phone-'));
+afterAll(() => rm(folder, { recursive: true }));
 const expireAccessToken = () => world.pass(16 * MINUTE);
 const refreshTokenOf = (phone) => phone.phone.values.get('session').refreshToken;
 
@@ -130,6 +136,43 @@ describe('signing out', () => {
     await expect.poll(async () => (await client.get('/me')).status).toBe(401);
   });
 
+  it('with no signal ends them at the next contact, and leaves nothing to read in the file', async () => {
+    const { admin, student } = await world.centre();
+    await ok(admin.patch(`/students/${student.id}`, { name: 'Zubayr', parentContact: '0501234567' }));
+    const phone = await (await world.device({}, new Disk(join(folder, 'shared.db')))).signIn(admin);
+    await phone.recite(student, { note: 'Hoarse today' });
+    await phone.sync();
+    const { accessToken, refreshToken } = phone.phone.values.get('session');
+    const readable = async () => {
+      const files = await Promise.all(
+        (await readdir(folder, { withFileTypes: true }))
+          .filter((each) => each.isFile())
+          .map(({ name }) => readFile(join(folder, name))),
+      );
+      const secrets = ['Zubayr', '0501234567', 'Hoarse today', admin.teacher.email, accessToken, refreshToken];
+      return secrets.filter((secret) => files.some((bytes) => bytes.includes(secret)));
+    };
+    expect(await readable()).toHaveLength(6);
+
+    phone.network = offline;
+    await phone.phone.signOut();
+    expect(await readable()).toEqual([]);
+    const status = async () => (await clientOf(world.server.url, accessToken).get('/me')).status;
+    expect(await status()).toBe(200);
+    phone.network = deliver;
+    await phone.start();
+    await expect.poll(status).toBe(401);
+    await expect.poll(() => phone.phone.values.get('farewells')).toEqual([]);
+  });
+
+  it('that the closing of the app cut short is finished at the next start', async () => {
+    const { phone } = await world.centre();
+    phone.disk.failOnce(/delete from days/);
+    await expect(phone.phone.signOut()).rejects.toMatchObject({ reason: 'cannot_write' });
+    await phone.start();
+    await expect.poll(() => phone.disk.raw.all('select 1 from students')).toEqual([]);
+  });
+
   it('is not undone by a pull under way, nor by a later sync', async () => {
     const { phone, enrol } = await world.centre();
     const { syncer } = phone.account;
@@ -159,4 +202,42 @@ it("never sends one server's sign-in to another", async () => {
   phone.server.url = 'http://127.0.0.1:1';
   await phone.start();
   expect(phone.account).toBeNull();
+});
+
+it('stores only sealed tokens, and a copy on another phone is signed out but keeps its records', async () => {
+  const { admin, student } = await world.centre();
+  const reversed = async (text) => [...text].reverse().join('');
+  const phone = await (await world.device({ sealer: { seal: reversed, unseal: reversed } })).signIn(admin);
+  expireAccessToken();
+  await (await phone.start()).sync();
+  expect(JSON.stringify(phone.disk.raw.all('select value from key_values'))).not.toContain(
+    phone.account.credentials.accessToken(),
+  );
+
+  await phone.recite(student);
+  phone.sealer = { seal: reversed, unseal: async () => null };
+  expect((await phone.start()).account).toBeNull();
+  await phone.signIn(admin);
+  expect(await world.daysOf(phone, student)).toHaveLength(1);
+});
+
+it('sends records although a change of language cannot be told', async () => {
+  const { phone, student } = await world.centre();
+  phone.network = at('/me', answers(503, { code: 'unavailable', message: 'Try again' }));
+  await phone.recite(student);
+  await phone.phone.keepLanguage('ar');
+  await phone.sync();
+  expect(phone.unsent).toEqual([]);
+  phone.network = deliver;
+  await phone.sync();
+  expect(await api.getProfile(phone.account.send)).toMatchObject({ teacher: { locale: 'ar' } });
+});
+
+it('keeps everything pending, and still pulls, while the server asks it to slow down', async () => {
+  const { phone, student, enrol } = await world.centre();
+  await phone.recite(student);
+  const newcomer = await enrol();
+  phone.network = at('/sync', answers(429, { code: 'too_much_stored', message: 'Wait' }));
+  expect(await phone.trySync()).toBeInstanceOf(Refused);
+  expect([statesOf(phone), await phone.position(newcomer)]).toEqual([['pending'], 0]);
 });

@@ -1,6 +1,6 @@
 import { mergeDays, type Day, type Profile, type StudentDay, type StudentState } from '@tasmee/rules';
 import { watched } from '../watched';
-import type { Reading, Transaction } from './database';
+import type { LocalDatabase, Reading, Transaction } from './database';
 
 /** A student as a pull brings them. Unless it is `whole`, `days` holds only those that changed. */
 export interface PulledStudent extends StudentState {
@@ -79,7 +79,7 @@ export class Replica {
   /** Takes one page of a pull. `fedIds` are all the circles that the feed covers. */
   async apply(tx: Transaction, fedIds: readonly string[], circles: readonly PulledCircle[], now: number) {
     const changed = circles.flatMap(({ students }) => students);
-    const { left, dropped } = await this.departures(tx, fedIds, circles, now);
+    const { left, dropped } = await this.departures(tx, fedIds, circles);
     if (changed.length + left.length + dropped.length === 0) return;
 
     await this.remove(tx, [...dropped, ...changed.filter(({ whole }) => whole).map(({ profile }) => profile.id)]);
@@ -98,6 +98,19 @@ export class Replica {
         else this.loaded.delete(head.profile.id);
       }
     });
+  }
+
+  /** Drops those who have been hidden for long enough. */
+  async forgetHidden(database: LocalDatabase, now: number): Promise<void> {
+    const sql = 'select id from students where owner = ? and left_at < cast(? as integer)';
+    const rows = await database.read(({ all }) => all<{ id: string }>(sql, this.owner, String(now - HIDDEN_MS)));
+    if (rows.length > 0)
+      await database.write((tx) =>
+        this.remove(
+          tx,
+          rows.map(({ id }) => id),
+        ),
+      );
   }
 
   async clear(tx: Transaction): Promise<void> {
@@ -119,7 +132,7 @@ export class Replica {
   }
 
   /** `left`: their circle left the feed, or they left it for one that this page does not bring. */
-  private async departures(tx: Reading, fedIds: readonly string[], circles: readonly PulledCircle[], now: number) {
+  private async departures(tx: Reading, fedIds: readonly string[], circles: readonly PulledCircle[]) {
     const held = await tx.all<{ id: string; circleId: string; leftAt: number | null }>(
       'select id, circle_id as circleId, left_at as leftAt from students where owner = ?',
       this.owner,
@@ -130,7 +143,7 @@ export class Replica {
     const erased = new Set(circles.flatMap(({ erasedIds }) => erasedIds));
     const [left, dropped]: [string[], string[]] = [[], []];
     for (const { id, circleId, leftAt } of held.filter((student) => !listed.has(student.id))) {
-      if (erased.has(id) || (leftAt !== null && leftAt + HIDDEN_MS < now)) dropped.push(id);
+      if (erased.has(id)) dropped.push(id);
       else if (leftAt === null && (!fed.has(circleId) || relisted.has(circleId))) left.push(id);
     }
     return { left, dropped };

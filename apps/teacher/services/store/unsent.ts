@@ -13,7 +13,7 @@ export type Delivery =
   | { state: 'pending' }
   /** The server has it. It still lies over the replica, until a pull has brought it back. */
   | { state: 'delivered' }
-  /** Sent back after a restore, and none of this teacher's to answer for. It goes again if its student comes back. */
+  /** A copy that was refused. The teacher is not told, and it goes again if its student comes back. */
   | { state: 'parked' }
   | { state: 'refused'; code: string; message: string }
   // These two no longer wait. They tell the teacher what became of their version, and keep it.
@@ -44,6 +44,8 @@ export interface Unsent<Saved extends Change = Change> {
   replaces: number[];
   /** The server had it before it was restored from a backup. */
   resent?: boolean;
+  /** It is resent, and is another teacher's to answer for. */
+  isCopy?: boolean;
 }
 
 export const subjectOf = (change: Change): string => (isCircleChange(change) ? change.circleId : change.studentId);

@@ -1,9 +1,9 @@
 import { addDays } from '@tasmee/rules';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { deliver, losesReply } from '../../testing/sync/network';
 import { statesOf, shareServer } from '../../testing/sync/scene';
 import { DAY, HOUR, MINUTE, START } from '../../testing/sync/time';
-import { retryUnsent } from '../records/save';
+import { retryUnsent } from '../records/remedies';
 
 const world = shareServer();
 
@@ -27,11 +27,51 @@ it('resends by itself, as of when it was made, a record that a fast clock stampe
   ]);
 });
 
+describe('a clock that is set back a year with no signal', () => {
+  async function setBack() {
+    const scene = await world.centre();
+    world.pass(2 * DAY);
+    scene.phone.skew = -365 * DAY;
+    await scene.phone.start();
+    return scene;
+  }
+
+  it('files nothing until the teacher gives the date, and then files under it', async () => {
+    const { phone, student } = await setBack();
+    expect(phone.phone.clock.earliestToday()).toBe('2027-03-01');
+    await expect(phone.recite(student)).rejects.toMatchObject({ problem: { code: 'clock_behind' } });
+    await phone.phone.clock.setToday('2027-03-03');
+    await phone.start();
+    await phone.recite(student);
+    await phone.sync();
+    expect(await world.daysOf(phone, student)).toMatchObject([{ date: '2027-03-03' }]);
+    expect(phone.phone.clock.now()).toBe(world.now());
+  });
+
+  it('asks again once it is put right, and no more after the server has answered', async () => {
+    const { phone } = await setBack();
+    const { clock } = phone.phone;
+    await clock.setToday('2027-03-03');
+    phone.skew = 0;
+    expect(clock.isInDoubt()).toBe(true);
+    await phone.sync();
+    expect([clock.isInDoubt(), phone.today]).toEqual([false, '2027-03-03']);
+  });
+});
+
+it('dates afresh a change that a clock a day ahead had dated', async () => {
+  const { phone, student } = await world.centre();
+  phone.skew = DAY;
+  await phone.change(student, 'correction', { pages: 2, reason: 'Recount' });
+  await phone.sync();
+  expect((await phone.file(student)).history.adjustments).toMatchObject([{ date: '2027-03-01', pages: 2 }]);
+});
+
 it('lets an edit on a slow clock replace the version that it saw', async () => {
   const { phone, student } = await world.centre();
   await phone.mark(student, 'absent');
   await phone.sync();
-  phone.skew = -2 * HOUR;
+  phone.skew = -4 * MINUTE;
   await phone.mark(student, 'late');
   await phone.sync();
   expect(phone.unsent).toEqual([]);

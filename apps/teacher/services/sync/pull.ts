@@ -130,4 +130,5 @@ export async function pull(parts: SyncParts): Promise<void> {
     more = page.more || othersToKeep(store).join() !== also;
   }
   await tidyOutbox(parts);
+  await store.replica.forgetHidden(database, clock.now());
 }

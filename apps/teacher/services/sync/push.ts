@@ -40,10 +40,9 @@ async function send({ store, clock, send: sendAs }: SyncParts, changes: readonly
 }
 
 /** What the entry becomes by the server's answer. */
-function afterResult(entry: Unsent, result: Result, { store, clock }: SyncParts, serverTime: number): Unsent {
+function afterResult(entry: Unsent, result: Result, { clock }: SyncParts, serverTime: number): Unsent {
   if (result.outcome === 'refused') {
-    const isOwn = !entry.resent || (isRecordChange(entry.change) && entry.change.teacherId === store.teacherId);
-    if (result.code === 'not_found' && !isOwn) return { ...entry, delivery: { state: 'parked' } };
+    if (entry.isCopy) return { ...entry, delivery: { state: 'parked' } };
     const corrected = result.code === 'clock_ahead' && !entry.resent && restamped(entry, clock, serverTime);
     if (corrected && stampTime(corrected.change.editedAt) < stampTime(entry.change.editedAt)) return corrected;
     return { ...entry, delivery: { state: 'refused', code: result.code, message: result.message } };

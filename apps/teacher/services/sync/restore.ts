@@ -4,6 +4,7 @@ import {
   isRecordChange,
   judgeChange,
   judgeCircleChange,
+  managesStudents,
   recordFor,
   stampTime,
   type Change,
@@ -29,6 +30,12 @@ import type { Clock } from './clock';
 export async function queueAfterRestore(tx: Transaction, store: Store, clock: Clock): Promise<void> {
   const { replica, outbox, circleStates } = store;
   const [date, editedAt] = [clock.today(), clock.stamp(clock.now())];
+  const managed = new Set<string>();
+  for (const { id, access } of store.directory.get()?.circles ?? []) {
+    if (managesStudents(access)) for (const each of [id, ...(await replica.idsIn(tx, id))]) managed.add(each);
+  }
+  const isOwn = (change: Change) =>
+    isRecordChange(change) ? change.teacherId === store.teacherId : managed.has(subjectOf(change));
   const resent = (change: Change, circleId: string, student: Unsent['student']): Unsent => ({
     // It has a key of its own, as the outbox may hold a later version of the same record.
     key: `resent ${slotOf(change)} ${change.editedAt}`,
@@ -36,6 +43,7 @@ export async function queueAfterRestore(tx: Transaction, store: Store, clock: Cl
     ...{ change, circleId, student, madeAt: clock.device.now(), replaces: [] },
     delivery: { state: 'pending' },
     resent: true,
+    isCopy: !isOwn(change),
   });
 
   const students = (await replica.everyone(tx)).flatMap(({ profile, adjustments, days }) => {
