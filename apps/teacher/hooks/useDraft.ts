@@ -4,6 +4,8 @@ import { useAccount } from '@/contexts/SessionContext';
 
 const PAUSE_MS = 250;
 
+export type KeptDraft<Draft> = ReturnType<typeof useDraft<Draft>>;
+
 /**
  * What is half entered, kept on the phone under `key`, so that it survives leaving the screen or closing the app.
  * It is written at the first pause, which keeps the disk out of a run of taps.
@@ -14,10 +16,11 @@ export function useDraft<Draft>(key: string, onFailure: (error: unknown) => void
   if (kept.key !== key) setKept({ key, draft: values.get<Draft>(key) });
   const unwritten = useRef<typeof kept>(undefined);
 
-  const write = useEffectEvent(() => {
-    if (unwritten.current) values.jot(unwritten.current.key, unwritten.current.draft).catch(onFailure);
+  function flush() {
+    if (unwritten.current) values.setAtOnce(unwritten.current.key, unwritten.current.draft).catch(onFailure);
     unwritten.current = undefined;
-  });
+  }
+  const write = useEffectEvent(flush);
 
   useEffect(() => {
     const timer = setTimeout(write, PAUSE_MS);
@@ -32,20 +35,27 @@ export function useDraft<Draft>(key: string, onFailure: (error: unknown) => void
     };
   }, [key]);
 
+  function change(draft: Draft | undefined) {
+    unwritten.current = { key, draft };
+    setKept(unwritten.current);
+  }
+
   return {
+    key,
     draft: kept.draft,
-    change(draft: Draft) {
-      unwritten.current = { key, draft };
-      setKept(unwritten.current);
-    },
-    /** Runs the save that clears the stored draft. If it fails, the draft is still to be kept. */
-    async settle(save: () => Promise<unknown>) {
-      const waiting = unwritten.current;
+    /** Undefined discards it. */
+    change,
+    /** For a save that clears the stored draft itself. */
+    handOver() {
       unwritten.current = undefined;
-      await save().catch((error: unknown) => {
-        unwritten.current = waiting;
-        throw error;
-      });
+    },
+    /** Empties the form while that save is still being written. */
+    clearShown: () => setKept({ key, draft: undefined }),
+    /** Brings a draft back at once after its save failed or was undone, also when its form has moved on or closed. */
+    restore(merge: (enteredSince: Draft | undefined) => Draft) {
+      flush();
+      change(merge(values.get<Draft>(key)));
+      flush();
     },
   };
 }

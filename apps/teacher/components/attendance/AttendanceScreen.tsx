@@ -1,13 +1,15 @@
 import type { Circle } from '@tasmee/contract';
-import { attendanceOn, type AttendanceStatus } from '@tasmee/rules';
+import { attendanceOn, dayIn, type AttendanceStatus } from '@tasmee/rules';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useToday } from '@/hooks/data/useToday';
+import { useDraft } from '@/hooks/useDraft';
 import { useFormDay } from '@/hooks/useFormDay';
+import { useSteady } from '@/hooks/useSteady';
 import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
 import type { StudentFile } from '@/services/records/students';
-import { dayIn } from '@/services/store/unsent';
+import { sheetDraftKey, type SheetDraft } from '@/services/turn/drafts';
 import {
   ask,
   Button,
@@ -19,38 +21,48 @@ import {
   Notice,
   Page,
   Text,
+  toast,
   useLeaving,
   Vacancy,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
+import { CancelledNotice, useCancellation } from './CancelledNotice';
 import { DayBar } from './DayBar';
 import { MarkRow, SheetContext } from './MarkRow';
 import { SaveMarks } from './SaveMarks';
+import { useRoll } from './useRoll';
 
 const renderRow = ({ item }: { item: StudentFile }) => <MarkRow student={item} />;
+const NOBODY: StudentFile[] = [];
 
 function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }) {
-  const { t, format } = useText();
+  const { t, format, failure } = useText();
   const about = circleGender(circle, useDirectory().facility, students);
   const [date, setDate] = useState(useFormDay());
-  const [picked, setPicked] = useState<Record<string, AttendanceStatus>>({});
+  const kept = useDraft<SheetDraft>(sheetDraftKey(circle.id, date), (error) => toast(failure(error), { failed: true }));
+  const [resumed] = useState(kept.draft);
+  const { roll, showLater } = useRoll(students, date, about);
+  const cancellation = useCancellation(circle.id, date);
   const leaving = useLeaving();
   const isFuture = date > useToday();
 
-  const rows = students.map((student) => {
+  const picked = kept.draft ?? {};
+  const rows = roll.map((student) => {
     const day = dayIn(student.history.days, date);
-    return { student, day, status: picked[student.id] ?? attendanceOn(day)?.status };
+    const pick = picked[student.id];
+    const mark = pick === undefined ? (day.mark?.status ?? null) : pick;
+    // A student who was heard stays present without a mark.
+    return { student, day, mark, status: mark ?? attendanceOn({ ...day, mark: null })?.status };
   });
   const statuses = new Map(rows.map(({ student, status }) => [student.id, status]));
-  const changes = rows.flatMap(({ student, day }) => {
-    const status = picked[student.id];
-    return status && status !== day.mark?.status ? [{ student, day, status }] : [];
-  });
+  const changes = rows.filter(({ day, mark }) => mark !== (day.mark?.status ?? null));
 
-  const pick = (id: string, status: AttendanceStatus) => setPicked((current) => ({ ...current, [id]: status }));
+  const toggle = useSteady(([id, status]: [string, AttendanceStatus]) =>
+    kept.change({ ...picked, [id]: statuses.get(id) === status ? null : status }),
+  );
 
   async function markAllPresent() {
-    const others = rows.filter(({ day }) => day.mark && day.mark.status !== 'present');
+    const others = rows.filter(({ status }) => status && status !== 'present');
     const answer =
       others.length > 0 &&
       (await ask({
@@ -63,49 +75,59 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
       }));
     if (answer === null) return;
     const chosen = answer === 0 ? rows.filter(({ status }) => !status) : rows;
-    setPicked({ ...picked, ...Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])) });
+    kept.change({ ...picked, ...Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])) });
   }
+
+  const discard = () => kept.draft && kept.change(undefined);
 
   async function changeDay(next: string) {
     if (changes.length > 0 && !(await mayDiscard(t))) return;
-    setPicked({});
+    discard();
     setDate(next);
   }
 
+  const marking = isFuture ? (
+    <Notice text={t('attendance.futureDay')} />
+  ) : (
+    <Inline wraps>
+      <Column fills gap={0}>
+        <Text variant="control">
+          {t('attendance.marked', { marked: rows.filter(({ status }) => status).length, students: rows.length })}
+        </Text>
+        <Text variant="detail" colour="quiet">
+          {t('attendance.howToClear')}
+        </Text>
+      </Column>
+      <Button
+        compact
+        icon="check-circle"
+        label={t('attendance.allPresent', { about })}
+        onPress={() => void markAllPresent()}
+      />
+    </Inline>
+  );
   const header = (
     <Column>
       <DayBar ahead value={date} onChange={(next) => void changeDay(next)} />
-      {isFuture ? (
-        <Notice text={t('attendance.futureDay')} />
-      ) : (
-        <Inline wraps>
-          <Text variant="control" colour="quiet" fills>
-            {t('attendance.marked', { marked: rows.filter(({ status }) => status).length, students: rows.length })}
-          </Text>
-          <Button
-            compact
-            icon="check-circle"
-            label={t('attendance.allPresent', { about })}
-            onPress={() => void markAllPresent()}
-          />
-        </Inline>
-      )}
+      {cancellation ? <CancelledNotice circleId={circle.id} cancellation={cancellation} /> : roll.length > 0 && marking}
     </Column>
   );
+  const footer = (
+    <>
+      {changes.length > 0 && kept.draft === resumed && <Notice tone="warn" text={t('attendance.resumed')} />}
+      <SaveMarks changes={changes} date={date} kept={kept} onSaved={() => leaving.leave()} />
+    </>
+  );
   return (
-    <Page
-      isList
-      title={t('attendance.title')}
-      subtitle={circle.name}
-      footer={<SaveMarks changes={changes} date={date} onSaved={() => leaving.leave()} />}
-    >
-      <LeaveGuard dirty={changes.length > 0} leaving={leaving} />
-      <SheetContext value={{ statuses, onlyExcuse: isFuture, onPick: pick }}>
+    <Page isList title={t('attendance.title')} subtitle={circle.name} footer={!cancellation && footer}>
+      <LeaveGuard dirty={changes.length > 0} leaving={leaving} onDiscard={discard} />
+      <SheetContext value={{ statuses, onlyExcuse: isFuture, onToggle: toggle }}>
         <List
-          data={students}
+          data={cancellation ? NOBODY : roll}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={header}
-          ListEmptyComponent={<Vacancy icon="users" text={t('circle.empty', { about })} />}
+          ListEmptyComponent={students.length > 0 ? null : <Vacancy icon="users" text={t('circle.empty', { about })} />}
+          ListFooterComponent={cancellation ? null : showLater}
           renderItem={renderRow}
         />
       </SheetContext>

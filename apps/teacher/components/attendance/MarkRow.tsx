@@ -10,7 +10,7 @@ import { STATUS_LOOKS } from './statuses';
 interface Marking {
   statuses: Map<string, AttendanceStatus | undefined>;
   onlyExcuse: boolean;
-  onPick: (studentId: string, status: AttendanceStatus) => void;
+  onToggle: (pick: [studentId: string, status: AttendanceStatus]) => void;
 }
 
 /** Rows read their marks here, past the list, so that a tap redraws only the toggles that it changes. */
@@ -22,10 +22,10 @@ interface ToggleProps {
   value: AttendanceStatus;
   chosen: boolean;
   disabled: boolean;
-  onPick: Marking['onPick'];
+  onToggle: Marking['onToggle'];
 }
 
-const Toggle = memo(function Toggle({ id, gender, value, chosen, disabled, onPick }: ToggleProps) {
+const Toggle = memo(function Toggle({ id, gender, value, chosen, disabled, onToggle }: ToggleProps) {
   const styles = useStyles();
   const label = useText().t(`attendance.${value}`, { about: gender });
   const { icon, tone } = STATUS_LOOKS[value];
@@ -36,7 +36,7 @@ const Toggle = memo(function Toggle({ id, gender, value, chosen, disabled, onPic
       label={label}
       aria-checked={chosen}
       disabled={disabled}
-      onPress={() => onPick(id, value)}
+      onPress={() => onToggle([id, value])}
       style={[styles.toggle, chosen && styles[tone]]}
     >
       <Icon name={icon} size={15} colour={colour} />
@@ -49,7 +49,7 @@ const Toggle = memo(function Toggle({ id, gender, value, chosen, disabled, onPic
 
 export function MarkRow({ student: { id, name, gender } }: { student: StudentFile }) {
   const styles = useStyles();
-  const { statuses, onlyExcuse, onPick } = use(SheetContext)!;
+  const { statuses, onlyExcuse, onToggle } = use(SheetContext)!;
   const status = statuses.get(id);
   return (
     <Box style={styles.row}>
@@ -63,7 +63,7 @@ export function MarkRow({ student: { id, name, gender } }: { student: StudentFil
             value={value}
             chosen={value === status}
             disabled={onlyExcuse && value !== 'excused'}
-            onPick={onPick}
+            onToggle={onToggle}
           />
         ))}
       </Box>

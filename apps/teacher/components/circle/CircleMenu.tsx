@@ -1,56 +1,78 @@
 import type { Circle } from '@tasmee/contract';
-import type { Gender } from '@tasmee/rules';
+import { managesStudents, type Day, type Gender } from '@tasmee/rules';
 import { router, type Href } from 'expo-router';
+import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerWrite } from '@/hooks/data/useServer';
+import { useSaveChanges } from '@/hooks/data/useSaves';
+import { useCircleState } from '@/hooks/data/useStudents';
+import { useToday } from '@/hooks/data/useToday';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { FailureNotice, Row, RowGroup, Sheet } from '../kit';
+import { Row, RowGroup, Sheet } from '../kit';
+import { useAction } from '../shell/useAction';
+import { CancelLessonSheet } from './CancelLessonSheet';
 
 interface Props {
   circle: Circle;
   students: StudentFile[];
+  date: Day;
   about: Gender;
   onClose: () => void;
 }
 
-/** What a circle needs now and then, out of the way of the daily job. */
-export function CircleMenu({ circle, students, about, onClose }: Props) {
+/** What a circle needs now and then, out of the way of the daily job. A cover can only cancel a lesson. */
+export function CircleMenu({ circle: { id, name, access }, students, date, about, onClose }: Props) {
   const { t } = useText();
   const { levels } = useDirectory();
-  const reviewWeek = useServerWrite((api, reviewOnly: boolean) => api.setReviewWeek(circle.id, { reviewOnly }));
-  const setReviewWeek = (reviewOnly: boolean) => () => reviewWeek.mutate(reviewOnly, { onSuccess: onClose });
+  const today = useToday();
+  const save = useAction(useSaveChanges());
+  const inReviewWeek = !!useCircleState(id).reviewWeek?.on;
+  const [sheet, setSheet] = useState<'cancel' | 'plan'>();
   const open = (href: Href) => () => {
     onClose();
     router.push(href);
   };
+
+  const cancelling = <CancelLessonSheet circleId={id} date={date} onClose={onClose} />;
+  if (!managesStudents(access)) return cancelling;
   return (
-    <Sheet title={circle.name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       <RowGroup>
-        <Row icon="edit-2" title={t('circle.editTitle')} onPress={open(`/circle/${circle.id}/edit`)} />
+        {students.length > 0 && (
+          <Row
+            icon="layers"
+            title={t('circle.reviewPlan', { about })}
+            detail={t('circle.reviewPlanLine')}
+            onPress={() => setSheet('plan')}
+          />
+        )}
+        <Row
+          icon={inReviewWeek ? 'play' : 'rotate-ccw'}
+          title={t(inReviewWeek ? 'circle.reviewWeekOff' : 'circle.reviewWeekOn', { about })}
+          detail={t(inReviewWeek ? 'circle.reviewWeekOffLine' : 'circle.reviewWeekOnLine')}
+          onPress={() => save.mutate([{ type: 'review_week', circleId: id, date: today, on: !inReviewWeek }], onClose)}
+        />
+        <Row
+          icon="slash"
+          title={t('circle.cancelLesson')}
+          detail={t('circle.cancelLine')}
+          onPress={() => setSheet('cancel')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <Row icon="edit-2" title={t('circle.editTitle')} onPress={open(`/circle/${id}/edit`)} />
         {levels.length > 0 && (
-          <Row icon="users" title={t('roster.addMany', { about })} onPress={open(`/circle/${circle.id}/add-many`)} />
+          <Row icon="users" title={t('roster.addMany', { about })} onPress={open(`/circle/${id}/add-many`)} />
         )}
         <Row
           icon="file-text"
           title={t('roster.register')}
           detail={t('roster.registerLine')}
-          onPress={open(`/circle/${circle.id}/register`)}
+          onPress={open(`/circle/${id}/register`)}
         />
-        {students.some(({ reviewOnly }) => !reviewOnly) && (
-          <Row
-            icon="rotate-ccw"
-            title={t('circle.reviewWeekOn', { about })}
-            detail={t('circle.reviewWeekOnLine')}
-            onPress={setReviewWeek(true)}
-          />
-        )}
-        {students.some(({ reviewOnly }) => reviewOnly) && (
-          <Row icon="play" title={t('circle.reviewWeekOff', { about })} onPress={setReviewWeek(false)} />
-        )}
-        <Row icon="archive" title={t('admin.archive')} onPress={open(`/archive?circle=${circle.id}`)} />
+        <Row icon="archive" title={t('admin.archive')} onPress={open(`/archive?circle=${id}`)} />
       </RowGroup>
-      <FailureNotice error={reviewWeek.error} />
+      {sheet === 'cancel' && cancelling}
     </Sheet>
   );
 }

@@ -1,107 +1,126 @@
-import {
-  attendanceOn,
-  heardOn,
-  isAttending,
-  keepsMissing,
-  keepsRepeating,
-  lessonGrade,
-  lessonQuantity,
-  showsQuality,
-  type Day,
-} from '@tasmee/rules';
+import { anyHearingOn, dayIn, isAway, keepsMissing, keepsRepeating, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDirectory } from '@/contexts/SessionContext';
+import type { Tone } from '@/constants/palette';
 import { useText } from '@/hooks/useText';
 import { percent } from '@/services/i18n/format';
+import { partsOn, partsOwed } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
-import { dayIn } from '@/services/store/unsent';
 import { STATUS_LOOKS } from '../attendance/statuses';
-import { Chip, Column, Inline, Press, Rail, RoundButton, Text } from '../kit';
+import { Chip, Icon, Inline, Press, Rail, RoundButton, Text, type IconName } from '../kit';
+import { DayChip, PartDiscs } from './DayResult';
+import { useOwedText } from './useOwedText';
+
+interface Flag {
+  label: string;
+  icon: IconName;
+  tone: Exclude<Tone, 'plain'>;
+}
+
+function useFlags({ history, standing, gender: about }: StudentFile): Flag[] {
+  const { t } = useText();
+  const flags: (Flag | false)[] = [
+    keepsMissing(history.days) && { tone: 'bad', icon: 'alert-circle', label: t('circle.absences', { about }) },
+    keepsRepeating(history.days) && { tone: 'warn', icon: 'repeat', label: t('circle.stuck', { about }) },
+    standing.canPromote && { tone: 'good', icon: 'award', label: t('circle.promotable', { about }) },
+  ];
+  return flags.filter((flag) => !!flag);
+}
+
+export function AttentionChips({ student }: { student: StudentFile }) {
+  const flags = useFlags(student);
+  if (flags.length === 0) return null;
+  return (
+    <Inline wraps gap={6}>
+      {flags.map((flag) => (
+        <Chip key={flag.label} {...flag} />
+      ))}
+    </Inline>
+  );
+}
+
+function useProgressLine({ level, standing, course, gender: about }: StudentFile): string {
+  const { t, format } = useText();
+  const { showsRound, roundsDone, progressPct, daysLeft, completed } = standing;
+  const left = t('units.daysLeft', { count: daysLeft });
+  if (showsRound) return format.line(t('circle.round', { round: roundsDone + 1 }), percent(progressPct), left);
+  const resting = completed ? t('circle.completed', { about }) : course.reviewOnly && t('circle.reviewOnly');
+  return format.line(level.name, percent(progressPct), resting || left);
+}
 
 interface Props {
   student: StudentFile;
   date: Day;
+  isCancelled: boolean;
+  /** There is room for the ayahs that the student owes. */
+  isWide: boolean;
 }
 
-/** How the day went for a student, in one chip. */
-function DayChip({ student: { history, gender: about }, date }: Props) {
-  const { t, format } = useText();
-  const { gradingMode } = useDirectory().facility;
-  const day = dayIn(history.days, date);
-  const status = attendanceOn(day)?.status;
-  const heard = heardOn(day);
-
-  if (!status) return <Chip label={t('recitation.notHeard', { about })} />;
-  if (!heard || !isAttending(status)) {
-    const label = format.line(
-      t(`attendance.${status}`, { about }),
-      isAttending(status) && t('recitation.notHeard', { about }),
-    );
-    return (
-      <Chip
-        icon={STATUS_LOOKS[status].icon}
-        tone={status === 'present' ? 'plain' : STATUS_LOOKS[status].tone}
-        label={label}
-      />
-    );
-  }
-  if (heard.unprepared) return <Chip tone="warn" icon="slash" label={t('recitation.unprepared', { about })} />;
-
-  const [grade, quantity] = [lessonGrade(heard), lessonQuantity(heard)];
-  const figure = grade !== null && (showsQuality(gradingMode) ? `${grade}/10` : quantity !== null && percent(quantity));
-  if (heard.repeat) return <Chip tone="warn" icon="repeat" label={format.line(t('recitation.repeat'), figure)} />;
-  const done = grade === null && heard.reviews.length > 0 ? t('recitation.review') : t('recitation.heard', { about });
-  return <Chip tone="good" icon="check-circle" label={format.line(done, figure)} />;
-}
-
-export function AttentionChips({ student: { history, standing, gender: about } }: { student: StudentFile }) {
+export const StudentRow = memo(function StudentRow({ student, date, isCancelled, isWide }: Props) {
   const { t } = useText();
-  const [missing, repeating] = [keepsMissing(history.days), keepsRepeating(history.days)];
-  if (!missing && !repeating && !standing.canPromote) return null;
-  return (
-    <Inline wraps gap={6}>
-      {missing && <Chip tone="bad" icon="alert-circle" label={t('circle.absences', { about })} />}
-      {repeating && <Chip tone="warn" icon="repeat" label={t('circle.stuck', { about })} />}
-      {standing.canPromote && <Chip tone="good" icon="award" label={t('circle.promotable', { about })} />}
-    </Inline>
-  );
-}
+  const owedText = useOwedText();
+  const { id, name, gender: about } = student;
+  const day = dayIn(student.history.days, date);
+  const isHeard = anyHearingOn(day) !== null;
+  const isIdle = isCancelled && !isHeard;
+  const parts = isIdle || isAway(day) ? [] : partsOn(student, date);
+  const owed = isWide && !isIdle && partsOwed(student, date)[0];
+  const late = isHeard &&
+    day.mark?.status === 'late' && { ...STATUS_LOOKS.late, label: t('attendance.late', { about }) };
+  const flags = [...(late ? [late] : []), ...useFlags(student)];
 
-export function StudentRow({ student, date }: Props) {
-  const { t, format } = useText();
-  const { id, name, gender: about, level, standing, reviewOnly } = student;
-  const daysLeft = reviewOnly ? t('circle.reviewOnly') : t('units.daysLeft', { count: standing.daysLeft });
   return (
-    <Inline gap={10}>
+    <Inline gap={2} style={styles.row}>
       <Press
         role="button"
         label={null}
         onPress={() => router.push(`/student/${id}/recite?date=${date}`)}
-        style={styles.row}
+        style={styles.main}
       >
-        <Column gap={5}>
-          <Inline wraps gap={4} style={styles.spread}>
-            <Text variant="strong">{name}</Text>
-            <DayChip student={student} date={date} />
-          </Inline>
-          <Text variant="detail" colour="quiet">
-            {format.line(
-              level.name,
-              percent(standing.progressPct),
-              standing.completed ? t('circle.completed', { about }) : daysLeft,
-            )}
+        <Inline gap={6} wraps>
+          <Text variant="strong" numberOfLines={1} style={styles.name}>
+            {name}
           </Text>
-          <Rail value={standing.progressPct} height={3} />
-          <AttentionChips student={student} />
-        </Column>
+          {owed && (
+            <Text variant="detail" colour="quiet" numberOfLines={1}>
+              {owedText(student, date, owed)}
+            </Text>
+          )}
+          {!isIdle && <DayChip student={student} date={date} />}
+        </Inline>
+        <Inline wraps gap={0} style={styles.details}>
+          <Text variant="detail" colour="quiet" style={styles.progress}>
+            {useProgressLine(student)}
+          </Text>
+          {flags.map(({ label, icon, tone }) => (
+            <Inline key={label} gap={3} style={styles.flag}>
+              <Icon name={icon} size={12} colour={tone} />
+              <Text variant="small" colour={tone}>
+                {label}
+              </Text>
+            </Inline>
+          ))}
+          {parts.some((part) => part !== 'lesson') && <PartDiscs student={student} date={date} parts={parts} />}
+        </Inline>
+        <Rail value={student.standing.progressPct} height={3} />
       </Press>
-      <RoundButton icon="user" label={t('circle.details', { name })} onPress={() => router.push(`/student/${id}`)} />
+      <RoundButton
+        kind="bare"
+        icon="user"
+        label={t('circle.details', { name })}
+        onPress={() => router.push(`/student/${id}`)}
+      />
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: { flex: 1, paddingVertical: 12 },
-  spread: { justifyContent: 'space-between' },
+  // The button's icon, and not its touch area, ends at the margin.
+  row: { marginEnd: -12 },
+  main: { flex: 1, minHeight: 64, gap: 2, paddingVertical: 5 },
+  name: { flexGrow: 1, flexBasis: 90 },
+  details: { columnGap: 8, marginBottom: 1 },
+  progress: { flexGrow: 1 },
+  flag: { maxWidth: '100%' },
 });

@@ -3,26 +3,32 @@ import { memo } from 'react';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
+import type { Figures } from '@/services/turn/figures';
+import type { Task } from '@/services/turn/task';
 import { Box, Icon, Press, Text } from '../kit';
+import { useLiveFigures } from './useLiveFigures';
+
+type OnCount = (step: [keyof Slips, 1 | -1]) => void;
 
 interface CounterProps {
-  label: string;
-  spoken: string;
   kind: keyof Slips;
   value: number;
-  onChange: (changed: Partial<Slips>) => void;
+  /** A slip that is marked on a word is taken off there. */
+  canLower: boolean;
+  onCount: OnCount;
 }
 
-const Counter = memo(function Counter({ label, spoken: name, kind, value, onChange }: CounterProps) {
+const Counter = memo(function Counter({ kind, value, canLower, onCount }: CounterProps) {
   const styles = useStyles();
   const { t } = useText();
+  const name = t(`recitation.${kind}`);
   return (
     <Box style={styles.counter}>
       <Press
         repeats
         role="button"
-        label={t('recitation.addOne', { name, value, label })}
-        onPress={() => onChange({ [kind]: Math.min(LIMITS.slips, value + 1) })}
+        label={t('recitation.addOne', { name, value, label: name })}
+        onPress={() => value < LIMITS.slips && onCount([kind, 1])}
         style={styles.add}
       >
         <Box style={styles.plus}>
@@ -30,15 +36,15 @@ const Counter = memo(function Counter({ label, spoken: name, kind, value, onChan
         </Box>
         <Text variant="figure">{value}</Text>
         <Text variant="control" colour="quiet" centred>
-          {label}
+          {name}
         </Text>
       </Press>
       <Press
         repeats
         role="button"
         label={t('recitation.removeOne', { name })}
-        disabled={value === 0}
-        onPress={() => onChange({ [kind]: value - 1 })}
+        disabled={!canLower}
+        onPress={() => onCount([kind, -1])}
         style={styles.remove}
       >
         <Icon name="minus" />
@@ -48,35 +54,27 @@ const Counter = memo(function Counter({ label, spoken: name, kind, value, onChan
 });
 
 interface Props {
-  slips: Slips;
-  onChange: (changed: Partial<Slips>) => void;
-  /** What the slips come to, shown between the counters. */
-  figures: { label: string; value: string }[];
-  /** Tells a review's counters from the lesson's. */
-  of?: string;
+  task: Task;
+  figures: Figures;
+  pages: number | undefined;
+  onCount: OnCount;
 }
 
-export function SlipCounters({ slips, onChange, figures, of }: Props) {
+export function SlipCounters({ task, figures, pages, onCount }: Props) {
   const styles = useStyles();
-  const { t, format } = useText();
+  const live = useLiveFigures(task, figures.grade, pages);
   const counter = (kind: keyof Slips) => (
-    <Counter
-      label={t(`recitation.${kind}`)}
-      spoken={format.line(of, t(`recitation.${kind}`))}
-      value={slips[kind]}
-      kind={kind}
-      onChange={onChange}
-    />
+    <Counter kind={kind} value={figures[kind]} canLower={figures.unmarked[kind] > 0} onCount={onCount} />
   );
   return (
     <Box style={styles.row}>
       {counter('mistakes')}
       <Box aria-live="polite" style={styles.figures}>
-        {figures.map(({ label, value }, index) => (
-          <Box key={label} role="group" aria-label={format.line(of, label)} style={styles.figure}>
+        {live.map(({ name, value, word }, index) => (
+          <Box key={name} role="group" aria-label={name} style={styles.figure}>
             <Text variant={index === 0 ? 'title' : 'strong'}>{value}</Text>
             <Text variant="detail" colour="quiet" centred>
-              {label}
+              {word}
             </Text>
           </Box>
         ))}
@@ -89,7 +87,7 @@ export function SlipCounters({ slips, onChange, figures, of }: Props) {
 const useStyles = themed((palette) => ({
   row: { flexDirection: 'row', gap: 8 },
   counter: { flex: 3, borderRadius: RADIUS.card, backgroundColor: palette.band },
-  add: { flexGrow: 1, minHeight: 100, alignItems: 'center', paddingVertical: 8 },
+  add: { flexGrow: 1, minHeight: 92, alignItems: 'center', paddingVertical: 6 },
   plus: { position: 'absolute', top: 12, end: 12 },
   remove: { alignItems: 'center', borderTopWidth: 1, borderColor: palette.border },
   figures: { flex: 2, justifyContent: 'center', gap: 6 },

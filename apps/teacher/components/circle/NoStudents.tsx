@@ -1,0 +1,47 @@
+import type { Circle } from '@tasmee/contract';
+import { managesStudents, type Gender } from '@tasmee/rules';
+import { router } from 'expo-router';
+import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { useSyncStatus } from '@/hooks/data/useSync';
+import { useText } from '@/hooks/useText';
+import { LevelsNeeded } from '../home/FirstSteps';
+import { Button, Vacancy, Waiting } from '../kit';
+import { FollowUp } from './FollowUp';
+
+export function NoStudents({ circle, about }: { circle: Circle; about: Gender }) {
+  const { t } = useText();
+  const { levels } = useDirectory();
+  const { syncer } = useAccount();
+  const { failure } = useSyncStatus();
+  if (circle.access === 'totals')
+    return (
+      <Vacancy icon="eye-off" text={t('circle.totalsOnly')}>
+        <FollowUp circle={circle} />
+      </Vacancy>
+    );
+  if (circle.studentCount > 0) {
+    if (!failure) return <Waiting />;
+    return (
+      <Vacancy icon="cloud-off" text={t('circle.notHeld')}>
+        <Button kind="soft" label={t('common.retry')} onPress={() => void syncer.sync()} />
+      </Vacancy>
+    );
+  }
+  if (!managesStudents(circle.access)) return <Vacancy icon="users" text={t('circle.emptyCover', { about })} />;
+  if (levels.length === 0) return <LevelsNeeded />;
+  return (
+    <Vacancy icon="users" text={t('circle.empty', { about })}>
+      <Button
+        icon="user-plus"
+        label={t('circle.addStudent', { about })}
+        onPress={() => router.push(`/circle/${circle.id}/add-student`)}
+      />
+      <Button
+        kind="soft"
+        icon="users"
+        label={t('roster.addMany', { about })}
+        onPress={() => router.push(`/circle/${circle.id}/add-many`)}
+      />
+    </Vacancy>
+  );
+}

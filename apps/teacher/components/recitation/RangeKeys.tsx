@@ -1,0 +1,98 @@
+import type { EndMove } from '@tasmee/rules';
+import { useState } from 'react';
+import { RADIUS } from '@/constants/metrics';
+import { themed } from '@/hooks/useLook';
+import { useText } from '@/hooks/useText';
+import type { Extent } from '@/services/turn/drafts';
+import { furthestEnd, movedEnd, withEnd, withoutAyahs, withStart, type Size } from '@/services/turn/extents';
+import type { Task } from '@/services/turn/task';
+import { Box, Press, Text } from '../kit';
+import { AyahSheet } from '../mushaf/AyahSheet';
+
+const MOVES: EndMove[] = ['ayahBack', 'ayahOn', 'pageEnd', 'surahEnd'];
+
+function Key({ label, ...press }: { label: string; onPress: () => void; disabled?: boolean; repeats?: boolean }) {
+  const styles = useStyles();
+  return (
+    <Box style={styles.key}>
+      <Press role="button" label={label} {...press} style={styles.face}>
+        <Text variant="small" centred>
+          {label}
+        </Text>
+      </Press>
+    </Box>
+  );
+}
+
+interface Props {
+  task: Task;
+  extent: Extent | undefined;
+  size: Size;
+  onExtent: (extent: Extent | undefined) => void;
+}
+
+/** Picks either end of a range, or moves its last ayah in one tap. */
+export function RangeKeys({ task, extent, size, onExtent }: Props) {
+  const styles = useStyles();
+  const { t } = useText();
+  const [picking, setPicking] = useState<'first' | 'last'>();
+  const close = () => setPicking(undefined);
+  const { from } = size;
+  const range = size.portion?.range;
+  const isLesson = task.part === 'lesson';
+  const { direction, juzOrder } = task.turn.start;
+
+  return (
+    <Box style={styles.keys}>
+      {range && (
+        <Box style={styles.row}>
+          {MOVES.map((move) => {
+            const to = movedEnd(task, range, move);
+            return (
+              <Key
+                key={move}
+                label={t(`recitation.move_${move}`)}
+                repeats={move === 'ayahBack' || move === 'ayahOn'}
+                disabled={!to}
+                onPress={() => onExtent(withEnd(task, range.from, to!))}
+              />
+            );
+          })}
+        </Box>
+      )}
+      <Box style={styles.row}>
+        <Key label={t('recitation.firstAyah')} onPress={() => setPicking('first')} />
+        {from && <Key label={t('recitation.lastAyah')} onPress={() => setPicking('last')} />}
+        {from && !isLesson && (
+          <Key label={t('recitation.dropRange')} onPress={() => onExtent(withoutAyahs(task, size))} />
+        )}
+      </Box>
+      {picking === 'first' && (
+        <AyahSheet
+          nearby
+          title={t('recitation.firstAyah')}
+          value={from}
+          onPick={(first) => onExtent(withStart(task, extent, first))}
+          onClose={close}
+        />
+      )}
+      {picking === 'last' && from && (
+        <AyahSheet
+          nearby
+          title={t('recitation.lastAyah')}
+          value={range?.to ?? from}
+          after={isLesson ? { from, direction, juzOrder, last: furthestEnd(task, from) } : undefined}
+          onPick={(last) => onExtent(withEnd(task, from, last))}
+          onClose={close}
+        />
+      )}
+    </Box>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  keys: { gap: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: 1 },
+  key: { flex: 1, backgroundColor: palette.page },
+  face: { flexGrow: 1, paddingHorizontal: 2 },
+}));

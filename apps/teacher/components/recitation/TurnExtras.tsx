@@ -1,0 +1,83 @@
+import { anyHearingOn, dayIn, heardOn, type Day } from '@tasmee/rules';
+import { useToday } from '@/hooks/data/useToday';
+import { useRecordText } from '@/hooks/useRecordText';
+import { useText } from '@/hooks/useText';
+import { recordOf, type Part } from '@/services/records/lesson';
+import type { StudentFile } from '@/services/records/students';
+import type { TurnDraft } from '@/services/turn/drafts';
+import { isNoteTooLong } from '@/services/turn/saving';
+import { Field, Fold, Row, RowGroup, Section, SwitchRow } from '../kit';
+import { PART_ICONS } from './partLooks';
+
+function Homework({ student }: { student: StudentFile }) {
+  const { t } = useText();
+  const words = useRecordText();
+  const parts = words.homework(student);
+  if (parts.length === 0) return null;
+  return (
+    <Section title={t('recitation.homeworkTitle')}>
+      <RowGroup>
+        {parts.map(({ part, portion }) => (
+          <Row key={part} icon={PART_ICONS[part]} title={portion} detail={words.partName(part)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+interface Props extends Pick<TurnDraft, 'note' | 'praise'> {
+  student: StudentFile;
+  date: Day;
+  /** Those that are not planned, and can be heard all the same. */
+  otherParts: Part[];
+  onAmend: (changes: TurnDraft) => void;
+  onPart: (part: Part) => void;
+  /** Null while nothing is entered. */
+  onDiscard: (() => void) | null;
+}
+
+/** What a turn needs now and then, below what it needs every time. */
+export function TurnExtras({ student, date, otherParts, onAmend, onPart, onDiscard, ...entered }: Props) {
+  const { t, problem } = useText();
+  const words = useRecordText();
+  const today = useToday();
+  const day = dayIn(student.history.days, date);
+  const stored = heardOn(day);
+  const note = entered.note ?? stored?.note ?? '';
+  const locked = (recordOf(day, 'lesson')?.enteredOn ?? today) !== today;
+
+  const rows = [
+    ...otherParts.map((part) => (
+      <Row key={part} icon={PART_ICONS[part]} title={words.partName(part)} onPress={() => onPart(part)} />
+    )),
+    !locked && (
+      <Fold key="note" subject={student.id} icon="edit-3" title={t('recitation.note')} detail={note.slice(0, 80)}>
+        <Field
+          kind="lines"
+          label={t('recitation.note')}
+          value={note}
+          error={isNoteTooLong(note) ? problem('note_length') : undefined}
+          onChange={(text) => onAmend({ note: text })}
+        />
+      </Fold>
+    ),
+    !locked && (
+      <SwitchRow
+        key="praise"
+        icon="award"
+        title={t('recitation.praise')}
+        detail={t('recitation.praiseLine')}
+        value={entered.praise ?? stored?.praise ?? false}
+        onChange={(praise) => onAmend({ praise })}
+      />
+    ),
+    onDiscard && <Row key="discard" danger icon="trash-2" title={t('recitation.discardDraft')} onPress={onDiscard} />,
+  ].filter(Boolean);
+
+  return (
+    <>
+      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+      {date === today && anyHearingOn(day) && <Homework student={student} />}
+    </>
+  );
+}

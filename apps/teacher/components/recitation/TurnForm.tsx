@@ -1,0 +1,188 @@
+import { dayIn, isAway, type Day, type Slips } from '@tasmee/rules';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDirectory } from '@/contexts/SessionContext';
+import { useToday } from '@/hooks/data/useToday';
+import { useDraft } from '@/hooks/useDraft';
+import { useSteady } from '@/hooks/useSteady';
+import { useText } from '@/hooks/useText';
+import { PARTS, partsOn, type Part } from '@/services/records/lesson';
+import type { StudentFile } from '@/services/records/students';
+import { turnDraftKey, type Entry, type Extent, type TurnDraft } from '@/services/turn/drafts';
+import { sizeOf } from '@/services/turn/extents';
+import { entryFor, figuresOf } from '@/services/turn/figures';
+import { taskOf } from '@/services/turn/task';
+import { Button, Card, Column, Inline, Notice, Page, RoundButton, Text } from '../kit';
+import { OnThePage } from './OnThePage';
+import { PartTab } from './PartTab';
+import { PortionFields } from './PortionFields';
+import { SlipCounters } from './SlipCounters';
+import { TurnExtras } from './TurnExtras';
+import { AwayNotice, PartNotice } from './TurnNotices';
+import { usePagePreference } from './usePagePreference';
+import { useTurnSaving, type Place } from './useTurnSaving';
+
+interface Props {
+  student: StudentFile;
+  students: readonly StudentFile[];
+  date: Day;
+  part: Part;
+  onPlace: (place: Place) => void;
+  onHold: (student: StudentFile | null) => void;
+}
+
+/** One student's turn. The open part leads, and its counters stay under the same thumb for every part. */
+export function TurnForm({ student, students, date, part, onPlace, onHold }: Props) {
+  const { t, format, failure } = useText();
+  const { facility } = useDirectory();
+  const today = useToday();
+  const { id: studentId, name, gender: about } = student;
+  const subject = `${studentId} ${part}`;
+
+  const [stop, setStop] = useState<Place & { reason: string }>();
+  const stopped = stop?.studentId === studentId && stop.part === part ? stop.reason : undefined;
+  const onFailure = (error: unknown) => setStop({ studentId, part, reason: failure(error) });
+  const kept = useDraft<TurnDraft>(turnDraftKey(studentId, date), onFailure);
+
+  const task = taskOf(student, date, part, facility);
+  const entry = entryFor(task, kept.draft?.[part]);
+  const extent = entry?.extent;
+  const size = sizeOf(task, extent);
+  const figures = figuresOf(task, entry, size);
+
+  function onStop(place: Place, reason: string) {
+    onPlace(place);
+    setStop({ ...place, reason });
+  }
+  const ending = useTurnSaving({ task, students, kept, onPlace, onHold, onStop });
+  const [prefersPage, choosePage] = usePagePreference(subject, !!task.saved, onFailure);
+
+  const amend = useSteady((changes: TurnDraft | undefined) => {
+    setStop(undefined);
+    kept.change(changes && { ...kept.draft, ...changes });
+  });
+  const enter = useSteady((changes: Entry) => amend({ [part]: { ...entry, ...changes } }));
+  const resize = useSteady((next: Extent | undefined) => enter({ extent: next }));
+  const count = useSteady(([kind, by]: [keyof Slips, 1 | -1]) => enter({ [kind]: figures.unmarked[kind] + by }));
+  const openPart = useSteady((other: Part) => onPlace({ studentId, part: other }));
+  const openPage = useSteady(() => choosePage(true));
+  const discard = useSteady(() => amend(undefined));
+  const remove = useSteady(ending.remove);
+
+  const day = dayIn(student.history.days, date);
+  const away = isAway(day);
+  const locked = !!task.saved && task.saved.enteredOn !== today;
+  const isLive = !locked && figures.outcome === 'passed';
+  const range = isLive && !away ? size.portion?.range : null;
+  const hasEntry = (each: Part) =>
+    !!kept.draft?.[each] && !!entryFor(each === part ? task : taskOf(student, date, each, facility), kept.draft[each]);
+  const planned = partsOn(student, date);
+  const tabs = PARTS.filter((each) => each === part || planned.includes(each) || hasEntry(each));
+
+  if (prefersPage && range) {
+    return (
+      <OnThePage
+        {...{ task, range, figures, subject, stopped, ending }}
+        pages={size.portion?.pages}
+        otherParts={tabs.filter((each) => each !== part)}
+        onEnter={enter}
+        onPart={openPart}
+        onCounters={() => choosePage(false)}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      {stopped && <Notice tone="bad" text={stopped} />}
+      <Inline>
+        <Button fills kind="soft" label={t('common.save')} disabled={away} onPress={() => ending.save('close')} />
+        <Button fills label={t('recitation.saveAndNext')} disabled={away} onPress={() => ending.save('next')} />
+      </Inline>
+    </>
+  );
+  return (
+    <Page
+      title={t('recitation.title')}
+      subtitle={format.dayName(date)}
+      action={
+        <RoundButton
+          icon="user"
+          label={t('circle.details', { name })}
+          onPress={() => router.push(`/student/${studentId}`)}
+        />
+      }
+      footer={footer}
+      subject={subject}
+    >
+      <Column>
+        {away && <AwayNotice student={student} date={date} mark={day.mark!} />}
+        {(task.saved || !isLive) && (
+          <PartNotice {...{ task, size, locked }} outcome={figures.outcome} onEnter={enter} onRemove={remove} />
+        )}
+        <Card kind="lead" style={styles.card}>
+          <Text role="heading" aria-level={2} variant="section" colour="leadQuiet">
+            {name}
+          </Text>
+          {tabs.length > 1 && (
+            <Inline role="tablist" aria-label={t('recitation.parts')} gap={6} style={styles.tabs}>
+              {tabs.map((each) => (
+                <PartTab
+                  key={each}
+                  {...{ student, date }}
+                  part={each}
+                  isOpen={each === part}
+                  extent={kept.draft?.[each]?.extent}
+                  isEntered={hasEntry(each)}
+                  onOpen={openPart}
+                />
+              ))}
+            </Inline>
+          )}
+          <PortionFields
+            {...{ task, extent, size }}
+            onExtent={isLive ? resize : null}
+            onPage={range ? openPage : null}
+          />
+        </Card>
+        {isLive && <SlipCounters task={task} figures={figures} pages={size.portion?.pages} onCount={count} />}
+        <Inline wraps>
+          {isLive && (
+            <>
+              <Button
+                compact
+                fills
+                kind="soft"
+                icon="repeat"
+                label={t('recitation.repeat')}
+                disabled={away || !size.portion?.pages}
+                onPress={() => ending.save('next', 'repeat')}
+              />
+              <Button
+                compact
+                fills
+                kind="soft"
+                label={t('recitation.unprepared', { about })}
+                disabled={away}
+                onPress={() => ending.save('next', 'unprepared')}
+              />
+            </>
+          )}
+          <Button compact fills kind="soft" icon="skip-forward" label={t('recitation.skip')} onPress={ending.skip} />
+        </Inline>
+      </Column>
+      <TurnExtras
+        {...{ student, date }}
+        otherParts={PARTS.filter((each) => !tabs.includes(each))}
+        note={kept.draft?.note}
+        praise={kept.draft?.praise}
+        onAmend={amend}
+        onPart={openPart}
+        onDiscard={PARTS.some(hasEntry) || kept.draft?.note || kept.draft?.praise ? discard : null}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 16, gap: 8 }, tabs: { alignItems: 'stretch' } });
