@@ -14,10 +14,11 @@ async function findBadRows() {
     const rows = [...leaf.children];
     if (rows.length !== (number <= 2 ? 8 : 15)) faults.push(`${number} has ${rows.length} rows`);
     if (frame.height > leaf.parentElement.parentElement.clientHeight + 1) faults.push(`${number} does not fit`);
-    pen.font = getComputedStyle(leaf.querySelector('.words')).font;
+    const { fontSize, fontFamily } = getComputedStyle(leaf.querySelector('span'));
+    pen.font = `${fontSize} ${fontFamily}`;
     rows.forEach((row, line) => {
       const fault = (what) => faults.push(`${number}:${line + 1} ${what}`);
-      const words = [...row.querySelectorAll('.words')];
+      const words = [...row.querySelectorAll('span, .words')];
       const boxes = words.map((word) => (range.selectNodeContents(word), range.getBoundingClientRect()));
       if (boxes.some((box) => box.height > 3 * parseFloat(pen.font))) fault('wraps');
       if (boxes[0].right > frame.right - 6 || boxes.at(-1).left < frame.left + 6) fault('overflows');

@@ -6,9 +6,8 @@ import { useText } from '@/hooks/useText';
 import type { Heading, Piece, QuranText } from '@/services/quran/text';
 import { setAsPrinted, setLarger } from '@/services/quran/typeset';
 import { Box, Words } from '../kit/plain';
-import { stylesBy } from '../kit/stylesBy';
 import type { Flag } from './MarkFrame';
-import { ROW_EMS, script, useInks, useRightToLeft } from './script';
+import { dimmedInk, ROW_EMS, script, useRightToLeft } from './script';
 import { Word } from './Word';
 
 export interface Marking {
@@ -35,12 +34,17 @@ const flagsOf = (marks: readonly WordMark[], weak: readonly WeakPlace[]) =>
     ...marks.map((mark) => [keyOf(mark, mark.word), mark.kind] as const),
   ]);
 
+const rowHeight = (least: number) => ({ flexGrow: 1, minHeight: least, maxHeight: 1.5 * least });
+
+/** For the signs above the first row and below the last. */
+const headroom = (size: number) => ({ paddingTop: 0.7 * size, paddingBottom: 0.5 * size });
+
 const SURAH = 'سورة';
 
 function HeadingRow(props: Heading & { basmala: string; fontSize: number; dimmed: boolean }) {
   const { kind, surah, basmala, fontSize, dimmed } = props;
   const styles = useStyles();
-  const style = [script(fontSize), styles.inside, useInks()[dimmed ? 'dimmed' : 'word']];
+  const style = [script(fontSize), styles.inside, dimmed ? styles.dimmed : styles.ink];
   return (
     <Box style={[rowHeight((kind === 'title' ? 1.5 : ROW_EMS) * fontSize), kind === 'title' && styles.title]}>
       <Words {...(kind === 'title' && { role: 'heading', 'aria-level': 2 })} allowFontScaling={false} style={style}>
@@ -61,6 +65,7 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
     return largerSize ? setLarger(lines, width, largerSize) : setAsPrinted(page, lines, width);
   }, [text, page, width, largerSize]);
   const pitch = (largerSize ? 2.1 : ROW_EMS) * fontSize;
+  const rowStyle = [rowHeight(pitch), rightToLeft, styles.words];
   const flags = flagsOf(marks, weak);
   const isDimmed = (ayah: Ayah) => !!isInPortion && !isInPortion(ayah);
 
@@ -75,7 +80,7 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
       <Box role="group" aria-label={t('page.number', { page })} style={[styles.leaf, headroom(fontSize)]}>
         {rows.map((row, index) =>
           row.kind === 'text' ? (
-            <Box key={index} style={[rowHeight(pitch), rightToLeft, styles.words]}>
+            <Box key={index} style={rowStyle}>
               {row.cells.map((cell, place) => (
                 <Word
                   key={place}
@@ -102,16 +107,13 @@ export function Leaf({ text, page, width, largerSize, marks = [], weak = [], isI
   );
 }
 
-const rowHeight = stylesBy((least) => ({ flexGrow: 1, minHeight: least, maxHeight: 1.5 * least }));
-
-/** For the signs above the first row and below the last. */
-const headroom = stylesBy((size) => ({ paddingTop: 0.7 * size, paddingBottom: 0.5 * size }));
-
 const useStyles = themed((palette) => ({
   // A browser would take a sideways swipe for its own Back.
   content: { flexGrow: 1, touchAction: 'pan-y pinch-zoom' },
   leaf: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
   words: { justifyContent: 'center' },
+  ink: { color: palette.ink },
+  dimmed: { color: dimmedInk(palette) },
   inside: { left: 0, right: 0 },
   title: {
     marginHorizontal: 10,

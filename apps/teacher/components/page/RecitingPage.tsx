@@ -1,6 +1,7 @@
 import {
   cycleMark,
   isSameAyah,
+  LIMITS,
   type Ayah,
   type Direction,
   type Passage,
@@ -40,6 +41,7 @@ export function RecitingPage({ portion, direction: likely = 'forward', marks, we
 
   const mark = useSteady(({ surah, ayah, word }: Piece) => {
     const next = cycleMark(marks, { surah, ayah, word: word! });
+    if (next.length > LIMITS.wordMarks) return toast(t('page.full', { most: LIMITS.wordMarks }), { failed: true });
     haptics.tap();
     setSteps([...steps, { stop, marks }]);
     onMarks(next);

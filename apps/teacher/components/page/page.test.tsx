@@ -37,10 +37,10 @@ async function show(element) {
 }
 
 /** Gives a function that tells what the lesson's form would now hold. */
-async function recite(portion, weak) {
+async function recite(portion, weak, marks = []) {
   const changed = jest.fn();
   function Lesson() {
-    const [state, setState] = useState({ to: portion.to, marks: [] });
+    const [state, setState] = useState({ to: portion.to, marks });
     const change = (next) => [setState(next), changed(next)];
     return (
       <RecitingPage
@@ -81,6 +81,14 @@ test("a tap on an ayah's number moves the end, and only words of the portion tak
   expect(held().to).toEqual(at(67, 3));
   await press('Undo');
   expect(held()).toEqual({ to: at(67, 5), marks: [{ ...at(67, 5), word: 2, kind: 'mistake' }] });
+});
+
+test('a recitation takes no mark past its limit', async () => {
+  const marks = PAGES.slice(0, 199).map((ayah) => ({ ...at(2, ayah), word: 1, kind: 'tajweed' }));
+  const held = await recite({ from: at(1, 1), to: at(2, 286) }, [], marks);
+  await press(wordAt(1, 2, 1));
+  await press(wordAt(1, 2, 2));
+  expect(held().marks).toHaveLength(200);
 });
 
 test('a backward portion turns surah by surah, and keeps the chosen text size', async () => {

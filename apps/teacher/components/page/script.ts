@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
+import type { Palette } from '@/constants/palette';
 import { QURAN_FONT } from '@/hooks/data/useQuran';
-import { themed, useLook } from '@/hooks/useLook';
+import { useLook } from '@/hooks/useLook';
 import { stylesBy } from '../kit/stylesBy';
 
 /**
@@ -25,11 +26,7 @@ export const script = stylesBy((size) => ({
 /** The least height of a row, in sizes of the font. */
 export const ROW_EMS = 1.8;
 
-export const useInks = themed((palette) => ({
-  word: { color: palette.ink },
-  number: { color: palette.warn },
-  dimmed: { color: `${palette.ink}70` },
-}));
+export const dimmedInk = (palette: Palette): string => `${palette.ink}70`;
 
 const rows = StyleSheet.create({ rtl: { flexDirection: 'row' }, ltr: { flexDirection: 'row-reverse' } });
 

@@ -7,6 +7,7 @@ export const page = {
   ayah: 'Ayah {ayah}',
   endAt: 'End at ayah {ayah}',
   beforeStart: 'That ayah comes before the start of the portion.',
+  full: 'A recitation holds up to {most} marks. Count further slips with the counters.',
   next: 'Next page',
   previous: 'Previous page',
   larger: 'Larger text',

@@ -11,6 +11,8 @@ async function download(module: number): Promise<Response> {
 export async function loadQuranFont(family: string): Promise<void> {
   const file = await download(require('@/assets/quran/AmiriQuran-Regular.ttf'));
   document.fonts.add(await new FontFace(family, await file.arrayBuffer()).load());
+  // A browser unpacks the font's tables when it first sets text, which would slow the first page.
+  Object.assign(document.createElement('canvas').getContext('2d')!, { font: `20px ${family}` }).measureText('بِسْمِ');
 }
 
 export const readQuranAsset = async (): Promise<string> => (await download(require('@/assets/quran/pages.txt'))).text();
