@@ -63,6 +63,10 @@ test('offline it shows the last figures with their time, and what they lack', as
   await sees(page, /last figures received, on .* at \d\d:\d\d/);
   await sees(page, '1 unsynced record is missing from these figures.');
   await sees(page, 'Achieved: 2 pages');
+  await page.getByLabel('Ending on').fill(day(-2));
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(text(page, 'Achieved')).toBeHidden();
+  await page.getByLabel('Ending on').fill(day());
 
   await goOnline(page);
   await sees(page, 'Achieved: 3 pages');

@@ -103,5 +103,3 @@ export function sharedNames(list: readonly { name: string }[]): (name: string) =
   for (const key of list.map(({ name }) => looseText(name))) counts.set(key, (counts.get(key) ?? 0) + 1);
   return (name) => (counts.get(looseText(name)) ?? 0) > 1;
 }
-
-export * from './level-edits';

@@ -14,8 +14,11 @@ const female = { gender: 'female' };
 
 const elsewhere = await server.centre({ admin: female });
 const [colleague, cover, removed] = await Promise.all([female, female, female].map(society.colleague));
+const [supervisor, assistant] = await Promise.all([female, female].map(society.colleague));
 const man = await society.colleague();
 const ownThings = (centre, teacher) => furnish(centre, teacher, { word: 'Own' });
+
+const supervised = await ownThings(society, await society.colleague(female));
 
 const STUDENTS = ['student', 'archived', 'correction'];
 const CIRCLES = [...STUDENTS, 'circle', 'spareCircle'];
@@ -35,15 +38,27 @@ const outsiders = {
     own: await ownThings(society, colleague),
   },
   'a cover whose date has passed': { caller: cover, hidden: CIRCLES, own: await ownThings(society, cover) },
+  "another branch's supervisor": { caller: supervisor, hidden: CIRCLES, own: supervised },
+  "another circle's assistant": { caller: assistant, hidden: CIRCLES, own: supervised },
   'a male admin facing a women-only branch': { caller: man, hidden: STUDENTS, own: await ownThings(society, man) },
   'a removed teacher': { caller: removed, hidden: EVERYTHING, own: target },
 };
 
 await ok(admin.patch(`/teachers/${man.id}`, { isAdmin: true }));
-await ok(admin.patch(`/circles/${target.circle}`, { teacherId: removed.id }));
+await ok(admin.patch(`/teachers/${supervisor.id}`, { supervises: [supervised.branch, supervised.spareBranch] }));
+await ok(admin.patch(`/circles/${supervised.circle}`, { assistantIds: [assistant.id] }));
+// The colleague has been both.
+for (const holds of [true, false]) {
+  await ok(admin.patch(`/teachers/${colleague.id}`, { supervises: holds ? [target.branch] : [] }));
+  await ok(admin.patch(`/circles/${target.circle}`, { assistantIds: holds ? [colleague.id] : [] }));
+}
+await ok(admin.patch(`/circles/${target.circle}`, { assistantIds: [removed.id] }));
+await ok(admin.patch(`/circles/${target.spareCircle}`, { teacherId: removed.id }));
 await ok(admin.delete(`/teachers/${removed.id}`));
 const lapsed = { teacherId: cover.id, until: daysAgo(1) };
-await ok(admin.patch(`/circles/${target.circle}`, { teacherId: target.teacher, cover: lapsed }));
+await ok(admin.patch(`/circles/${target.circle}`, { cover: lapsed }));
+await ok(admin.patch(`/circles/${target.spareCircle}`, { teacherId: target.teacher }));
+const { inviteCode } = await ok(admin.get('/facility'));
 const rewind = await freeze(server.database);
 
 const [chosen, editedAt] = [randomUUID(), stampNow()];
@@ -68,18 +83,21 @@ function attemptsOn(name, { own, hidden }) {
   const swaps = [target, ...EVERYTHING.map((key) => ({ [key]: target[key] }))];
   const reuses = hidden.map((key) => ({ chosen: target[key] }));
   const samples = [...swaps, ...reuses].map((ids) => JSON.stringify(sampleOf(name, { ...own, ...ids })));
-  // Only an admin names a cover, so without one a colleague's attempt gets further.
-  const uncovered = samples.map((sample) => sample.replace(/,"cover":\{.*?\}/, ''));
+  // Only a head names a cover or assistants, so without them a colleague's attempt gets further.
+  const uncovered = samples.map((sample) => sample.replace(/,"cover":\{.*?\}|,"assistantIds":\[.*?\]/g, ''));
   return [...new Set([...samples, ...uncovered])];
 }
 
 /** The changed rows that this outsider had no right to change. */
 function trespasses(changed, name, { caller, hidden }) {
   const mentions = (row, keys) => keys.some((key) => JSON.stringify(row).includes(target[key]));
-  return changed.filter(({ table, row }) => {
+  return changed.filter(({ table, row, old }) => {
+    // An admin may take a circle from its teacher, which ends her links.
+    if (caller === man && table === 'member_links') return !old;
     if (caller === man) return mentions(row, STUDENTS) || (table === 'students' && mentions(row, CIRCLES));
-    const coverLeft = caller === cover && table === 'circles' && ['leaveFacility', 'deleteAccount'].includes(name);
-    return !coverLeft && (mentions(row, hidden) || Object.values(target).includes(row.id));
+    const left = ['leaveFacility', 'deleteAccount'].includes(name);
+    const ownPartEnded = left && (table === 'ended_rights' || (caller === cover && table === 'circles'));
+    return !ownPartEnded && (mentions(row, hidden) || Object.values(target).includes(row.id));
   });
 }
 
@@ -91,7 +109,7 @@ const withoutIdsAndTimes = ({ status, text }) => ({
 describe.each(Object.entries(outsiders))('%s', (_, outsider) => {
   const { caller, hidden } = outsider;
   const hiddenIds = hidden.map((key) => target[key]);
-  const secrets = [PRIVATE, ...hiddenIds, ...(caller === man ? [] : [society.facility.inviteCode])];
+  const secrets = [PRIVATE, ...hiddenIds, ...(caller === man ? [] : [inviteCode])];
 
   test.each(names)('reads and changes nothing through %s', async (name) => {
     for (const attempt of attemptsOn(name, outsider)) {
@@ -106,7 +124,8 @@ describe.each(Object.entries(outsiders))('%s', (_, outsider) => {
       expect(reply.status, attempt).toBeLessThan(500);
       if (afterwards) expect([401, 404], attempt).toContain(afterwards.status);
       if (!caller && routes[name].openTo !== 'anyone') expect(reply.status).toBe(401);
-      if ([colleague, cover].includes(caller) && routes[name].openTo === 'admin') expect(reply.status).toBe(403);
+      if ([colleague, cover, supervisor, assistant].includes(caller) && routes[name].openTo === 'admin')
+        expect(reply.status).toBe(403);
       for (const secret of secrets.filter((each) => !attempt.includes(each)))
         expect(reply.text, attempt).not.toContain(secret);
 

@@ -11,6 +11,7 @@ import { changeFacility } from '../facility/change';
 import type { Handlers } from '../http/handlers';
 import { Refusal } from '../http/refusal';
 import { editCircle } from './edit';
+import { searchStudents } from './search';
 import { restaff } from './staffing';
 
 async function openCircle(tx: Session, call: { caller: Member; now: () => number }, id: string): Promise<Circle> {
@@ -59,4 +60,6 @@ export const circleHandlers = {
       await restaff(tx, circle, { teacherId: circle.teacherId, cover: null, assistantIds: [] }, call.now());
       await tx.orm.update(circles).set({ closed: true }).where(eq(circles.id, circle.id));
     }),
+
+  searchStudents: (call) => call.database.transaction((tx) => searchStudents(tx, call), { snapshot: true }),
 } satisfies Handlers;

@@ -115,3 +115,13 @@ test("the facility's day counts active students as marked, attending and heard",
   await ok(admin.patch(`/students/${student.id}`, { circleId: empty.id }));
   expect(await ok(admin.get('/facility/today'))).toMatchObject([{ heard: 1 }, { students: 1, heard: 1 }]);
 });
+
+test('a server that is closed to new facilities refuses one', async () => {
+  const closed = await startTestServer({
+    database: { ...server.database, close: async () => {} },
+    closedToNewFacilities: true,
+  });
+  const reply = await (await closed.signUp()).post('/facilities', { name: 'New', type: 'centre', gradingMode: 'both' });
+  await closed.close();
+  expect(reply).toMatchObject({ status: 403, body: { code: 'facilities_closed' } });
+});

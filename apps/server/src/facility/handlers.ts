@@ -50,13 +50,14 @@ async function editFacility(tx: Session, caller: Member, edit: Partial<Facility>
 }
 
 export const facilityHandlers = {
-  createFacility({ database, caller, body, now }) {
+  createFacility({ database, caller, body, now, options }) {
     // A retry finds its own facility, which takes the latest values.
     if (isMember(caller) && caller.teacher.isAdmin && caller.facility.id === body.id)
       return changeFacility({ database, caller }, (tx, current) => editFacility(tx, current, body, now()));
     return database.transaction(async (tx) => {
       const current = await lockCaller(tx, caller);
       if (current.facility && current.facility.id === body.id) return current.facility;
+      if (options.closedToNewFacilities) throw new Refusal('facilities_closed');
       const fields = { ...body, inviteCode: await unusedInviteCode(tx) };
       const [created] = await tx.orm.insert(facilities).values(fields).onConflictDoNothing().returning();
       return admit(tx, current, found(created), true);

@@ -63,3 +63,40 @@ test('levels stop following the mushaf once one of them moves', async () => {
   await ok(admin.put('/levels/order', { ids: ids.reverse() }));
   expect(await follows()).toBeNull();
 });
+
+test('primers stand before the juz, whenever they are added', async () => {
+  const admin = await server.signUp();
+  await ok(admin.post('/facilities', { name: 'Centre', type: 'centre', gradingMode: 'both' }));
+  const addPrimer = (name) => ok(admin.post('/levels', { name, sizePages: 32, primer: true }));
+  const first = await addPrimer('Qaida');
+  await ok(admin.post('/levels/juz', { direction: 'forward', juzOrder: [30] }));
+  await addPrimer('Iqra');
+  await ok(admin.post('/levels', { name: 'Revision', sizePages: 10 }));
+  await ok(admin.delete(`/levels/${first.id}`));
+
+  const levels = await ok(admin.get('/levels'));
+  expect(levels.map(({ juz }) => juz)).toEqual([null, ...Array.from({ length: 30 }, (_, index) => index + 1), null]);
+  expect(levels[0]).toMatchObject({ name: 'Iqra', order: 1, primer: true });
+  expect(await ok(admin.get('/facility'))).toMatchObject({
+    levelsFollow: 'forward',
+    juzOrder: [30],
+    reviewGradePages: 5,
+  });
+  expect((await admin.patch('/facility', { juzOrder: [30, 30] })).status).toBe(400);
+});
+
+test.each([
+  ['resizing', (admin, [first]) => admin.patch(`/levels/${first}`, { sizePages: 10 })],
+  ['reordering', (admin, ids) => admin.put('/levels/order', { ids: ids.toReversed() })],
+  ['deleting', (admin, ids) => admin.delete(`/levels/${ids.at(-1)}`)],
+])('%s a juz makes them all ordinary levels, and renaming does not', async (_, change) => {
+  const { admin, levels } = await juzCentre('backward');
+  expect(await ok(admin.patch(`/levels/${levels[0].id}`, { name: 'Amma', sizePages: 23 }))).toMatchObject({ juz: 30 });
+  await ok(
+    change(
+      admin,
+      levels.map(({ id }) => id),
+    ),
+  );
+  expect((await ok(admin.get('/levels'))).filter(({ juz }) => juz !== null)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { Branch, StaffMember, Teacher } from '@tasmee/contract';
+import type { Branch, Colleague, StaffMember } from '@tasmee/contract';
 import { facilities, students, supervisors, teachers, type Session } from '@tasmee/db';
 import { and, asc, eq, ne } from 'drizzle-orm';
 import { teacherOf, type Account } from '../accounts/teachers';
@@ -24,12 +24,12 @@ const colleaguesOf = ({ orm }: Session, facilityId: string, id: string) =>
     .from(teachers)
     .where(and(eq(teachers.facilityId, facilityId), ne(teachers.id, id)));
 
-function checkAdminRemains({ name, gender }: Teacher, others: { isAdmin: boolean }[]) {
+function checkAdminRemains({ name, gender }: Colleague, others: { isAdmin: boolean }[]) {
   if (!others.some(({ isAdmin }) => isAdmin)) throw new Refusal('last_admin', { about: gender, values: { name } });
 }
 
 /** Takes a teacher out of a facility. The records that they made stay with it. */
-export async function depart(tx: Session, facilityId: string, teacher: Teacher): Promise<void> {
+export async function depart(tx: Session, facilityId: string, teacher: Colleague): Promise<void> {
   const { id } = teacher;
   const others = await colleaguesOf(tx, facilityId, id);
   await tx.orm.update(teachers).set({ facilityId: null, isAdmin: false }).where(eq(teachers.id, id));
@@ -45,10 +45,8 @@ export async function depart(tx: Session, facilityId: string, teacher: Teacher):
   await dismiss(tx, facilityId, id);
 }
 
-/** A push token is its owner's alone. */
 const staffMemberOf = (account: Account, branches: Branch[]): StaffMember => ({
   ...teacherOf(account),
-  pushToken: null,
   supervises: branches.filter(({ supervisorIds }) => supervisorIds.includes(account.id)).map(({ id }) => id),
 });
 

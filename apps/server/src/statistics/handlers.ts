@@ -5,6 +5,9 @@ import { reachCircle } from '../access/reach';
 import type { Handlers } from '../http/handlers';
 import { describeStudents, readActiveRows } from '../students/read';
 import { DAY_JSON } from '../records/histories';
+import { tableFile } from '../register/file';
+import { overviewTable } from './export';
+import { readOverview } from './overview';
 
 interface StudentDays {
   studentId: string;
@@ -39,5 +42,12 @@ export const statisticsHandlers = {
     const behind = seesStudents(circle.access) ? await readBehind(database, caller.facility, circle.id, students) : [];
     const days = students.flatMap((student) => student.days);
     return { ...period, ...figuresOf(days, period), behind };
+  },
+
+  getOverview: readOverview,
+
+  async exportOverview(call) {
+    const { from, to, format } = call.query;
+    return tableFile(await overviewTable(call, await readOverview(call)), format, `circles-${from}-${to}`);
   },
 } satisfies Handlers;

@@ -2,21 +2,25 @@ import type { Branch } from '@tasmee/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useCreateBranch, useDeleteBranch, useUpdateBranch } from '@/hooks/data/useFacility';
+import { useForm } from '@/hooks/useForm';
+import { useLabels } from '@/hooks/useLabels';
 import { useNewId } from '@/hooks/useNewId';
-import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
 import { Button, Field, FormSheet, Notice, Page, Row, RowGroup, SwitchRow, Vacancy } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
-import { DeleteButton } from './DeleteButton';
+import { RemoveButton } from './RemoveButton';
 
 function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void }) {
   const { t } = useText();
   const { type } = useDirectory().facility;
   const id = useNewId();
-  const form = useServerForm({
+  const [create, update, removal] = [useCreateBranch(), useUpdateBranch(), useDeleteBranch()];
+  const form = useForm({
     initial: { name: branch?.name ?? '', womenOnly: branch?.womenOnly ?? false },
     schema: ({ createBranchBody }) => createBranchBody,
-    write: (api, body) => (branch ? api.updateBranch(branch.id, body) : api.createBranch({ ...body, id })),
+    send: (body) => create.mutateAsync({ ...body, id }),
+    update: branch && ((changes) => update.mutateAsync({ ...changes, id: branch.id })),
     onDone: onClose,
   });
   const { error, ...womenOnly } = form.bind('womenOnly');
@@ -30,10 +34,11 @@ function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void
       )}
       {!!error && <Notice tone="bad" text={error} />}
       {branch && (
-        <DeleteButton
+        <RemoveButton
           label={t('admin.deleteBranch')}
           question={t('admin.deleteNamed', { name: branch.name })}
-          write={(api) => api.deleteBranch(branch.id)}
+          removal={removal}
+          id={branch.id}
           onDone={onClose}
         />
       )}
@@ -42,7 +47,8 @@ function BranchSheet({ branch, onClose }: { branch?: Branch; onClose: () => void
 }
 
 function Branches() {
-  const { t } = useText();
+  const { t, format } = useText();
+  const labels = useLabels();
   const { branches } = useDirectory();
   const { first } = useLocalSearchParams<{ first?: string }>();
   const [editing, setEditing] = useState<{ branch?: Branch } | null>(null);
@@ -73,7 +79,13 @@ function Branches() {
             <Row
               key={branch.id}
               title={branch.name}
-              detail={branch.womenOnly && t('admin.womenOnly')}
+              detail={format.line(
+                branch.womenOnly && t('admin.womenOnly'),
+                branch.supervisorIds.length > 0 &&
+                  t('admin.supervisedBy', {
+                    names: format.list(branch.supervisorIds.flatMap((id) => labels.teacher(id) ?? [])),
+                  }),
+              )}
               onPress={() => setEditing({ branch })}
             />
           ))}

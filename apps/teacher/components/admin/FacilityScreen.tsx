@@ -1,7 +1,8 @@
 import { DIRECTIONS, type Direction } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useUpdateFacility } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import { FacilityTypeField } from '../facility/fields';
 import {
@@ -28,10 +29,10 @@ function FacilitySettings() {
   const today = useToday();
   const leaving = useLeaving();
   const { name, type, studyDays, hijriOffset, levelsFollow, sameGenderTeaching } = facility;
-  const form = useServerForm({
+  const form = useForm({
     initial: { name, type, studyDays, hijriOffset, levelsFollow, sameGenderTeaching },
     schema: ({ updateFacilityBody }) => updateFacilityBody,
-    write: (api, body) => api.updateFacility(body),
+    update: useUpdateFacility().mutateAsync,
     onDone: leaving.leave,
   });
   const { error: sameGenderError, ...sameGender } = form.bind('sameGenderTeaching');

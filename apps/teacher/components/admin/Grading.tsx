@@ -1,7 +1,8 @@
 import { parseNumber, qualityGrade, showsQuality } from '@tasmee/rules';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useUpdateFacility } from '@/hooks/data/useFacility';
+import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import { GradingModeField } from '../facility/fields';
 import { Field, FormSheet, Notice, Row, Text } from '../kit';
@@ -14,7 +15,7 @@ const penaltiesIn = (typed: Record<'mistakePenalty' | 'hesitationPenalty', strin
 function GradingSheet({ onClose }: { onClose: () => void }) {
   const { t } = useText();
   const { facility } = useDirectory();
-  const form = useServerForm({
+  const form = useForm({
     initial: {
       gradingMode: facility.gradingMode,
       mistakePenalty: String(facility.mistakePenalty),
@@ -25,7 +26,7 @@ function GradingSheet({ onClose }: { onClose: () => void }) {
       ...(showsQuality(values.gradingMode) && penaltiesIn(values)),
     }),
     schema: ({ updateFacilityBody }) => updateFacilityBody,
-    write: (api, body) => api.updateFacility(body),
+    update: useUpdateFacility().mutateAsync,
     onDone: onClose,
   });
   const { mistakePenalty: mistake, hesitationPenalty: hesitation } = penaltiesIn(form.values);

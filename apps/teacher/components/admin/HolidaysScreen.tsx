@@ -1,31 +1,28 @@
 import type { Holiday } from '@tasmee/rules';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import type { Api } from '@/hooks/data/useServer';
+import { useChangeHolidays } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import { Button, confirm, DateField, Field, FormSheet, Page, RoundButton, Row, RowGroup, Vacancy } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
-import { useServerAction } from '../shell/useServerAction';
-
-/** Works on the server's latest list, as another admin may have changed it since the last pull. */
-async function setHoliday(api: Api, holiday: Holiday, kept: boolean) {
-  const others = (await api.getFacility()).holidays.filter(
-    ({ name, from, to }) => name !== holiday.name || from !== holiday.from || to !== holiday.to,
-  );
-  const holidays = (kept ? [...others, holiday] : others).sort((a, b) => a.from.localeCompare(b.from));
-  return api.updateFacility({ holidays });
-}
+import { useAction } from '../shell/useAction';
 
 function HolidaySheet({ onClose }: { onClose: () => void }) {
   const { t, format } = useText();
   const { hijriOffset } = useDirectory().facility;
   const today = useToday();
-  const form = useServerForm({
+  const change = useChangeHolidays();
+  // A try whose reply was lost may have been stored, so the next one takes its place.
+  const tried = useRef<Holiday[]>([]);
+  const form = useForm({
     initial: { name: '', from: today, to: today },
     schema: ({ holiday }) => holiday,
-    write: (api, body) => setHoliday(api, body, true),
+    send(holiday) {
+      tried.current.push(holiday);
+      return change.mutateAsync({ remove: tried.current, add: [holiday] });
+    },
     onDone: onClose,
   });
   const { from, to } = form.values;
@@ -47,10 +44,10 @@ function Holidays() {
   const { t, format } = useText();
   const { holidays } = useDirectory().facility;
   const [adding, setAdding] = useState(false);
-  const remove = useServerAction((api, holiday: Holiday) => setHoliday(api, holiday, false));
+  const remove = useAction(useChangeHolidays());
   const askToRemove = async (holiday: Holiday) =>
     (await confirm(t('admin.deleteNamed', { name: holiday.name }), undefined, t('common.delete'), 'danger')) &&
-    remove.mutate(holiday);
+    remove.mutate({ remove: [holiday] });
   return (
     <Page
       title={t('admin.holidays')}

@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { useRenewInviteCode } from '@/hooks/data/useFacility';
 import { useText } from '@/hooks/useText';
+import { inviteLink } from '@/services/invite';
 import { Button, Card, confirm, Inline, Section, Text } from '../kit';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
 import { useShare } from '../shell/useShare';
 
 export function InviteCard() {
   const { t } = useText();
-  const { serverUrl: url } = useAccount();
+  const { serverUrl } = useAccount();
   const { name, type, inviteCode: code = '' } = useDirectory().facility;
   const { share, copy } = useShare();
-  const renew = useServerAction((api) => api.renewInviteCode());
+  const renew = useAction(useRenewInviteCode());
   const askToRenew = async () =>
     (await confirm(t('admin.renewCode'), t('admin.renewText'), t('admin.renewCode'))) && renew.mutate();
   return (
@@ -30,7 +32,7 @@ export function InviteCard() {
             kind="soft"
             icon="share-2"
             label={t('common.share')}
-            onPress={() => share(t('admin.inviteText', { name, code, url }))}
+            onPress={() => share(t('admin.inviteText', { name, code, url: inviteLink({ server: serverUrl, code }) }))}
           />
           <Button
             compact

@@ -1,26 +1,28 @@
 import type { Level } from '@tasmee/contract';
 import type { Direction } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useCreateJuzLevels, useOrderLevels } from '@/hooks/data/useLevels';
 import { useText } from '@/hooks/useText';
 import { Button, confirm, Page, RowGroup, Section, Vacancy } from '../kit';
 import { Deferred } from '../shell/Deferred';
 import { AdminOnly } from '../shell/Subjects';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
 import { GradingRow } from './Grading';
 import { InviteCard } from './InviteCard';
 import { LevelSheet } from './LevelSheet';
+import { useLevelWarning } from './useLevelWarning';
 
 function JuzStart() {
   const { t } = useText();
-  const start = useServerAction((api, direction: Direction) => api.createJuzLevels({ direction }));
+  const start = useAction(useCreateJuzLevels());
   const button = (direction: Direction, label: string) => (
     <Button
       kind="soft"
       label={label}
-      busy={start.pending?.input === direction}
-      onPress={() => start.mutate(direction)}
+      busy={start.pending?.input?.direction === direction}
+      onPress={() => start.mutate({ direction })}
     />
   );
   return (
@@ -33,20 +35,24 @@ function JuzStart() {
 
 function LevelSetup() {
   const { t } = useText();
-  const { levels: stored, facility } = useDirectory();
+  const { levels: stored, facility, circles } = useDirectory();
   const { first } = useLocalSearchParams<{ first?: string }>();
   const [editing, setEditing] = useState<{ level?: Level } | null>(null);
-  const reorder = useServerAction((api, order: Level[]) => api.orderLevels({ ids: order.map(({ id }) => id) }));
+  const reorder = useAction(useOrderLevels());
   const levels = reorder.pending?.input ?? stored;
+  const warningOf = useLevelWarning();
+  // A level travels a step at a time, and one answer serves for all of its steps.
+  const accepted = useRef<string>(undefined);
 
   async function move(from: number, to: number) {
-    if (
-      facility.levelsFollow &&
-      !(await confirm(t('admin.unfollowTitle'), t('admin.unfollowText'), t('common.continue')))
-    )
-      return;
     const order = [...levels];
     order.splice(to, 0, ...order.splice(from, 1));
+    const warning =
+      warningOf(order) ?? (circles.some(({ studentCount }) => studentCount > 0) ? t('admin.reorderText') : undefined);
+    if (warning && warning !== accepted.current) {
+      if (!(await confirm(t('admin.reorderTitle'), warning, t('common.continue')))) return;
+      accepted.current = warning;
+    }
     reorder.mutate(order);
   }
 

@@ -1,67 +1,43 @@
-import type { Directory } from '@tasmee/contract';
+import type { Colleague } from '@tasmee/contract';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerWrite } from '@/hooks/data/useServer';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
-import { Button, FailureNotice, List, Page, Row, Sheet } from '../kit';
+import { List, Page, Row } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
-import { DeleteButton } from './DeleteButton';
 import { InviteCard } from './InviteCard';
-
-type Colleague = Directory['staff'][number];
-
-function TeacherSheet({
-  colleague: { id, name, gender: about, isAdmin },
-  onClose,
-}: {
-  colleague: Colleague;
-  onClose: () => void;
-}) {
-  const { t } = useText();
-  const { teacher } = useDirectory();
-  const role = useServerWrite((api) => api.updateTeacher(id, { isAdmin: !isAdmin }));
-  return (
-    <Sheet title={name} subtitle={t(isAdmin ? 'settings.admin' : 'settings.teacher', { about })} onClose={onClose}>
-      <Button
-        kind="soft"
-        label={t(isAdmin ? 'admin.unmakeAdmin' : 'admin.makeAdmin', { about })}
-        busy={role.isPending}
-        onPress={() => role.mutate(undefined, { onSuccess: onClose })}
-      />
-      <FailureNotice error={role.error} />
-      {id !== teacher.id && (
-        <DeleteButton
-          label={t('admin.removeTeacher', { about })}
-          question={t('admin.remove', { name })}
-          consequence={t('admin.removeTeacherText', { about })}
-          write={(api) => api.removeTeacher(id)}
-          onDone={onClose}
-        />
-      )}
-    </Sheet>
-  );
-}
+import { TeacherSheet } from './TeacherSheet';
 
 function Teachers() {
   const { t, format } = useText();
   const directory = useDirectory();
-  const [open, setOpen] = useState<Colleague | null>(null);
-  const detailOf = ({ id, gender: about, isAdmin }: Colleague) =>
-    format.line(
-      id === directory.teacher.id && t('admin.you'),
+  const { teacher, staff, branches, circles } = directory;
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = staff.find(({ id }) => id === openId);
+  const namesOf = (list: { name: string }[]) => format.list(list.map(({ name }) => name));
+
+  function detailOf({ id, gender: about, isAdmin, email }: Colleague) {
+    const supervised = namesOf(branches.filter(({ supervisorIds }) => supervisorIds.includes(id)));
+    const assisted = namesOf(circles.filter(({ assistantIds }) => assistantIds.includes(id)));
+    return format.line(
+      id === teacher.id && t('admin.you'),
+      email,
       t(isAdmin ? 'settings.admin' : 'settings.teacher', { about }),
-      format.list(directory.circles.filter(({ teacherId }) => teacherId === id).map(({ name }) => name)),
+      namesOf(circles.filter(({ teacherId }) => teacherId === id)),
+      supervised && t('admin.supervisorOf', { about, names: supervised }),
+      assisted && t('admin.assistantIn', { about, names: assisted }),
     );
+  }
+
   return (
     <Page isList title={t('admin.teachers', { about: staffGender(directory) })}>
       <List
-        data={directory.staff}
+        data={staff}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={InviteCard}
-        renderItem={({ item }) => <Row title={item.name} detail={detailOf(item)} onPress={() => setOpen(item)} />}
+        renderItem={({ item }) => <Row title={item.name} detail={detailOf(item)} onPress={() => setOpenId(item.id)} />}
       />
-      {open && <TeacherSheet colleague={open} onClose={() => setOpen(null)} />}
+      {open && <TeacherSheet colleague={open} onClose={() => setOpenId(null)} />}
     </Page>
   );
 }

@@ -2,15 +2,15 @@ import { meetsOn, scheduleOf, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerRead } from '@/hooks/data/useServer';
+import { useFacilityDay } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
+import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
-import { staffName } from '@/services/records/people';
 import type { DayCounts } from '@/services/records/students';
 import { DayBar } from '../attendance/DayBar';
 import { ByBranch } from '../home/ByBranch';
 import { Card, Column, FailureNotice, Inline, Page, Press, Rail, RoundButton, Text, Vacancy, Waiting } from '../kit';
-import { AdminOnly } from '../shell/Subjects';
+import { HeadsOnly } from './HeadsOnly';
 
 function Completion({ counts: { students, marked, attending, heard } }: { counts: DayCounts }) {
   const { t } = useText();
@@ -30,10 +30,10 @@ function Completion({ counts: { students, marked, attending, heard } }: { counts
 
 function FacilityDay() {
   const { t, format } = useText();
-  const directory = useDirectory();
-  const { facility, branches, circles } = directory;
+  const labels = useLabels();
+  const { facility, branches, circles } = useDirectory();
   const [date, setDate] = useState<Day>(useToday());
-  const { data, error, refetch } = useServerRead(['facilityDay', date], (api) => api.getFacilityDay({ date }));
+  const { data, error, refetch } = useFacilityDay(date);
 
   const resting = new Set(circles.filter((circle) => !meetsOn(scheduleOf(circle, facility), date)).map(({ id }) => id));
   const isIdle = ({ circleId, marked }: { circleId: string; marked: number }) => resting.has(circleId) && marked === 0;
@@ -82,10 +82,7 @@ function FacilityDay() {
           >
             <Text variant="strong">{row.name}</Text>
             <Text variant="detail" colour="quiet">
-              {format.line(
-                staffName(directory, row.teacherId) ?? t('home.noTeacher'),
-                isIdle(row) && t('home.notToday'),
-              )}
+              {format.line(labels.teacher(row.teacherId) ?? t('home.noTeacher'), isIdle(row) && t('home.notToday'))}
             </Text>
             {!isIdle(row) && <Completion counts={row} />}
           </Press>
@@ -95,4 +92,4 @@ function FacilityDay() {
   );
 }
 
-export const TodayScreen = () => <AdminOnly screen={FacilityDay} />;
+export const TodayScreen = () => <HeadsOnly screen={FacilityDay} />;

@@ -1,17 +1,18 @@
-import type { Circle } from '@tasmee/contract';
-import { addDays, allowedAudiences, genderOfAll, meetingWeekdays, teachingBar, type Audience } from '@tasmee/rules';
+import type { Branch, Circle } from '@tasmee/contract';
+import { allowedAudiences, headsBranch, teachingBar, type Audience, type Gender } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useCloseCircle, useCreateCircle, useUpdateCircle } from '@/hooks/data/useCircles';
 import { useCircle } from '@/hooks/data/useStudents';
 import { useToday } from '@/hooks/data/useToday';
+import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
-import { useServerForm } from '@/hooks/useServerForm';
 import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
 import {
   Button,
   confirm,
-  DateField,
   Field,
   LeaveGuard,
   Page,
@@ -24,52 +25,84 @@ import {
   WeekdayPicker,
 } from '../kit';
 import { Missing } from '../shell/Missing';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
+import { StaffFields, type StaffValues } from './StaffFields';
 
 function CircleForm({ circle }: { circle?: Circle }) {
   const { t } = useText();
-  const { facility, branches, staff, teacher } = useDirectory();
+  const { facility, branches, circles, staff, teacher } = useDirectory();
   const today = useToday();
   const id = useNewId();
   const leaving = useLeaving();
-  const close = useServerAction((api, circleId: string) => api.closeCircle(circleId));
+  const [create, update, close] = [useCreateCircle(), useUpdateCircle(), useAction(useCloseCircle())];
+  const branchOf = (branchId: string | null) => branches.find((branch) => branch.id === branchId);
+  const heads = (branchId: string | null) => headsBranch(teacher, branchOf(branchId));
 
-  const form = useServerForm({
+  // A woman's new circle starts where male admins do not see it: if she works there already, or once it is for girls.
+  const womens = teacher.gender === 'female' ? branches.filter(({ womenOnly }) => womenOnly) : [];
+  const worksIn = ({ id: branchId, supervisorIds }: Branch) =>
+    supervisorIds.includes(teacher.id) ||
+    circles.some((each) => each.branchId === branchId && each.access === 'teacher');
+  const usualBranch = womens.find(worksIn) ?? branches.find(({ supervisorIds }) => supervisorIds.includes(teacher.id));
+  const branchWasPicked = useRef(!!circle);
+
+  const opening: StaffValues = {
+    teacherId: circle ? circle.teacherId : teacher.id,
+    cover: circle?.cover && circle.cover.until >= today ? circle.cover : null,
+    assistantIds: circle?.assistantIds ?? [],
+  };
+  const form = useForm({
     initial: {
       name: circle?.name ?? '',
-      weekdays: circle ? meetingWeekdays(circle.weekdays, facility.studyDays) : facility.studyDays,
+      weekdays: circle?.weekdays ?? facility.studyDays,
       remote: circle?.remote ?? facility.type === 'remote',
       meetingUrl: circle?.meetingUrl ?? '',
-      branchId: circle?.branchId ?? null,
+      branchId: circle ? circle.branchId : (usualBranch?.id ?? null),
       audience: circle?.audience ?? ('mixed' as Audience),
-      teacherId: circle ? circle.teacherId : teacher.id,
-      cover: circle?.cover && circle.cover.until >= today ? circle.cover : null,
+      ...opening,
     },
-    toBody: ({ meetingUrl, teacherId, cover, ...values }) => ({
-      ...values,
-      meetingUrl: (values.remote && meetingUrl.trim()) || null,
-      ...(teacher.isAdmin && {
+    toBody(values) {
+      const { teacherId, cover, assistantIds } = heads((circle ?? values).branchId) ? values : opening;
+      return {
+        ...values,
+        meetingUrl: (values.remote && values.meetingUrl.trim()) || null,
         teacherId: teacherId ?? undefined,
         cover: cover && { ...cover, utcOffset: -new Date().getTimezoneOffset() },
-      }),
-    }),
+        assistantIds,
+      };
+    },
     schema: ({ createCircleBody }) => createCircleBody,
-    write: (api, body) => (circle ? api.updateCircle(circle.id, body) : api.createCircle({ ...body, id })),
+    send: (body) => create.mutateAsync({ ...body, id }),
+    update: circle && ((changes) => update.mutateAsync({ ...changes, id: circle.id })),
     onDone: () => leaving.leave(circle ? undefined : () => router.replace(`/circle/${id}`)),
   });
-  const { audience, branchId, teacherId, cover, remote } = form.values;
+  const { audience, branchId, remote } = form.values;
+  const staffs = heads((circle ?? form.values).branchId);
 
-  const mayTeach = (gender: typeof teacher.gender, place = { audience, branchId }) => {
-    const womenOnly = branches.some((branch) => branch.id === place.branchId && branch.womenOnly);
-    return !teachingBar(gender, { audience: place.audience, womenOnly }, facility);
-  };
-  // An admin may pick a place first and then a teacher who fits it; anyone else is the teacher.
+  const mayTeach = (gender: Gender, place = { audience, branchId }) =>
+    !teachingBar(gender, { audience: place.audience, womenOnly: !!branchOf(place.branchId)?.womenOnly }, facility);
+  // A head may pick a place first and then a teacher who fits it; anyone else is the teacher.
   const hasTeacherFor = (place: { audience: Audience; branchId: string | null }) =>
-    (teacher.isAdmin ? staff : [teacher]).some(({ gender }) => mayTeach(gender, place));
-  const eligible = staff.filter(({ gender }) => mayTeach(gender));
-  const about = genderOfAll(eligible);
-  const people = eligible.map(({ id: value, name: label }) => ({ value, label }));
-  const none = { value: null, label: t('common.none') };
+    (heads(place.branchId) ? staff : [teacher]).some(({ gender }) => mayTeach(gender, place));
+  const mayMoveTo = (to: string | null) => !circle || circle.access === 'teacher' || heads(to);
+  const places = [
+    { value: null, label: t('home.noBranch') },
+    ...branches.map(({ id: value, name: label, womenOnly }) => ({
+      value,
+      label,
+      detail: womenOnly ? t('admin.womenOnly') : undefined,
+    })),
+  ].filter(({ value }) => value === branchId || (mayMoveTo(value) && hasTeacherFor({ audience, branchId: value })));
+
+  function chooseAudience(chosen: Audience) {
+    const usual = chosen === 'female' ? (womens.find(worksIn) ?? womens[0] ?? usualBranch) : usualBranch;
+    form.set({ audience: chosen, ...(!branchWasPicked.current && { branchId: usual?.id ?? null }) });
+  }
+
+  function chooseBranch(chosen: string | null) {
+    branchWasPicked.current = true;
+    form.set({ branchId: chosen });
+  }
 
   async function askToClose(closing: Circle) {
     const text = t('circle.closeText', { about: circleGender(closing, facility) });
@@ -84,17 +117,10 @@ function CircleForm({ circle }: { circle?: Circle }) {
       {(facility.type === 'society' || branches.length > 0) && (
         <Select<string | null>
           label={t('circle.branch')}
-          options={[
-            { value: null, label: t('home.noBranch') },
-            ...branches
-              .filter((branch) => hasTeacherFor({ audience, branchId: branch.id }))
-              .map((branch) => ({
-                value: branch.id,
-                label: branch.name,
-                detail: branch.womenOnly ? t('admin.womenOnly') : undefined,
-              })),
-          ]}
+          hint={womens.length > 0 && !branchOf(branchId)?.womenOnly && t('admin.openToMen')}
+          options={places}
           {...form.bind('branchId')}
+          onChange={chooseBranch}
         />
       )}
       <WeekdayPicker label={t('circle.weekdays')} offered={facility.studyDays} {...form.bind('weekdays')} />
@@ -104,6 +130,7 @@ function CircleForm({ circle }: { circle?: Circle }) {
           .filter((value) => value === audience || hasTeacherFor({ audience: value, branchId }))
           .map((value) => ({ value, label: t(`circle.${value}`) }))}
         {...form.bind('audience')}
+        onChange={chooseAudience}
       />
       {facility.type !== 'remote' && (
         <RowGroup>
@@ -116,30 +143,8 @@ function CircleForm({ circle }: { circle?: Circle }) {
         </RowGroup>
       )}
       {remote && <Field kind="link" label={t('circle.meetingUrl')} {...form.bind('meetingUrl')} />}
-      {teacher.isAdmin && (staff.length > 1 || !teacherId) && (
-        <Select label={t('circle.teacher', { about })} options={people} {...form.bind('teacherId')} />
-      )}
-      {teacher.isAdmin && circle && staff.length > 1 && (
-        <Select<string | null>
-          label={t('circle.cover', { about })}
-          hint={t('circle.coverHint')}
-          error={form.errors.cover}
-          options={[none, ...people.filter(({ value }) => value !== teacherId)]}
-          value={cover?.teacherId ?? null}
-          onChange={(coverId) =>
-            form.set({ cover: coverId ? { teacherId: coverId, until: cover?.until ?? addDays(today, 7) } : null })
-          }
-        />
-      )}
-      {teacher.isAdmin && cover && (
-        <DateField
-          label={t('circle.coverUntil')}
-          min={today}
-          value={cover.until}
-          onChange={(until) => form.set({ cover: { ...cover, until } })}
-        />
-      )}
-      {teacher.isAdmin && circle?.studentCount === 0 && (
+      {staffs && <StaffFields form={form} eligible={staff.filter(({ gender }) => mayTeach(gender))} isNew={!circle} />}
+      {staffs && circle?.studentCount === 0 && (
         <Button
           kind="danger"
           label={t('circle.close')}

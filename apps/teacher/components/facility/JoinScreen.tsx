@@ -2,12 +2,12 @@ import type { FacilityType, GradingMode } from '@tasmee/rules';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useAccount } from '@/contexts/SessionContext';
-import { useServerWrite } from '@/hooks/data/useServer';
+import { useCreateFacility, useJoinFacility } from '@/hooks/data/useFacility';
 import { useWatched } from '@/hooks/data/useWatched';
 import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
 import { useText } from '@/hooks/useText';
-import type { CreateFacilityBody, JoinFacilityBody } from '@/services/api/client.generated';
+import { waitingCode } from '@/services/invite';
 import { Column, Field, Page, RowGroup, Segments, Submit, Text } from '../kit';
 import { DeleteAccountRow } from '../settings/DeleteAccount';
 import { SignOutRow } from '../settings/SignOut';
@@ -19,18 +19,18 @@ export function JoinScreen() {
   const [way, setWay] = useState<'join' | 'create'>('join');
   const id = useNewId();
 
-  const join = useServerWrite((api, body: JoinFacilityBody) => api.joinFacility(body));
+  const join = useJoinFacility();
   const joining = useForm({
-    initial: { inviteCode: '' },
+    initial: { inviteCode: waitingCode.get() },
     schema: ({ joinFacilityBody }) => joinFacilityBody,
     send: join.mutateAsync,
     fieldOf: () => 'inviteCode',
   });
-  const create = useServerWrite((api, body: CreateFacilityBody) => api.createFacility({ ...body, id }));
+  const create = useCreateFacility();
   const creating = useForm({
     initial: { name: '', type: 'centre' as FacilityType, gradingMode: 'both' as GradingMode },
     schema: ({ createFacilityBody }) => createFacilityBody,
-    send: create.mutateAsync,
+    send: (body) => create.mutateAsync({ ...body, id }),
   });
 
   if (!directory || directory.facility)

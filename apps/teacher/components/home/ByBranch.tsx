@@ -1,3 +1,4 @@
+import { headsBranch } from '@tasmee/rules';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
@@ -17,7 +18,7 @@ interface Props<Item> {
 
 type Line<Item> = { key: string; heading: string } | { key: string; item: Item };
 
-/** A page's list of circles, under their branches' names, which an admin can narrow to one branch. */
+/** A page's list of circles, under their branches' names, which a head can narrow to one branch. */
 export function ByBranch<Item extends { branchId: string | null }>({
   items,
   keyOf,
@@ -29,6 +30,7 @@ export function ByBranch<Item extends { branchId: string | null }>({
 }: Props<Item>) {
   const { t } = useText();
   const { branches, teacher } = useDirectory();
+  const headed = branches.filter((branch) => headsBranch(teacher, branch));
   const [only, setOnly] = useState<string | null>(null);
 
   const groups = grouped
@@ -41,13 +43,10 @@ export function ByBranch<Item extends { branchId: string | null }>({
       ? [{ key: `branch ${id}`, heading: name }, ...members.map((item) => ({ key: keyOf(item), item }))]
       : [],
   );
-  const filter = grouped && teacher.isAdmin && branches.length > 1 && (
+  const filter = grouped && headed.length > 1 && (
     <Select<string | null>
       label={t('circle.branch')}
-      options={[
-        { value: null, label: t('common.all') },
-        ...branches.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      options={[{ value: null, label: t('common.all') }, ...headed.map(({ id, name }) => ({ value: id, label: name }))]}
       value={only}
       onChange={setOnly}
     />

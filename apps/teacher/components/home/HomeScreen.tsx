@@ -1,29 +1,30 @@
 import type { Circle } from '@tasmee/contract';
-import { meetingWeekdays, meetsOn, scheduleOf } from '@tasmee/rules';
+import { isHead, meetingWeekdays, meetsOn, scheduleOf } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useDayCounts } from '@/hooks/data/useStudents';
 import { useSyncOnFocus } from '@/hooks/data/useSync';
 import { useToday } from '@/hooks/data/useToday';
+import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
-import { circleGender, staffName } from '@/services/records/people';
+import { circleGender } from '@/services/records/people';
 import type { DayCounts } from '@/services/records/students';
 import { MeetingButton } from '../circle/MeetingButton';
-import { Button, Column, Page, Row, Text, Vacancy } from '../kit';
+import { Button, Column, Inline, Page, RoundButton, Row, RowGroup, Text, Vacancy } from '../kit';
+import { InstallNotice } from '../shell/InstallNotice';
 import { ByBranch } from './ByBranch';
 import { FirstSteps } from './FirstSteps';
 import { LeadCircle } from './LeadCircle';
 
-function CircleRow({ circle, counts }: { circle: Circle; counts?: DayCounts }) {
+function CircleRow({ circle, counts, teacherName }: { circle: Circle; counts?: DayCounts; teacherName?: string }) {
   const { t, format } = useText();
-  const directory = useDirectory();
-  const { facility, teacher } = directory;
+  const { facility, teacher } = useDirectory();
   const weekdays = meetingWeekdays(circle.weekdays, facility.studyDays);
   const detail = format.line(
     t('units.students', { count: circle.studentCount, about: circleGender(circle, facility) }),
     weekdays.length === 7 ? t('calendar.everyDay') : format.list(weekdays.map(format.shortWeekday)),
-    circle.teacherId !== teacher.id && (staffName(directory, circle.teacherId) ?? t('home.noTeacher')),
+    circle.teacherId !== teacher.id && (teacherName ?? t('home.noTeacher')),
   );
   return (
     <>
@@ -40,12 +41,15 @@ function CircleRow({ circle, counts }: { circle: Circle; counts?: DayCounts }) {
 
 export function HomeScreen() {
   const { t, format } = useText();
-  const { facility, circles, teacher } = useDirectory();
+  const { facility, branches, circles, teacher } = useDirectory();
+  const labels = useLabels();
   const today = useToday();
   const counts = useDayCounts(today);
   useSyncOnFocus();
 
-  const own = circles.filter((circle) => circle.teacherId === teacher.id || circle.access === 'cover');
+  const own = circles.filter(
+    ({ access, assistantIds }) => access === 'teacher' || access === 'cover' || assistantIds.includes(teacher.id),
+  );
   const meeting = own.filter((circle) => meetsOn(scheduleOf(circle, facility), today));
   const isUnfinished = ({ id }: Circle) => {
     const count = counts?.[id];
@@ -56,31 +60,41 @@ export function HomeScreen() {
 
   const header = (
     <>
-      <Column gap={0} style={styles.date}>
-        <Text variant="control" colour="quiet">
-          {facility.name}
-        </Text>
-        <Text role="heading" aria-level={1} variant="title">
-          {format.dayName(today)}
-        </Text>
-        <Text colour="quiet">{format.hijri(today, facility.hijriOffset)}</Text>
-      </Column>
+      <Inline style={styles.date}>
+        <Column fills gap={0}>
+          <Text variant="control" colour="quiet">
+            {facility.name}
+          </Text>
+          <Text role="heading" aria-level={1} variant="title">
+            {format.dayName(today)}
+          </Text>
+          <Text colour="quiet">{format.hijri(today, facility.hijriOffset)}</Text>
+        </Column>
+        {others.length > 0 && (
+          <RoundButton icon="search" label={t('home.findStudent')} onPress={() => router.push('/search')} />
+        )}
+      </Inline>
       <FirstSteps />
       {lead && counts && <LeadCircle circle={lead} counts={counts[lead.id]} today={today} />}
+      {isHead(teacher, branches) && others.length > 0 && (
+        <RowGroup>
+          <Row icon="activity" title={t('admin.today')} onPress={() => router.push('/today')} />
+          <Row icon="grid" title={t('statistics.overview')} onPress={() => router.push('/overview')} />
+        </RowGroup>
+      )}
       {circles.length === 0 && <Vacancy icon="book-open" text={t('home.noCircles')} />}
     </>
   );
   const footer = (
-    <Column gap={8}>
+    <Column>
+      {' '}
       <Button
         kind={circles.length > 0 ? 'soft' : 'main'}
         icon="plus"
         label={t('home.newCircle')}
         onPress={() => router.push('/circle/new')}
       />
-      {teacher.isAdmin && circles.length > 1 && (
-        <Button kind="outline" icon="activity" label={t('admin.today')} onPress={() => router.push('/today')} />
-      )}
+      <InstallNotice />
     </Column>
   );
   return (
@@ -88,7 +102,9 @@ export function HomeScreen() {
       <ByBranch
         items={others}
         keyOf={({ id }) => id}
-        renderRow={(circle) => <CircleRow circle={circle} counts={counts?.[circle.id]} />}
+        renderRow={(circle) => (
+          <CircleRow circle={circle} counts={counts?.[circle.id]} teacherName={labels.teacher(circle.teacherId)} />
+        )}
         title={t('home.circles')}
         grouped={facility.type === 'society'}
         header={header}

@@ -14,7 +14,7 @@ import { Button, Card, Chip, Column, Icon, Inline, Press, Rail, Section, Text } 
 /** The circle that the teacher most likely came for, with its next step as the button. */
 export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?: DayCounts; today: Day }) {
   const { t, format } = useText();
-  const { facility, branches } = useDirectory();
+  const { facility, branches, teacher } = useDirectory();
   // Read here, so that the circle's own screens open without a wait.
   const students = useCircleStudents(circle.id);
   const about = circleGender(circle, facility, students);
@@ -39,7 +39,9 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
           <Inline wraps gap={6}>
             <Chip label={t('units.students', { count: size, about })} />
             {branches.map(({ id, name }) => id === circle.branchId && <Chip key={id} icon="map-pin" label={name} />)}
-            {circle.access === 'cover' && <Chip label={t('home.covering')} />}
+            {circle.access === 'cover' && (
+              <Chip label={t(circle.assistantIds.includes(teacher.id) ? 'home.assisting' : 'home.covering')} />
+            )}
             {!meets && <Chip label={holiday ? t('home.holiday', { name: holiday.name }) : t('home.notToday')} />}
           </Inline>
           <Inline>

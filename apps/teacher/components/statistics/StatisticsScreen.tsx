@@ -27,22 +27,12 @@ import {
   Waiting,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
+import { Figure, shown } from './Figure';
 import { PlanChart } from './PlanChart';
 
 interface Props {
   circle: Circle;
   students: StudentFile[];
-}
-
-function Figure({ label, value }: { label: string; value: string | null }) {
-  return (
-    <Column role="group" aria-label={label} gap={0} style={{ flexGrow: 1 }}>
-      <Text variant="figure">{value ?? '—'}</Text>
-      <Text variant="detail" colour="leadQuiet">
-        {label}
-      </Text>
-    </Column>
-  );
 }
 
 function Behind({ circle, students, behind }: Props & Pick<Statistics, 'behind'>) {
@@ -81,12 +71,9 @@ function Figures({ figures, ...roster }: Props & { figures: Statistics }) {
           {t('statistics.period', { from: format.dayAndMonth(from), to: format.date(to) })}
         </Text>
         <Inline wraps>
-          <Figure label={t('statistics.attendanceRate')} value={recorded ? percent(attendanceRate) : null} />
+          <Figure label={t('statistics.attendanceRate')} value={shown(attendanceRate, percent)} />
           {showsQuality(gradingMode) && (
-            <Figure
-              label={t('statistics.averageGrade')}
-              value={averageGrade === null ? null : plainNumber(averageGrade)}
-            />
+            <Figure label={t('statistics.averageGrade')} value={shown(averageGrade, plainNumber)} />
           )}
         </Inline>
       </Card>

@@ -18,7 +18,7 @@ interface Reading {
 
 const RETRY_MS = 5000;
 
-/** The server's figures or, while it cannot be reached, the last ones that this phone saw. */
+/** The server's figures or, while it cannot be reached, the last ones that this phone saw of the same days. */
 export function useStatistics(circleId: string, days: Window, to: Day) {
   const { store, clock, send } = useAccount();
   const waiting = useUnsent().filter((entry) => isUnsynced(entry) && entry.student.circleId === circleId);
@@ -33,7 +33,7 @@ export function useStatistics(circleId: string, days: Window, to: Day) {
       return { ...reading, stale: false };
     } catch (error) {
       const kept = store.values.get<Reading>(key);
-      if (kept && error instanceof Unreachable) return { ...kept, stale: true };
+      if (kept?.figures.to === to && error instanceof Unreachable) return { ...kept, stale: true };
       throw error;
     }
   }

@@ -47,7 +47,8 @@ export const admin = {
   makeAdmin: 'Make admin',
   unmakeAdmin: 'Take admin rights away',
   removeTeacher: 'Remove from the facility',
-  removeTeacherText: 'They lose access at once. Their circles wait for a new teacher, and the records they made stay.',
+  removeTeacherText:
+    'They lose access at once, and the invite code and their family links stop working. Their circles wait for a new teacher, and the records they made stay.',
   today: 'Today across the facility',
   noCircles: 'No circles yet. Create one from Home, or invite teachers.',
   archive: 'Archived students',
@@ -57,7 +58,24 @@ export const admin = {
   erase: 'Erase for good',
   eraseText: 'Their name, attendance, recitations and parent chat are erased. This cannot be undone.',
   refresh: 'Refresh',
-  unfollowTitle: 'Change the order of the juz?',
+  reorderTitle: 'Change the order of the levels?',
   unfollowText:
     'The levels will no longer follow the mushaf: a start position will not place a student, and verses will count ten to a page.',
+  reorderText:
+    'Students stay on their level, but the level that each is promoted to may change, and so may who has completed.',
+  changeLevelTitle: 'Change this level?',
+  ordinaryText:
+    'All 30 juz will become ordinary levels, which cut the path by their sizes: finishing one will no longer mean finishing its juz.',
+  stepDown: 'Give up my admin rights',
+  stepDownTitle: 'Give up your admin rights?',
+  stepDownText: 'You lose the settings and the other circles at once. Only another admin can give them back.',
+  supervises: 'Supervises',
+  supervisesLine: "A supervisor has an admin's rights over a branch's circles, and none over settings or staff.",
+  supervisedBy: 'Supervised by {names}',
+  supervisorOf: 'Supervises {names}',
+  assistant: 'Assistant',
+  assistantIn: 'Assists in {names}',
+  addAssistant: 'Add an assistant',
+  assistantHint: 'Takes attendance and recitation, with no end date.',
+  openToMen: 'Male admins see the students of a circle outside a women-only branch.',
 };

@@ -21,4 +21,8 @@ export const home = {
   setUpLevels: 'Set up levels',
   noBranches: "A society's circles are grouped by branch. Add your branches.",
   addBranches: 'Add branches',
+  assisting: 'Assisting',
+  findStudent: 'Find a student',
+  searchHint: 'Type any part of a name, in any spelling.',
+  nobodyFound: 'No student has that name. Try fewer letters.',
 };

@@ -17,13 +17,17 @@ export const previewClassList = (circleId: string, list: ArrayBuffer | string) =
 
 const TYPES = { xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', csv: 'text/csv' };
 
-export type RegisterQuery = Period & { format: keyof typeof TYPES };
+export type FileFormat = keyof typeof TYPES;
+export type RegisterQuery = Period & { format: FileFormat };
 
-export async function fetchRegister(
-  circle: { id: string; name: string },
-  { from, to, format }: RegisterQuery,
-): Promise<MadeFile> {
-  const bytes = (await api.exportRegister(circle.id, { from, to, format }, sendFile)) as unknown as ArrayBuffer;
-  const name = circle.name.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+async function fileOf(reply: Promise<Blob>, subject: string, { from, to, format }: RegisterQuery): Promise<MadeFile> {
+  const name = subject.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+  const bytes = (await reply) as unknown as ArrayBuffer;
   return { name: `${`${name} ${from} ${to}`.trim()}.${format}`, type: TYPES[format], bytes };
 }
+
+export const fetchRegister = (circle: { id: string; name: string }, query: RegisterQuery) =>
+  fileOf(api.exportRegister(circle.id, query, sendFile), circle.name, query);
+
+export const fetchOverview = (facilityName: string, query: RegisterQuery) =>
+  fileOf(api.exportOverview(query, sendFile), facilityName, query);

@@ -30,7 +30,7 @@ export const facilityProblems = {
   ),
   man_in_womens_branch: coded(
     'women_only',
-    '{name} cannot teach or cover “{circle}”: a women-only branch has female teachers only.',
+    '{name} cannot teach, cover or assist in “{circle}”: a women-only branch has female teachers only.',
     'لا يمكن أن يتولى {name} حلقة «{circle}»: الفرع النسائي للمعلمات فقط.',
   ),
   man_supervises_women: coded(
@@ -39,7 +39,7 @@ export const facilityProblems = {
     'لا يمكن أن يشرف {name} على «{branch}»: الفرع النسائي تشرف عليه معلمة.',
   ),
   same_gender: refusal(
-    '{name} cannot teach or cover “{circle}”: here boys have a male teacher and girls a female one.',
+    '{name} cannot teach, cover or assist in “{circle}”: here boys have a male teacher and girls a female one.',
     'لا يمكن أن <يتولى|تتولى> {name} حلقة «{circle}»: في هذه الجهة للبنين معلم وللبنات معلمة.',
   ),
   student_outside_audience: coded(
@@ -50,7 +50,7 @@ export const facilityProblems = {
   students_outside_audience: coded(
     'audience',
     'Some of this circle’s students would no longer fit it. Ask its teacher to move them first.',
-    'في الحلقة من لا تناسبه هذه الفئة. [اطلب|اطلبي] من معلمتها نقلهم أولًا.',
+    'لا تناسب هذه الفئة بعض من في الحلقة. [اطلب|اطلبي] من معلمتها إجراء النقل أولًا.',
   ),
   female_admin_needed: coded(
     'women_only',
@@ -75,7 +75,7 @@ export const facilityProblems = {
     '{name} already teaches this circle. Choose someone else to cover it.',
     '{name} <هو معلم|هي معلمة> الحلقة. [اختر|اختاري] <غيره|غيرها> للنيابة.',
   ),
-  too_many_assistants: invalid('A circle has at most 20 assistants.', 'لا يزيد عدد من يساعد في الحلقة على 20.'),
+  too_many_assistants: invalid('A circle has at most 20 assistants.', 'حدّ المساعدة في الحلقة الواحدة 20 اسمًا.'),
 
   branch_in_use: refusal('Move or close “{circle}” first.', '[انقل|انقلي] حلقة «{circle}» أو [أغلقها|أغلقيها] أولًا.'),
   branch_keeps_archive: coded(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { circle, createCircleBody, updateCircleBody } from '../schemas/circles';
-import { statistics, statisticsQuery } from '../schemas/statistics';
+import { circle, createCircleBody, searchQuery, updateCircleBody } from '../schemas/circles';
+import { overview, overviewFileQuery, overviewQuery, statistics, statisticsQuery } from '../schemas/statistics';
+import { student } from '../schemas/students';
 import type { Route } from './route';
 
 export const circleRoutes = {
@@ -41,5 +42,29 @@ export const circleRoutes = {
     openTo: 'member',
     query: statisticsQuery,
     reply: statistics,
+  },
+  getOverview: {
+    method: 'get',
+    path: '/facility/statistics',
+    summary: 'The figures of every circle that an admin or supervisor oversees',
+    openTo: 'member',
+    query: overviewQuery,
+    reply: overview,
+  },
+  exportOverview: {
+    method: 'get',
+    path: '/facility/statistics/export',
+    summary: 'The same figures as a spreadsheet',
+    openTo: 'member',
+    query: overviewFileQuery,
+    reply: 'file',
+  },
+  searchStudents: {
+    method: 'get',
+    path: '/students',
+    summary: 'Up to 50 active students within reach whose name holds every word given',
+    openTo: 'member',
+    query: searchQuery,
+    reply: z.array(student),
   },
 } as const satisfies Record<string, Route>;

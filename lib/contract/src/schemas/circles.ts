@@ -1,6 +1,6 @@
-import { AUDIENCES, CIRCLE_ACCESS } from '@tasmee/rules';
+import { AUDIENCES, CIRCLE_ACCESS, LIMITS } from '@tasmee/rules';
 import * as z from 'zod';
-import { chosenId, day, id, name, says, weekdays } from './fields';
+import { chosenId, day, freeText, id, name, says, weekdays } from './fields';
 
 const audience = z.enum(AUDIENCES);
 
@@ -52,3 +52,5 @@ export const createCircleBody = z.object({
 });
 export const updateCircleBody = createCircleBody.omit({ id: true }).partial();
 export const reviewWeekBody = z.object({ reviewOnly: z.boolean() });
+
+export const searchQuery = z.object({ search: freeText(LIMITS.nameLength, 'name_length').default('') });

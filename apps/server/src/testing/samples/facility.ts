@@ -34,5 +34,8 @@ export function facilitySamples(ids, { inviteCode }) {
     updateCircle: { ...circle, body: { ...staffed, cover } },
     closeCircle: { id: ids.spareCircle },
     getStatistics: { ...circle, query: { days: 30, to: date } },
+    getOverview: { query: { from: date, to: date } },
+    exportOverview: { query: { from: date, to: date, format: 'csv' } },
+    searchStudents: { query: { search: 'Confid' } },
   };
 }
