@@ -1,23 +1,16 @@
 import { useState } from 'react';
-import { useAccount, usePhone } from '@/contexts/SessionContext';
+import { useDeleteAccount } from '@/hooks/data/useOwnAccount';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
-import { api } from '@/services/api';
 import { Field, FormSheet, Notice, Row } from '../kit';
 
 function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useText();
-  const phone = usePhone();
-  const { syncer } = useAccount();
+  const deletion = useDeleteAccount();
   const form = useForm({
     initial: { password: '' },
     schema: ({ deleteAccountBody }) => deleteAccountBody,
-    async send(body) {
-      const failure = await syncer.sync();
-      if (failure) throw failure;
-      await api.deleteAccount(body);
-      await phone.signOut({ accountDeleted: true });
-    },
+    send: deletion.mutateAsync,
   });
   return (
     <FormSheet

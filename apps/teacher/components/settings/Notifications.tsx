@@ -1,18 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount, useDirectory } from '@/contexts/SessionContext';
+import { useSetPushToken } from '@/hooks/data/useOwnAccount';
 import { useText } from '@/hooks/useText';
 import { LOCAL_PUSH_TOKEN, notificationsAreOn } from '@/services/push';
 import { askPermission } from '@/services/push/permission';
 import { Column, Notice, RowGroup, SwitchRow } from '../kit';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
 
 export function Notifications() {
   const { t } = useText();
   const account = useAccount();
   const { pushToken } = useDirectory().teacher;
   const [denied, setDenied] = useState(false);
-  const register = useServerAction((api, token: string | null) => api.setPushToken({ token }));
+  const register = useAction(useSetPushToken());
   const { data: on = pushToken !== null, refetch } = useQuery({
     queryKey: ['notifications', pushToken],
     queryFn: () => notificationsAreOn(account),

@@ -1,6 +1,7 @@
 import { GENDERS, mayBelongTo } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useUpdateProfile } from '@/hooks/data/useOwnAccount';
+import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import { GenderField } from '../auth/GenderField';
 import { Field, FormSheet } from '../kit';
@@ -8,10 +9,11 @@ import { Field, FormSheet } from '../kit';
 export function ProfileSheet({ onClose }: { onClose: () => void }) {
   const { t } = useText();
   const { teacher, facility } = useDirectory();
-  const form = useServerForm({
+  const update = useUpdateProfile();
+  const form = useForm({
     initial: { name: teacher.name, gender: teacher.gender },
     schema: ({ profileBody }) => profileBody,
-    write: (api, body) => api.updateProfile(body),
+    update: update.mutateAsync,
     onDone: onClose,
   });
   const offered = GENDERS.filter((gender) => mayBelongTo(facility.type, gender));

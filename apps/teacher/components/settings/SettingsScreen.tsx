@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useLeaveFacility } from '@/hooks/data/useOwnAccount';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
 import { confirm, Page, Row, RowGroup, Section, Segments } from '../kit';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
+import { CreditsRow } from './Credits';
 import { DeleteAccountRow } from './DeleteAccount';
 import { Notifications } from './Notifications';
 import { ProfileSheet } from './ProfileSheet';
@@ -52,7 +54,7 @@ export function SettingsScreen() {
   const { teacher, facility } = useDirectory();
   const changeLanguage = useChangeLanguage();
   const [editing, setEditing] = useState(false);
-  const leave = useServerAction((api) => api.leaveFacility(), { afterPending: true });
+  const leave = useAction(useLeaveFacility());
 
   async function askToLeave() {
     const text = t('settings.leaveText', { name: facility.name });
@@ -89,6 +91,9 @@ export function SettingsScreen() {
           <DeleteAccountRow />
         </RowGroup>
       </Section>
+      <RowGroup>
+        <CreditsRow />
+      </RowGroup>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}
     </Page>
   );

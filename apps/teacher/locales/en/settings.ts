@@ -18,4 +18,7 @@ export const settings = {
   deleteText:
     'Your name, email and sign-ins are deleted for good, with anything on this device that is not yet synced. The records you made stay with the facility.',
   deleteForGood: 'Delete my account for good',
+  credits: 'Credits',
+  notices: 'Licences',
+  noticesLine: 'Of the fonts, icons and software in Tasmee',
 };
