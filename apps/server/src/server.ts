@@ -27,7 +27,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await settleSetting(database, 'epoch', randomUUID());
   const journal = options.journalFolder ? await openJournal(database, options.journalFolder) : undefined;
 
-  // An admin's sync cursor holds a few bytes for each of the facility's circles.
+  // A sync cursor that the first release gave to an admin holds a few bytes for each of the facility's circles.
   const http = createServer({ maxHeaderSize: 128 * 1024 }).listen(options.port, host);
   await once(http, 'listening');
   const url = `http://${host.includes(':') ? `[${host}]` : host}:${(http.address() as AddressInfo).port}`;

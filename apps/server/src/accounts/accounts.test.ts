@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { decodeJwt } from 'jose';
 import { pino } from 'pino';
 import { afterAll, expect, test } from 'vitest';
 import { clientOf, ok, PASSWORD, startTestServer } from '../testing';
@@ -103,6 +104,14 @@ test('a token that was long replaced still signs out', async () => {
   const copy = await ok(refresh(await ok(refresh(phone))));
   await ok(server.anonymous.post('/auth/sign-out', { refreshToken: phone.refreshToken }));
   expect([await statusOfMe(copy), (await refresh(copy)).status]).toEqual([401, 401]);
+});
+
+test("so does the sign-in's id, which renews nothing", async () => {
+  const phone = await server.signUp();
+  const signInId = decodeJwt(phone.accessToken).sid;
+  expect((await refresh({ refreshToken: signInId })).status).toBe(401);
+  await ok(server.anonymous.post('/auth/sign-out', { signInId }));
+  expect([await statusOfMe(phone), (await refresh(phone)).status]).toEqual([401, 401]);
 });
 
 test("a second device changes neither the first one's notifications nor its language", async () => {

@@ -50,7 +50,7 @@ export const accountHandlers = {
 
   refresh: (call) => rotateTokens(call, call.body.refreshToken),
 
-  signOut: (call) => endSignIn(call, call.body.refreshToken),
+  signOut: ({ body, ...call }) => endSignIn(call, 'signInId' in body ? body.signInId : body.refreshToken),
 
   async requestReset(call) {
     const { smtpUrl } = call.options;

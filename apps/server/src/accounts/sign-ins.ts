@@ -56,13 +56,14 @@ export const rotateTokens = (services: Services, refreshToken: string): Promise<
     return issueTokens(tx, services, signIn.id, hash);
   });
 
-export const endSignIn = ({ database }: Services, refreshToken: string): Promise<void> =>
+/** Takes the sign-in's id or any of its refresh tokens. Those of the first release do not begin with the id. */
+export const endSignIn = ({ database }: Services, idOrToken: string): Promise<void> =>
   database.transaction(async (tx) => {
     const [ended] = await tx.query<{ facilityId: string | null }>(
       `delete from sign_ins s using teachers t
        where s.id = coalesce((select sign_in_id from refresh_tokens where hash = $1), $2) and t.id = s.teacher_id
        returning t.facility_id as "facilityId"`,
-      [digestOf(refreshToken), id.safeParse(refreshToken.split('.')[0]).data ?? null],
+      [digestOf(idOrToken), id.safeParse(idOrToken.split('.')[0]).data ?? null],
     );
     if (ended) await announceRights(tx, ended.facilityId);
   });

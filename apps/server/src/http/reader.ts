@@ -1,5 +1,5 @@
 import type { Reader } from '@tasmee/contract';
-import { LOCALES } from '@tasmee/rules';
+import { localeOf, LOCALES } from '@tasmee/rules';
 import type { Request } from 'express';
 import type { Caller } from '../accounts/caller';
 
@@ -10,5 +10,5 @@ export const shownLocale = (request: Request) => LOCALES.find((locale) => locale
 export function readerOf(request: Request, caller: Caller | null): Reader {
   const shown = shownLocale(request);
   if (caller) return { locale: shown ?? caller.teacher.locale, gender: caller.teacher.gender };
-  return { locale: shown ?? (request.acceptsLanguages('en', 'ar') === 'ar' ? 'ar' : 'en') };
+  return { locale: shown ?? localeOf(request.acceptsLanguages('en', ...LOCALES) || null) };
 }

@@ -1,3 +1,4 @@
+import { LANGUAGES, LOCALES } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
@@ -13,11 +14,8 @@ import { Notifications } from './Notifications';
 import { ProfileSheet } from './ProfileSheet';
 import { SignOutRow } from './SignOut';
 
-// Each language is named in itself, so that it can be found from the other.
-const LANGUAGES = [
-  { value: 'ar', label: 'العربية' },
-  { value: 'en', label: 'English' },
-] as const;
+// Each language is named in itself, so that it can be found from any other.
+const LANGUAGE_OPTIONS = LOCALES.map((value) => ({ value, label: LANGUAGES[value].name }));
 
 function FacilityRows() {
   const { t } = useText();
@@ -75,7 +73,7 @@ export function SettingsScreen() {
       <Section title={t('settings.language')}>
         <Segments
           label={t('settings.language')}
-          options={LANGUAGES}
+          options={LANGUAGE_OPTIONS}
           value={locale}
           onChange={(next) => void changeLanguage(next)}
         />

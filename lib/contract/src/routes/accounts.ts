@@ -7,6 +7,7 @@ import {
   resetBody,
   serverInfo,
   signInBody,
+  signOutBody,
   signUpBody,
   signedIn,
   teacher,
@@ -52,7 +53,7 @@ export const accountRoutes = {
     path: '/auth/sign-out',
     summary: 'End every token of a sign-in',
     openTo: 'anyone',
-    body: refreshBody,
+    body: signOutBody,
   },
   requestReset: {
     method: 'post',

@@ -28,6 +28,8 @@ const typedPassword = z.string(says('password_needed')).min(1, says('password_ne
 export const signUpBody = z.object({ name, gender, email, password: newPassword, locale: locale.optional() });
 export const signInBody = z.object({ email, password: typedPassword });
 export const refreshBody = z.object({ refreshToken: secret });
+/** `signInId` is the `sid` claim of its access tokens. It opens nothing, so a phone may keep it after an offline sign-out. */
+export const signOutBody = z.union([refreshBody, z.object({ signInId: id })]);
 export const resetBody = z.object({ email });
 export const confirmResetBody = z.object({ token: secret, password: newPassword });
 export const profileBody = z.object({ name, gender, locale }).partial();

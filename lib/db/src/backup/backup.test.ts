@@ -4,10 +4,13 @@ import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { backUp, holdsData, restore } from '.';
-import { openDatabase } from '..';
+import { openDatabase, openJournal } from '..';
+import { dropOutdatedTriggers } from '../journal/triggers';
+import { migrate } from '../migrate';
 import { openTestDatabase } from '../testing';
 import { temporaryFolder } from '../testing/folders';
 import { tableNames } from './rows';
+import { withSlices } from './slices';
 
 // Lets a test add a migration, as a later release would.
 const laterMigrations = vi.hoisted(() => []);
@@ -110,6 +113,29 @@ test('a backup taken during writes shows one moment', async () => {
   expect(await target.query('select version from circles union select version from student_days')).toHaveLength(1);
 });
 
+test('rows that change, go or come while they are read in slices stay as they were', async () => {
+  const database = await open();
+  await database.query("insert into settings select n, repeat('x', 500) from generate_series(1, 3000) n");
+  const before = await database.query('select * from settings order by key');
+  const read = [];
+  await withSlices(database, async (batches) => {
+    let turn = 0;
+    for await (const { json } of batches) {
+      read.push(...JSON.parse(json));
+      await database.query("update settings set value = value || '!' where key::int % 7 <= $1", [++turn]);
+      await database.query('delete from settings where key::int % 11 = $1', [turn]);
+      await database.query('vacuum settings');
+      await database.query('insert into settings select n, n from generate_series($1::int, $1::int + 99) n', [
+        turn * 1e4,
+      ]);
+    }
+    expect(turn).toBeGreaterThan(3);
+  });
+  expect(read).toHaveLength(before.length);
+  expect(new Map(read.map(Object.values))).toEqual(new Map(before.map(Object.values)));
+  expect(await database.query("select from pg_trigger where tgname = 'slices'")).toEqual([]);
+});
+
 test('an older backup passes through the later migrations', async () => {
   laterMigrations.push({
     sql: ['alter table students rename name to full_name', "update students set full_name = full_name || '!'"],
@@ -117,6 +143,27 @@ test('an older backup passes through the later migrations', async () => {
   const database = await open(openDatabase({ memory: true }));
   await restore(database, fileOf(gzipSync(firstRelease)));
   expect(await database.query('select full_name from students')).toContainEqual({ full_name: 'عبد الله!' });
+});
+
+test('a journal is applied at its own age, between the backup and later migrations', async () => {
+  const folder = temporaryFolder();
+  const backup = join(folder, 'backup.gz');
+  writeFileSync(
+    backup,
+    gzipSync(firstRelease.replace('[{"key":"epoch"', '[{"key":"signingKey","value":"k"},{"key":"epoch"')),
+  );
+  const lost = await open();
+  await restore(lost, backup);
+  const journal = await openJournal(lost, folder);
+  await lost.query("update students set name = 'Renamed'");
+  await journal.catchUp();
+
+  laterMigrations.push({ sql: ["alter table students alter name type varchar(99) using name || '!'"] });
+  const database = await open(openDatabase({ memory: true }));
+  await restore(database, backup);
+  await lost.transaction((tx) => dropOutdatedTriggers(tx).then(() => migrate(tx)));
+  for (const upgraded of [database, lost])
+    expect(await upgraded.query('select name from students')).toEqual([{ name: 'Renamed!' }]);
 });
 
 test('a database that holds data is refused', async () => {

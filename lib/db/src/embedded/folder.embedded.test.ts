@@ -43,7 +43,7 @@ test('checkpoints and vacuums run by themselves', async () => {
   expect(await checkpoint()).not.toEqual(before);
   expect(await countedRows()).toEqual([{ reltuples: -1 }]);
   await vi.advanceTimersByTimeAsync(VACUUM_MS);
-  expect(await countedRows()).toEqual([{ reltuples: 50 }]);
+  await expect.poll(countedRows, { timeout: 30_000 }).toEqual([{ reltuples: 50 }]);
 });
 
 test('a folder in use is refused, and opens with its data once it is free', async () => {

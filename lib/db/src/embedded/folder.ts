@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dropSliceTriggers } from '../backup/slices';
 import type { Database } from '../database';
 import { clusterIn, syncPath } from '../files';
@@ -22,13 +23,20 @@ async function create(cluster: string): Promise<void> {
   syncPath(join(cluster, '..'));
 }
 
+/** A table at a time, so that requests get their turn in between. */
+async function vacuum(database: Database): Promise<void> {
+  const tables = await database.query<{ name: string }>(
+    `select oid::regclass::text as name from pg_class
+     where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'pg_catalog')`,
+  );
+  for (const { name } of tables) await database.query(`vacuum analyze ${name}`).then(() => nextTurn());
+}
+
 /** The embedded engine has no background workers: left alone, its log and its dead rows grow without end. */
 function scheduleUpkeep(database: Database): () => void {
-  const every = (ms: number, statement: string) =>
-    setInterval(() => {
-      database.query(statement).catch((error) => process.emitWarning(`Database ${statement} failed: ${error}`));
-    }, ms).unref();
-  const timers = [every(CHECKPOINT_MS, 'checkpoint'), every(VACUUM_MS, 'vacuum analyze')];
+  const every = (ms: number, work: () => Promise<unknown>) =>
+    setInterval(() => work().catch((error) => process.emitWarning(`Database upkeep failed: ${error}`)), ms).unref();
+  const timers = [every(CHECKPOINT_MS, () => database.query('checkpoint')), every(VACUUM_MS, () => vacuum(database))];
   return () => timers.forEach(clearInterval);
 }
 
