@@ -86,7 +86,7 @@ test('a restore revives no access and no erased child, and the journal keeps no 
 test('whoever and whatever came after the backup is there for phones to resend into, also after a second restore', async () => {
   const { server, opens, admin, circle, levels, addCircle, enrol, colleague } = await start();
   const [moved, archived] = [await enrol(), await enrol()];
-  await ok(recite(admin, moved, 30));
+  for (const student of [moved, archived]) await ok(recite(admin, student, 30));
   const { cursor } = await ok(admin.get('/changes'));
   const backup = await server.backUp();
 
@@ -96,6 +96,7 @@ test('whoever and whatever came after the backup is there for phones to resend i
   const second = await addCircle({ branchId: branch.id, teacherId: newcomer.id });
   const enrolled = await enrol({ circleId: second.id, levelId: level.id });
   await ok(admin.patch(`/students/${moved.id}`, { circleId: second.id, levelId: level.id, positionPages: 4 }));
+  await ok(admin.post(`/students/${archived.id}/corrections`, { pages: 3, reason: 'Missed', date: daysAgo(25) }));
   await ok(admin.post(`/students/${archived.id}/archive`));
   await ok(admin.patch(`/circles/${circle.id}`, { teacherId: newcomer.id }));
   await ok(admin.delete(`/levels/${levels[1].id}`));
@@ -134,7 +135,7 @@ test('attendance and recitation never wait for the journal, and a change that it
   rmSync(server.journalFolder);
   await ok(admin.get('/health'));
   await ok(admin.post('/branches', { name: 'South' }));
-  expect(journalOf(server)).toMatch(/North.*South/);
+  expect(journalOf(server)).toMatch(/North.*South/s);
 });
 
 test('without the journal, or with only a copy of it, every sign-in, link and code ends, unless it is a move', async () => {

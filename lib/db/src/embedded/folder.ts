@@ -24,20 +24,30 @@ async function create(cluster: string): Promise<void> {
 }
 
 /** A table at a time, so that requests get their turn in between. */
-async function vacuum(database: Database): Promise<void> {
+async function vacuum(database: Database, closing: AbortSignal): Promise<void> {
   const tables = await database.query<{ name: string }>(
     `select oid::regclass::text as name from pg_class
      where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'pg_catalog')`,
   );
-  for (const { name } of tables) await database.query(`vacuum analyze ${name}`).then(() => nextTurn());
+  for (const { name } of tables) {
+    if (!closing.aborted) await database.query(`vacuum analyze ${name}`);
+    await nextTurn();
+  }
 }
 
 /** The embedded engine has no background workers: left alone, its log and its dead rows grow without end. */
 function scheduleUpkeep(database: Database): () => void {
+  const closing = new AbortController();
   const every = (ms: number, work: () => Promise<unknown>) =>
     setInterval(() => work().catch((error) => process.emitWarning(`Database upkeep failed: ${error}`)), ms).unref();
-  const timers = [every(CHECKPOINT_MS, () => database.query('checkpoint')), every(VACUUM_MS, () => vacuum(database))];
-  return () => timers.forEach(clearInterval);
+  const timers = [
+    every(CHECKPOINT_MS, () => database.query('checkpoint')),
+    every(VACUUM_MS, () => vacuum(database, closing.signal)),
+  ];
+  return () => {
+    timers.forEach(clearInterval);
+    closing.abort();
+  };
 }
 
 export async function openFolder(path: string): Promise<Database> {

@@ -56,9 +56,14 @@ function writeLatest(shape: Shape): string {
     where (${listOf(columns, 't')}) is distinct from (${listOf(columns, 'excluded')})`;
 }
 
-/** Changed students' baselines are stale, and what an erased one left behind has no foreign key to take it along. */
+/** A changed student's cached sums are stale, and what an erased one left behind has no foreign key to take it along. */
 async function tidyStudents(tx: Session, journalled: Shape[]): Promise<void> {
-  await tx.query('update students set baselines = default where id in (table touched_students)');
+  const caches = await tx.query<{ reset: string }>(
+    `select format('%I = default', column_name) as reset from information_schema.columns
+     where table_schema = current_schema() and table_name = 'students' and column_name <> all($1::text[])`,
+    [journalled.find(({ name }) => name === 'students')!.columns],
+  );
+  await tx.query(`update students set ${caches.map(({ reset }) => reset).join()} where id in (table touched_students)`);
   const erased = '(table touched_students except select id from students)';
   await tx.query(`delete from messages where conversation_id in ${erased} or sender_id in ${erased}`);
   const holders = await tx.query<{ name: string }>(
