@@ -1,21 +1,21 @@
+import { LANGUAGES, LOCALES } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useLeaveFacility } from '@/hooks/data/useOwnAccount';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
 import { confirm, Page, Row, RowGroup, Section, Segments } from '../kit';
-import { useServerAction } from '../shell/useServerAction';
+import { useAction } from '../shell/useAction';
+import { CreditsRow } from './Credits';
 import { DeleteAccountRow } from './DeleteAccount';
 import { Notifications } from './Notifications';
 import { ProfileSheet } from './ProfileSheet';
 import { SignOutRow } from './SignOut';
 
-// Each language is named in itself, so that it can be found from the other.
-const LANGUAGES = [
-  { value: 'ar', label: 'العربية' },
-  { value: 'en', label: 'English' },
-] as const;
+// Each language is named in itself, so that it can be found from any other.
+const LANGUAGE_OPTIONS = LOCALES.map((value) => ({ value, label: LANGUAGES[value].name }));
 
 function FacilityRows() {
   const { t } = useText();
@@ -52,7 +52,7 @@ export function SettingsScreen() {
   const { teacher, facility } = useDirectory();
   const changeLanguage = useChangeLanguage();
   const [editing, setEditing] = useState(false);
-  const leave = useServerAction((api) => api.leaveFacility(), { afterPending: true });
+  const leave = useAction(useLeaveFacility());
 
   async function askToLeave() {
     const text = t('settings.leaveText', { name: facility.name });
@@ -73,7 +73,7 @@ export function SettingsScreen() {
       <Section title={t('settings.language')}>
         <Segments
           label={t('settings.language')}
-          options={LANGUAGES}
+          options={LANGUAGE_OPTIONS}
           value={locale}
           onChange={(next) => void changeLanguage(next)}
         />
@@ -89,6 +89,9 @@ export function SettingsScreen() {
           <DeleteAccountRow />
         </RowGroup>
       </Section>
+      <RowGroup>
+        <CreditsRow />
+      </RowGroup>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}
     </Page>
   );
