@@ -5,6 +5,7 @@ import { useSyncStatus } from '@/hooks/data/useSync';
 import { useWatched } from '@/hooks/data/useWatched';
 import { Emblem, FailureNotice, Page, Waiting } from '../kit';
 import { SignOutButton } from '../settings/SignOut';
+import { AskingDate } from '../sync/AskingDate';
 import { Screens } from './Screens';
 
 export const SignedOutScreens = () => (use(AccountContext) ? <Redirect href="/" /> : <Screens />);
@@ -27,5 +28,11 @@ export function MemberScreens() {
   const account = use(AccountContext);
   const directory = use(DirectoryContext);
   if (!account) return <Redirect href="/sign-in" />;
-  return directory ? <Screens /> : <AwaitingFacility />;
+  return directory ? (
+    <AskingDate>
+      <Screens />
+    </AskingDate>
+  ) : (
+    <AwaitingFacility />
+  );
 }

@@ -3,10 +3,12 @@ import { serverAddress } from '../api/address';
 import { createSend } from '../api/http';
 import { setDefaultSend } from '../api/request';
 import { loadFonts } from '../device/fonts';
+import { sealer } from '../device/sealing';
 import { listenForInstallOffer } from '../device/storage';
 import { currentLocale, phoneLocale, setLanguage } from '../i18n';
 import { readDayCounts } from '../records/students';
 import { openPhoneDatabase } from '../store/open';
+import { onSignalChange } from '../sync/triggers';
 import { Phone } from './phone';
 
 async function startPhone(): Promise<Phone> {
@@ -17,7 +19,8 @@ async function startPhone(): Promise<Phone> {
   const opening = openPhoneDatabase();
   // A failure to open the database is worded in the phone's language, so that must be ready first.
   await Promise.allSettled([opening, setLanguage(phoneLocale()), loadFonts()]);
-  const phone = await Phone.open(await opening, connection, { now: () => Date.now() });
+  const phone = await Phone.open(await opening, connection, { now: () => Date.now() }, sealer);
+  onSignalChange(() => void phone.endSignIns());
   const account = phone.account.get();
   setDefaultSend((config) => (phone.account.get() ?? phone).send(config));
   await Promise.all([
