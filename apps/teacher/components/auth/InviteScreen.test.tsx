@@ -19,7 +19,7 @@ test("an invite's link moves the app to its server, with a database of its own a
   await press('Continue');
   await screen.findByText(`Use ${new URL(server.url).host}?`);
   expect(reloadAppAsync).not.toHaveBeenCalled();
-  await press('Continue');
+  await press('Use this server');
   await waitFor(() => expect(reloadAppAsync).toHaveBeenCalled());
   expect([serverAddress(), waitingCode.get()]).toEqual([server.url, 'ABC234']);
   expect(databaseName()).not.toBe(before);

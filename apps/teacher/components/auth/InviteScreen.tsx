@@ -48,7 +48,7 @@ function ServerForm({ link }: { link: string }) {
     if (invite.server === serverAddress()) return waitingCode.set(invite.code).then(() => router.dismissTo('/'));
     if (signedIn) return setError(t('auth.signOutFirst'));
     const title = t('auth.useServer', { host: hostOf(invite.server) });
-    if (await confirm(title, t('auth.useServerText'), t('common.continue'))) choose.mutate(invite);
+    if (await confirm(title, t('auth.useServerText'), t('auth.useServerAction'))) choose.mutate(invite);
   }
   const retype = (text: string) => {
     setTyped(text);

@@ -27,5 +27,6 @@ export const auth = {
   badInvite: 'This is not an invite link or an https address. Ask your centre for the link.',
   signOutFirst: 'This link is for another server. Sign out in Settings, then open it again.',
   useServer: 'Use {host}?',
+  useServerAction: 'Use this server',
   useServerText: "Your password and your students' records will go there. Continue only if it is your centre's.",
 };
