@@ -76,6 +76,32 @@ test('a refused, superseded or removed recitation praises no one', async () => {
   expect(await said()).toEqual([]);
 });
 
+test('praise needs a pass, is corrected with its record, and is withdrawn and sent again with it', async () => {
+  const { admin, id, recite, said } = await scene();
+  const put = (path, body) => ok(admin.put(`/students/${id}/${path}`, { ...body, editedAt: stampNow() }));
+  const praised = (portion) => [expect.stringContaining(`reciting ${portion}!`)];
+  for (const failed of [{ repeat: true }, { achievedPages: 0, unprepared: true }, { achievedPages: 0 }])
+    expect(await ok(recite(lesson(failed)))).toMatchObject({ praiseSent: false });
+  expect(await said()).toEqual([]);
+
+  const naba = { from: { surah: 78, ayah: 1 }, to: { surah: 78, ayah: 30 } };
+  await put(`reviews/${today()}/older`, { ...naba, pages: 1, mistakes: 0, hesitations: 0 });
+  expect(await said()).toEqual(praised('An-Naba 1–30'));
+  await ok(recite(lesson({ ...mulk, to: { surah: 67, ayah: 5 } })));
+  expect(await said()).toEqual(praised('Al-Mulk 1–5'));
+
+  await put(`attendance/${today()}`, { status: 'absent' });
+  expect(await said()).toEqual([]);
+  await put(`attendance/${today()}`, { status: 'late' });
+  expect(await said()).toEqual(praised('Al-Mulk 1–5'));
+  for (const undone of [{ praise: false }, { deleted: true }]) {
+    await ok(recite(lesson(mulk)));
+    expect(await said()).toEqual(praised('Al-Mulk 1–12'));
+    await ok(recite(lesson({ ...mulk, ...undone })));
+    expect(await said()).toEqual([]);
+  }
+});
+
 test.each([
   ['teacher', 'parent', 1],
   [null, 'parent', 0],

@@ -1,9 +1,9 @@
-import { addDays, openingBaseline, tally } from '@tasmee/rules';
+import { addDays, BEFORE_ALL_DAYS, tallyOf } from '@tasmee/rules';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { daysAgo, ok, startTestServer, today } from '../testing';
-import { mark, recite } from '../testing/records';
-import { readHistories } from './histories';
+import { lesson, mark, recite } from '../testing/records';
+import { readStates } from './histories';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -17,6 +17,9 @@ const step = fc.record({
   ago: fc.constantFrom(0, 1, 3, 6, 9, 13, 30, 59, 64, 70, 77, 90, 200),
   amount: fc.integer({ min: 1, max: 12 }),
 });
+
+/** A baseline forgets which pages were heard long ago. */
+const lasting = (history) => ({ ...tallyOf(history), heard: [] });
 
 function perform(teacher, student, { action, ago, amount }, order) {
   const [path, date] = [`/students/${student.id}`, daysAgo(ago)];
@@ -51,21 +54,54 @@ test('after any edits, baselines agree with a full recount, on the server and on
       }
 
       const stored = await ok(admin.get(`/students/${student.id}`));
-      const baseline = openingBaseline(0, stored.start, stored.direction);
-      const [whole] = await readHistories(server.database, facility.id, [{ id: student.id, baseline }]);
-      const recount = tally(whole);
-      expect(tally(phone)).toEqual(recount);
-      expect([stored.positionPages, stored.nextPortion.from]).toEqual([recount.units / 300, recount.bookmark.next]);
+      const spans = [{ id: student.id, since: BEFORE_ALL_DAYS }, { id: student.id }];
+      const [recount, latest] = (await readStates(server.database, facility.id, spans)).map(lasting);
+      expect([lasting(phone), latest]).toEqual([recount, recount]);
+      expect(stored.positionPages).toBe(recount.units / 300);
     }
   }
+});
+
+const baselinesOf = async ({ id }) =>
+  (await server.database.query('select settled, recent from students where id = $1', [id]))[0];
+
+/** Lessons from `first` days ago to `last`, in one sync. */
+const teach = (teacher, { id: studentId }, first, last) =>
+  ok(
+    teacher.post('/sync', {
+      recitations: Array.from({ length: first - last + 1 }, (_, step) => first - step).map((ago) =>
+        lesson(ago, { studentId, date: daysAgo(ago) }),
+      ),
+    }),
+  );
+
+test('an earlier day drops the recent baseline, and the next current one brings it back', async () => {
+  const { admin, enrol } = await server.centre();
+  const student = await enrol({ start });
+  await teach(admin, student, 90, 1);
+  const { settled, recent } = await baselinesOf(student);
+  await ok(mark(admin, student, 20, 'absent'));
+  expect(await baselinesOf(student)).toEqual({ settled, recent: null });
+  expect((await ok(admin.get(`/students/${student.id}`))).positionPages).toBe(89);
+  await ok(recite(admin, student, 0));
+  expect(await baselinesOf(student)).toMatchObject({ settled, recent: { units: recent.units - 300 } });
+});
+
+test('a baseline is no larger after 500 lessons than after 150', async () => {
+  const { admin, enrol } = await server.centre();
+  const sizeAfter = async (lessons) => {
+    const student = await enrol({ start });
+    await teach(admin, student, lessons, 1);
+    return JSON.stringify((await baselinesOf(student)).settled).length;
+  };
+  expect(await sizeAfter(500)).toBeLessThan(1.1 * (await sizeAfter(150)));
 });
 
 test('daily lessons move both baselines on', async () => {
   const { admin, enrol } = await server.centre();
   const student = await enrol({ start });
-  for (let ago = 100; ago >= 0; ago--) await ok(recite(admin, student, ago));
-  const [{ baselines }] = await server.database.query('select baselines from students where id = $1', [student.id]);
-  const [settled, recent] = baselines.map(({ units }) => 100 - units / 300);
+  for (let ago = 100; ago >= 0; ago -= 2) await teach(admin, student, ago, Math.max(0, ago - 1));
+  const [settled, recent] = Object.values(await baselinesOf(student)).map(({ units }) => 100 - units / 300);
   expect(settled).toBeGreaterThanOrEqual(62);
   expect(settled).toBeLessThan(62 + 21);
   expect(recent).toBeLessThan(2 + 7);

@@ -2,7 +2,7 @@ import { addDays, stampAt } from '@tasmee/rules';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { daysAgo, ok, stampNow, startTestServer, today } from '../testing';
-import { lesson, mark, recite } from '../testing/records';
+import { lesson, mark, recite, told } from '../testing/records';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -102,7 +102,6 @@ describe('sync', () => {
         ],
       }),
     );
-    const told = (results) => results.map(({ outcome, code }) => code ?? outcome);
     expect(told(reply.attendance)).toEqual(['applied', 'future_day', 'clock_ahead']);
     expect(told(reply.recitations)).toEqual([
       'applied',

@@ -5,7 +5,7 @@ import { recite } from '../testing/records';
 
 const server = await startTestServer();
 afterAll(server.close);
-const { admin, enrol, levels, circle, addCircle } = await server.centre();
+const { admin, enrol, levels, circle, addCircle, colleague } = await server.centre();
 const change = (student, body) => admin.patch(`/students/${student.id}`, body);
 const plan = {
   circleId: circle.id,
@@ -147,4 +147,41 @@ test('where levels follow the mushaf, the start places a student and verses are 
   const student = await ok(teacher.post('/students', { ...plan, ...fields }));
   expect(student).toMatchObject({ levelName: 'Juz 29', positionPages: 1, direction: 'forward' });
   expect(await ok(recite(teacher, student, 0))).toMatchObject({ plannedPages: 1, to: { surah: 67, ayah: 26 } });
+});
+
+test('a refused edit changes nothing, and a correction cannot go below 0', async () => {
+  const student = await enrol({ positionPages: 2 });
+  expect((await change(student, { positionPages: 5, planType: 'lines' })).status).toBe(400);
+  expect(await admin.post(`/students/${student.id}/corrections`, { pages: -3, reason: 'Recount' })).toMatchObject({
+    status: 409,
+    body: { code: 'below_zero' },
+  });
+  expect(await ok(change(student, {}))).toEqual(student);
+});
+
+test('a retried create stores what the form holds now', async () => {
+  const { id } = await enrol();
+  expect(await enrol({ id, name: 'Corrected', positionPages: 3 })).toMatchObject({
+    name: 'Corrected',
+    positionPages: 3,
+  });
+});
+
+test.each([
+  ['entering a first contact', {}, () => ({ parentContact: '0500' }), 1],
+  ['replacing the contact', { parentContact: '0500' }, () => ({ parentContact: '0511' }), 0],
+  ["a move among its maker's circles", {}, async () => ({ circleId: (await addCircle()).id }), 1],
+  [
+    'a move to another teacher',
+    {},
+    async () => ({ circleId: (await addCircle({ teacherId: (await colleague()).id })).id }),
+    0,
+  ],
+])("a family's link after %s", async (_, fields, edit, links) => {
+  const student = await enrol(fields);
+  await ok(admin.post(`/students/${student.id}/parent-link`));
+  await ok(change(student, await edit()));
+  expect(await server.database.query('select from member_links where student_id = $1', [student.id])).toHaveLength(
+    links,
+  );
 });
