@@ -56,6 +56,9 @@ export const students = pgTable(
     cameWith: jsonb('came_with').$type<Passage[]>().notNull().default([]),
     status: text('status').$type<'active' | 'archived'>().notNull().default('active'),
     archivedAt: moment('archived_at'),
+    /** The circle that they last left, and when. After a restore, its teachers may hold the only copy of a record. */
+    leftCircleId: uuid('left_circle_id'),
+    leftAt: moment('left_at'),
     enrolledOn: date('enrolled_on').notNull(),
     levelStartedAt: date('level_started_at').notNull(),
     stamps: jsonb('stamps').$type<Profile['stamps']>().notNull().default({}),
