@@ -57,7 +57,7 @@ test('old history is summed into the baseline, which a late record corrects', as
   expect((await pull()).students).toMatchObject([
     { baseline: { units: 300 }, days: [{ date: daysAgo(60) }, { date: daysAgo(0) }] },
   ]);
-  await ok(recite(admin, student, 150));
+  await ok(recite(admin, student, 150, { from: { surah: 2, ayah: 1 }, to: { surah: 2, ayah: 5 } }));
   expect((await pull()).students).toMatchObject([{ baseline: { units: 600 }, days: [] }]);
 });
 

@@ -9,6 +9,7 @@ import {
   stampTime,
   type Change,
   type EnrolChange,
+  type Judging,
   type ReinstateChange,
 } from '@tasmee/rules';
 import { isIdTaken } from '../access/chosen-ids';
@@ -16,6 +17,7 @@ import { accessAt } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import { Refusal } from '../http/refusal';
 import { circleNamed, type Ledger } from './ledger';
+import type { Page } from './page';
 
 const bringsStudent = (change: Change): change is EnrolChange | ReinstateChange =>
   change.type === 'enrol' || change.type === 'reinstate';
@@ -37,6 +39,12 @@ export async function barredIds(tx: Session, { facility }: Member, changes: read
   return barred;
 }
 
+/** For a record from before both a restore and the student's last move: the circle in which it was made. */
+export function formerCircleFor(change: Change, { row }: Page, { restoredAt }: Judging): string | undefined {
+  if (!restoredAt || !row.leftAt || !isRecordChange(change)) return undefined;
+  return stampTime(change.editedAt) < Math.min(restoredAt, Date.parse(row.leftAt)) ? row.leftCircleId! : undefined;
+}
+
 /** Null where the caller holds the right that the change needs, or held it when the change was saved. */
 export function rightRefusal(caller: Member, change: Change, ledger: Ledger, barred: Map<string, Refusal>) {
   const { circles, pages, judging } = ledger;
@@ -50,14 +58,17 @@ export function rightRefusal(caller: Member, change: Change, ledger: Ledger, bar
 
   const inNamed = refusalIn(circleNamed(change));
   if (isCircleChange(change)) return inNamed;
-  const inOwn = refusalIn(pages.get(change.studentId)!.state?.profile.circleId);
+  const page = pages.get(change.studentId)!;
+  const inOwn = refusalIn(page.state?.profile.circleId);
+  const former = formerCircleFor(change, page, judging);
+  if (inOwn && former) return refusalIn(former);
   if (!bringsStudent(change)) return inOwn ?? inNamed;
   const isHidden = change.type === 'enrol' && inOwn?.key === 'not_found';
   return inNamed ?? (isHidden ? idIsTaken() : inOwn) ?? barred.get(change.studentId) ?? null;
 }
 
 /** The authors that a change claims, as one that is sent back after a restore does. */
-export const authorsNamed = (change: Change): string[] =>
+const authorsNamed = (change: Change): string[] =>
   change.type === 'reinstate'
     ? change.adjustments.map(({ teacherId }) => teacherId)
     : isRecordChange(change) && change.teacherId

@@ -16,10 +16,10 @@ import {
 import { ACCESS_FACTS, type AccessFacts } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import { curriculumOf, LEVELS_JSON, PROFILE_JSON } from '../students/rows';
-import { BASELINE_DATES, earlierOf, type BaselineDates } from './baselines';
+import { BASELINE_DATES, earlierOf } from './baselines';
 import { inReviewWeek, readCircleStates } from './circle-states';
 import { AFTER_ALL_DAYS, DAY_JSON, readStates } from './histories';
-import { Page, UNREAD } from './page';
+import { Page, UNREAD, type RowFacts } from './page';
 
 export interface LockedCircle extends AccessFacts, CircleFacts {
   id: string;
@@ -44,13 +44,17 @@ export class StudentMoved extends Error {}
 export const circleNamed = (change: Change): string | undefined =>
   change.type === 'reinstate' ? change.profile.circleId : 'circleId' in change ? change.circleId : undefined;
 
-// Only a student's arrival asks how full a circle is, and the change then names the circle or restores the student.
+const MOVE_REMEMBERED_MS = 30 * 86_400_000;
+
+// A batch of records alone never asks how full a circle is.
 const LOCK_CIRCLES = `
   select c.id, c.name, c.version, c.audience, c.closed, ${ACCESS_FACTS},
     case when $4 then (select count(*) from students where facility_id = $1 and circle_id = c.id and status = 'active')
       else 0 end as "studentCount"
   from circles c
-  where c.id = any($3::uuid[] || array(select circle_id from students where id = any($2::uuid[]))) and c.facility_id = $1
+  where c.id = any($3::uuid[] || array(
+    select unnest(array[circle_id, case when left_at > $5 then left_circle_id end]) from students where id = any($2::uuid[])))
+    and c.facility_id = $1
   order by c.id for no key update`;
 
 const READ = `
@@ -59,6 +63,7 @@ const READ = `
     to_json(array(select id from unnest($6::uuid[]) as c (id) where ${inReviewWeek('c.id')})) as "inReviewWeek",
     (select json_agg(s) from unnest($2::uuid[], $3::date[]) as k (id, lesson), lateral (
       select s.facility_id = $1 as "isOurs", ${PROFILE_JSON} as profile, ${BASELINE_DATES},
+        s.left_circle_id as "leftCircleId", s.left_at as "leftAt",
         k.lesson is not null and exists (select from student_days where facility_id = $1 and student_id = s.id
           and date > k.lesson and recitation -> 'proposed' = 'true') as "proposesLater"
       from students s where s.id = k.id offset 0) s where s."isOurs") as students,
@@ -70,7 +75,7 @@ interface Read {
   levels: LevelFacts[];
   restoredAt: string | null;
   inReviewWeek: string[];
-  students: (BaselineDates & { profile: Profile; proposesLater: boolean })[] | null;
+  students: (RowFacts & { profile: Profile; proposesLater: boolean })[] | null;
   days: { studentId: string; circleId: string; day: StudentDay }[] | null;
 }
 
@@ -113,7 +118,13 @@ export async function openLedger(
   const ids = [...byStudent.keys()];
   const named = [...new Set(changes.flatMap((change) => circleNamed(change) ?? []))];
   const records = changes.filter(isRecordChange);
-  const locked = await tx.query<LockedCircle>(LOCK_CIRCLES, [facility.id, ids, named, records.length < changes.length]);
+  const locked = await tx.query<LockedCircle>(LOCK_CIRCLES, [
+    facility.id,
+    ids,
+    named,
+    records.length < changes.length,
+    new Date(now - MOVE_REMEMBERED_MS),
+  ]);
 
   const keys = [...new Map(records.map((key) => [key.studentId + key.date, key])).values()];
   const lessons = [...byStudent.values()].map(lessonsIn);

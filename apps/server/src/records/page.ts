@@ -28,6 +28,12 @@ export interface StoredDay extends StudentDay {
   circleId: string;
 }
 
+/** What the student's row holds beside the profile. */
+export interface RowFacts extends BaselineDates {
+  leftCircleId?: string | null;
+  leftAt?: string | null;
+}
+
 /** One student's part in a write: how they were stored, and how the changes judged so far leave them. */
 export class Page {
   state: StudentState | null;
@@ -45,7 +51,7 @@ export class Page {
     readonly id: string,
     /** Null for a student whom the facility does not have. */
     readonly stored: StudentState | null,
-    readonly baselines: BaselineDates = NO_BASELINES,
+    readonly row: RowFacts = NO_BASELINES,
   ) {
     this.state = stored;
     this.profiles = stored ? [stored.profile] : [];
@@ -62,7 +68,8 @@ export class Page {
     return this.shortcut;
   }
 
-  judge(change: StudentChange, judging: Judging): Verdict<StudentState> {
+  /** A new day belongs to the student's circle, unless the record was `madeIn` another. */
+  judge(change: StudentChange, judging: Judging, madeIn?: string): Verdict<StudentState> {
     const before = this.state;
     const judged = before && { ...before, baseline: this.baselineFor(before, change) };
     const verdict = judgeChange(judged, change, judging);
@@ -72,7 +79,8 @@ export class Page {
     this.state = before && isRecordChange(change) ? { ...before, days } : verdict.state;
     if (profile !== before?.profile) this.profiles.push(profile);
     if (before && profile.circleId !== before.profile.circleId) this.movedOn = change.date;
-    if (isRecordChange(change) && !this.circleOn.has(change.date)) this.circleOn.set(change.date, profile.circleId);
+    if (isRecordChange(change) && !this.circleOn.has(change.date))
+      this.circleOn.set(change.date, madeIn ?? profile.circleId);
     // An answer has no place for a cleared mark but the mark's own, so its reader is sent the day as well.
     if (verdict.outcome === 'superseded' && change.type === 'mark' && dayIn(days, change.date).clearedMark)
       this.resent.add(change.date);

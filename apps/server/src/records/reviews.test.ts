@@ -46,7 +46,11 @@ test('An-Naba to An-Nas counts for its weight, and its grade keeps the setting t
 });
 
 test('only a passed review moves the round, which is counted when it ends', async () => {
-  const student = await enrol({ start: ayah('77:1'), reviewPlan: { recentPages: 0, olderPages: 12 } });
+  const student = await enrol({
+    start: ayah('77:1'),
+    direction: 'backward',
+    reviewPlan: { recentPages: 0, olderPages: 12 },
+  });
   const { older: first, recent } = student.nextReviews;
   expect([first.from, recent]).toEqual([ayah('78:1'), null]);
   await ok(review(admin, student, 3, 'older', { ...first, repeat: true }));

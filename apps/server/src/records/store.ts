@@ -86,7 +86,9 @@ const WRITE_DAYS = `
     recitation = excluded.recitation, reviews = excluded.reviews, version = excluded.version`;
 
 /** Leave that was given ahead goes along with a student who moves. */
-const MOVE_DAYS = 'update student_days set circle_id = $3 where facility_id = $1 and student_id = $2 and date > $4';
+const MOVE = `
+  with ahead as (update student_days set circle_id = $3 where facility_id = $1 and student_id = $2 and date > $4)
+  update students set left_circle_id = $5, left_at = $6 where id = $2`;
 
 export async function storeLedger(tx: Session, { facility, teacher }: Member, ledger: Ledger): Promise<void> {
   const { now } = ledger.judging;
@@ -134,12 +136,12 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
     circlesOf(moved),
     JSON.stringify(days),
   ]);
-  for (const { id, state, movedOn } of moved)
-    await tx.query(MOVE_DAYS, [facilityId, id, state!.profile.circleId, movedOn]);
+  for (const { id, state, movedOn, profiles } of moved)
+    await tx.query(MOVE, [facilityId, id, state!.profile.circleId, movedOn, profiles[0]!.circleId, new Date(now)]);
 
   const dated = written.flatMap(({ page, days, added }) => {
     const dates = [...days, ...added.map(({ entry }) => entry)].map(({ date }) => date);
-    const { settledBefore, recentBefore, hasRecent } = page.baselines;
+    const { settledBefore, recentBefore, hasRecent } = page.row;
     return dates.length > 0
       ? {
           id: page.id,

@@ -1,7 +1,7 @@
 import { stampAt } from '@tasmee/rules';
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
-import { daysAgo, ok, stampNow, startTestServer, today } from '../testing';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { daysAgo, ok, stampNow, startRestorableServer, startTestServer, today } from '../testing';
 import { ayah, change, lesson, range, recite, told } from '../testing/records';
 
 const server = await startTestServer();
@@ -163,25 +163,43 @@ test('records that race a move all reach the feed of the circle that the student
     ),
   );
   await Promise.all(writes);
-  const { circles } = await ok(admin.get(`/changes?scope=own`));
+  const { circles } = await ok(admin.get('/changes'));
   expect(circles.find(({ id }) => id === to.id).students[0].days).toHaveLength(11);
 });
 
-test('after a restore a student comes back with their authors, if those ever taught here', async () => {
-  const own = await server.centre();
-  const [peer, stranger] = [await own.colleague(), await server.signUp()];
-  const lost = await own.enrol({ start: ayah('67:1') });
-  await ok(own.admin.post(`/students/${lost.id}/corrections`, { pages: 2, reason: 'Missed' }));
-  const { student: profile, adjustments } = (await ok(own.admin.get('/changes'))).circles[0].students[0];
-  const heardBy = (teacher, ago) => lesson(ago, { studentId: lost.id, date: daysAgo(ago), teacherId: teacher.id });
-  const batch = {
-    changes: [change('reinstate', lost, { profile, adjustments })],
-    recitations: [heardBy(peer, 2), heardBy(stranger, 1)],
-  };
-  await server.database.query('delete from students where id = $1', [lost.id]);
-  await server.database.query(`insert into settings values ('restoredAt', $1)`, [new Date().toISOString()]);
+test('after a restore, records come back with their authors, also for a student who was moved since', async () => {
+  const restorable = await startRestorableServer();
+  onTestFinished(restorable.close);
+  const own = await restorable.centre();
+  const [former, stranger] = [await own.colleague(), await restorable.signUp()];
+  const left = await own.addCircle({ teacherId: former.id });
+  const student = await own.enrol({ circleId: left.id });
+  await ok(recite(former, student, 0));
+  const backup = await restorable.backUp();
+  const heardBy = (teacher, ago) => lesson(ago, { studentId: student.id, date: daysAgo(ago), teacherId: teacher.id });
+  const recitations = [heardBy(own.admin, 2), heardBy(stranger, 1)];
+  await ok(own.admin.post(`/students/${student.id}/corrections`, { pages: 2, reason: 'Missed', date: daysAgo(20) }));
+  await ok(own.admin.patch(`/students/${student.id}`, { circleId: own.circle.id }));
+  expect(told((await ok(former.post('/sync', { recitations }))).recitations)).toEqual(['not_found', 'not_found']);
 
-  const { recitations } = await ok(own.admin.post('/sync', batch));
-  expect(recitations.map(({ record }) => record.teacherId)).toEqual([peer.id, own.admin.id]);
-  expect(await ok(own.admin.get(`/students/${lost.id}`))).toMatchObject({ positionPages: 4, name: lost.name });
+  await restorable.restore(backup);
+  const read = () => ok(own.admin.get(`/students/${student.id}`));
+  expect((await read()).positionPages).toBe(3);
+  expect((await ok(former.post('/sync', { recitations }))).recitations).toMatchObject([
+    { record: { teacherId: own.admin.id, circleId: left.id } },
+    { record: { teacherId: former.id } },
+  ]);
+  expect((await recite(former, student, 0)).status).toBe(404);
+  expect(await read()).toMatchObject({ positionPages: 5, circleId: own.circle.id });
+});
+
+test('a student whom the server lost is reinstated as the feed gave them', async () => {
+  const lost = await enrol({ circleId: (await addCircle()).id, start: ayah('67:1') });
+  await ok(admin.post(`/students/${lost.id}/corrections`, { pages: 2, reason: 'Missed' }));
+  const before = await ok(admin.patch(`/students/${lost.id}`, { name: 'Renamed', start: ayah('36:1') }));
+  const { circles } = await ok(admin.get('/changes'));
+  const { student: profile, adjustments } = circles.find(({ id }) => id === lost.circleId).students[0];
+  await server.database.query('delete from students where id = $1', [lost.id]);
+  expect(await send(admin, change('reinstate', lost, { profile, adjustments }))).toEqual(['applied']);
+  expect(await read(lost)).toEqual(before);
 });

@@ -17,7 +17,7 @@ import { keepPraise, pushPraise } from '../chat/praise';
 import { changeFacility } from '../facility/change';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { authorCheck, barredIds, rightRefusal } from './guards';
+import { authorCheck, barredIds, formerCircleFor, rightRefusal } from './guards';
 import { circleNamed, openLedger, StudentMoved, type Ledger } from './ledger';
 import { HistoryUnread } from './page';
 import { storeLedger } from './store';
@@ -53,7 +53,7 @@ function refusalOf(code: RefusalCode, change: StudentChange, { pages, circles }:
 function judgeOfStudent(change: StudentChange, ledger: Ledger): Outcome {
   const page = ledger.pages.get(change.studentId)!;
   const before = page.state?.profile;
-  const verdict = page.judge(change, ledger.judging);
+  const verdict = page.judge(change, ledger.judging, formerCircleFor(change, page, ledger.judging));
   if (verdict.outcome === 'refused') return refusalOf(verdict.code, change, ledger);
   const after = verdict.state.profile;
   if (before?.status === 'active') ledger.circles.get(before.circleId)!.studentCount--;

@@ -73,7 +73,7 @@ test('a primer has no ayahs, and leads to the first juz', async () => {
   expect(await ok(backward.teacher.post(`/students/${student.id}/promote`, { fromLevelId: primer.id }))).toMatchObject({
     levelName: 'Juz 30',
     positionPages: 0,
-    nextPortion: { from: ayah('114:1') },
+    nextPortion: { from: ayah('1:1') },
   });
 });
 

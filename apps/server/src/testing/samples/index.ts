@@ -16,9 +16,12 @@ export const sampleRequests = (ids, secrets, editedAt = stampNow()) => ({
 });
 
 /** Sends a request shaped like a sample, and gives the answer as text. */
-export async function sendRequest(server, name, caller, { id, date, query, body, bytes }) {
+export async function sendRequest(server, name, caller, { id, date, kind, query, body, bytes }) {
   const { method, path } = routes[name];
-  const address = path.replace(':id', () => id).replace(':date', () => date);
+  const address = path
+    .replace(':id', () => id)
+    .replace(':date', () => date)
+    .replace(':kind', () => kind);
   const response = await fetch(`${server.url}${address}?${new URLSearchParams(query)}`, {
     method: method.toUpperCase(),
     headers: { 'content-type': 'application/json', ...(caller && { authorization: `Bearer ${caller.accessToken}` }) },
