@@ -108,7 +108,7 @@ test('checks 4 and 5: grade, quantity, progress and days left, which outlast an 
 
   await amount.fill('2');
   await tap(page, /^Mistakes: add one/);
-  await expect(figure(page, 'Grade')).toHaveText('9Grade');
+  await expect(figure(page, 'Grade')).toHaveText('9Excellent');
   await tap(page, 'Save');
   await expect(row(page, 'Ahmad')).toContainText('9/10');
   await expect(row(page, 'Ahmad')).toContainText('10% · 18 days left');

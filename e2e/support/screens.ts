@@ -45,3 +45,10 @@ export async function pickAyah(page: Page, surah: string, ayah: number) {
     .click();
   await tap(page, `Ayah ${ayah}`);
 }
+
+/** One of the turn's parts on Recitation Entry, such as "Recent review". */
+export const part = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^\u2068?${name}`) });
+
+/** Waits for a student's turn. */
+export const hearing = (page: Page, name: string) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();

@@ -9,6 +9,7 @@ import type { KeptDraft } from '@/hooks/useDraft';
 import { useText } from '@/hooks/useText';
 import {
   firstPart,
+  isOnRoll,
   nextToRecite,
   partsOn,
   PARTS,
@@ -19,7 +20,7 @@ import {
 } from '@/services/records/lesson';
 import { readCircle, type StudentFile } from '@/services/records/students';
 import type { HearingChange, TurnDraft } from '@/services/turn/drafts';
-import { changeOfRecord, savingOf, undoing, type Fault } from '@/services/turn/saving';
+import { savingOf, storedChange, undoing, type Fault } from '@/services/turn/saving';
 import { taskOf, type Task } from '@/services/turn/task';
 import { confirm, goBack, toast } from '../kit';
 import { useTurnWords } from './useTurnWords';
@@ -76,7 +77,9 @@ export function useTurnSaving({ task, students: shown, kept, onPlace, onHold, on
   }
 
   function nextStudent(students: readonly StudentFile[]): Place | undefined {
-    const next = nextToRecite(students, date, studentId);
+    // A teacher who hears one who was enrolled later is copying in an old register, and wants them all.
+    const roll = task.student.enrolledOn > date ? students : students.filter((each) => isOnRoll(each, date));
+    const next = nextToRecite(roll, date, studentId);
     return next && { studentId: next.id, part: firstPart(next, date) };
   }
 
@@ -153,7 +156,7 @@ export function useTurnSaving({ task, students: shown, kept, onPlace, onHold, on
   const remove = () =>
     void once(async (student) => {
       if (!(await confirm(t('recitation.removeTitle'), undefined, t('recitation.remove'), 'danger'))) return;
-      const changes = [{ ...changeOfRecord(studentId, date, task.saved!), deleted: true }];
+      const changes = [{ ...storedChange(student, date, part)!, deleted: true }];
       const action = undoAction(undoing(student, changes), false);
       await write(changes, undefined, () => toast(t('recitation.removed', { name }), { action }));
     });

@@ -84,7 +84,7 @@ export const roundFrom = <Item>(items: readonly Item[], place: number): Item[] =
 /** The next student after `afterId`, going round, who still owes a part. */
 export function nextToRecite(students: readonly StudentFile[], date: Day, afterId?: string): StudentFile | undefined {
   const place = students.findIndex(({ id }) => id === afterId);
-  return roundFrom(students, place).find((student) => isOnRoll(student, date) && partsOwed(student, date).length > 0);
+  return roundFrom(students, place).find((student) => partsOwed(student, date).length > 0);
 }
 
 /** Hearing leads once everyone is marked, or the teacher has begun to hear without that. */

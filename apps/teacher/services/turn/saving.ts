@@ -5,16 +5,16 @@ import {
   judgeChange,
   LIMITS,
   rangeOf,
-  recordFor,
   toUnits,
   type Day,
   type Judging,
   type Passage,
   type Stamp,
 } from '@tasmee/rules';
+import { changesOfDay } from '../records/as-changes';
 import { isReview, outcomeOf, pagesIn, PARTS, type Outcome, type Part, type PartRecord } from '../records/lesson';
 import type { StudentFile } from '../records/students';
-import type { HearingChange, TurnDraft } from './drafts';
+import { partOf, type HearingChange, type TurnDraft } from './drafts';
 import { sizeOf } from './extents';
 import { entryFor, figuresOf } from './figures';
 import { isPrimer, taskOf, type Task } from './task';
@@ -61,10 +61,13 @@ function blankChange(task: Task): HearingChange {
   return { ...shared, type: 'recitation', achievedPages: 0, planType, weighed, dailyPages, primer: isPrimer(task) };
 }
 
-/** A stored record, to be sent again. */
-export function changeOfRecord(studentId: string, date: Day, record: PartRecord): HearingChange {
-  const { editedAt, teacherId, enteredOn, ...content } = record;
-  return { ...content, studentId, date, type: isReview(record) ? 'review' : 'recitation' } as HearingChange;
+/** A part's stored record as a new change, or undefined where there is none. */
+export function storedChange({ id, history }: StudentFile, date: Day, part: Part): HearingChange | undefined {
+  const hearings = changesOfDay(id, dayIn(history.days, date)).filter((change) => change.type !== 'mark');
+  const stored = hearings.find((change) => partOf(change) === part && !change.deleted);
+  if (!stored) return undefined;
+  const { editedAt, teacherId, ...change } = stored;
+  return change;
 }
 
 function changeOfPart(task: Task, draft: TurnDraft, chosen?: Outcome): HearingChange | Fault['fault'] | 'keep' {
@@ -144,7 +147,7 @@ export function savingOf(draft: TurnDraft, { open, chosen, judging, now }: Endin
 
   // The note and praise live on the recitation, even on a day with no new lesson.
   const lesson = heard.get(tasks[0]!);
-  const carrier = lesson ?? (hasNews && (stored ? changeOfRecord(student.id, date, stored) : blankChange(tasks[0]!)));
+  const carrier = lesson ?? (hasNews && (storedChange(student, date, 'lesson') ?? blankChange(tasks[0]!)));
   return {
     changes: [
       ...(carrier && carrier.type === 'recitation' ? [{ ...carrier, note, praise }] : []),
@@ -161,8 +164,5 @@ export function savingOf(draft: TurnDraft, { open, chosen, judging, now }: Endin
 }
 
 /** The changes that put the day's records back as `student` has them. */
-export const undoing = ({ id, history }: StudentFile, changes: readonly HearingChange[]): HearingChange[] =>
-  changes.map((change) => {
-    const before = recordFor(dayIn(history.days, change.date), { ...change, editedAt: '' }) as PartRecord | null;
-    return before && !before.deleted ? changeOfRecord(id, change.date, before) : { ...change, deleted: true };
-  });
+export const undoing = (student: StudentFile, changes: readonly HearingChange[]): HearingChange[] =>
+  changes.map((change) => storedChange(student, change.date, partOf(change)) ?? { ...change, deleted: true });
