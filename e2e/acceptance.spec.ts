@@ -184,6 +184,7 @@ test('check 9: a level with students cannot be deleted, and levels reorder by dr
   await tap(page, 'Close');
 
   await tap(page, 'Move L2 up');
+  await tap(page, 'Continue');
   await order().toBe('L2,L1,L3');
   const [from, to] = [await page.getByTestId('drag L2').boundingBox(), await page.getByTestId('drag L3').boundingBox()];
   await page.mouse.move(from.x + 20, from.y + 25);
