@@ -73,7 +73,9 @@ test('seven rows fit, and each tells how the day went', async ({ page, server })
 
   await page.setViewportSize({ width: 1100, height: 700 });
   await expect(row(page, 'Zaid')).toContainText('An-Nas 1 – Al-Ikhlas 4');
-  const [next, first] = await Promise.all([button(page, /^Next to recite/), row(page, 'Ahmad')].map((each) => each.boundingBox()));
+  const [next, first] = await Promise.all(
+    [button(page, /^Next to recite/), row(page, 'Ahmad')].map((each) => each.boundingBox()),
+  );
   expect(first.x).toBeGreaterThan(next.x + next.width);
 });
 

@@ -139,7 +139,8 @@ test('the next student gets a clean form, which the second touch of a double tap
   await button(page, 'Save and next').evaluate(async (save) => {
     const { x, y, width, height } = save.getBoundingClientRect();
     const spot = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true };
-    const touch = () => document.elementFromPoint(spot.clientX, spot.clientY).dispatchEvent(new MouseEvent('click', spot));
+    const touch = () =>
+      document.elementFromPoint(spot.clientX, spot.clientY).dispatchEvent(new MouseEvent('click', spot));
     const name = [...document.querySelectorAll('[aria-level="2"]')].at(-1);
     const changed = new Promise((resolve) =>
       new MutationObserver(resolve).observe(name, { characterData: true, childList: true, subtree: true }),

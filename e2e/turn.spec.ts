@@ -61,7 +61,9 @@ for (const [title, plan, parts, taps] of [
     await sees(page, '21 unsynced');
     await goOnline(page);
     const positions = async () =>
-      (await api<{ positionPages: number }[]>('GET', `/circles/${circle.id}/students`)).map((each) => each.positionPages);
+      (await api<{ positionPages: number }[]>('GET', `/circles/${circle.id}/students`)).map(
+        (each) => each.positionPages,
+      );
     await expect.poll(positions).toEqual(names.map(() => 1));
     await stored(api, students[19], 'reviews').toHaveLength(parts.length - 1);
   });
