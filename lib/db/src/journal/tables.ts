@@ -13,21 +13,28 @@ export const JOURNALLED: Record<string, Journalling> = {
   adjustments: { except: ['version'] },
   assistants: {},
   branches: {},
+  cancellations: {},
   circles: { except: ['version', 'author_ids'] },
   ended_rights: {},
+  erasures: {},
   facilities: {},
   levels: {},
   member_links: {},
   password_resets: {},
   refresh_tokens: {},
+  review_weeks: {},
   sign_ins: {},
-  students: { except: ['version', 'joined_version', 'baselines'], personal: true },
+  students: {
+    except: ['version', 'joined_version', 'settled', 'settled_before', 'recent', 'recent_before'],
+    personal: true,
+  },
   supervisors: {},
   teachers: { personal: true },
 };
 
 /** Each with the reason. */
 export const NOT_JOURNALLED: Record<string, string> = {
+  cursors: 'a cache, and a restore starts every feed over',
   journal_marks: "the journal's own work list",
   messages: 'they grant nothing, and praise returns with its record',
   rate_limits: 'they run out within the hour',
