@@ -24,7 +24,7 @@ async function show(element) {
   await setLanguage('en');
   const values = new Map();
   const account = {
-    store: { values: { get: (key) => values.get(key), jot: async (...entry) => values.set(...entry) } },
+    store: { values: { get: (key) => values.get(key), setAtOnce: async (...entry) => values.set(...entry) } },
   };
   const client = new QueryClient();
   const index = () => (

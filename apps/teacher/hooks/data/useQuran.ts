@@ -42,7 +42,7 @@ export function useLargerText(onFailure: (error: unknown) => void): [size: numbe
 
   function toggle() {
     setLarger(!larger);
-    values.jot(LARGER_KEY, !larger).catch(onFailure);
+    values.setAtOnce(LARGER_KEY, !larger).catch(onFailure);
   }
 
   return [larger ? Math.round(LARGER_SIZE * Math.min(1.4, Math.max(1, fontScale))) : null, toggle];
