@@ -1,7 +1,6 @@
 import type { Routes, Student } from '@tasmee/contract';
-import { students, type Session } from '@tasmee/db';
+import type { Session } from '@tasmee/db';
 import { looseText, seesStudents } from '@tasmee/rules';
-import { inArray } from 'drizzle-orm';
 import { circlesInReach } from '../access/reach';
 import type { Call } from '../http/handlers';
 import { describeStudents } from '../students/read';
@@ -26,18 +25,12 @@ export async function searchStudents(
   const enrolled = await tx.query<{ id: string; name: string }>(NAMES, [caller.facility.id, circleIds]);
 
   // A child's own name comes first, so those whom the search names rank above those whose father it names.
-  const [leading, others]: [string[], string[]] = [[], []];
-  for (const { id, name } of enrolled) {
-    const spelt = spellings(name);
+  const [leading, others]: [typeof enrolled, typeof enrolled] = [[], []];
+  for (const student of enrolled) {
+    const spelt = spellings(student.name);
     const has = (word: string[], how: 'includes' | 'startsWith') =>
       word.some((form, index) => form && spelt[index]![how](form));
-    if (words.every((word) => has(word, 'includes'))) (has(words[0]!, 'startsWith') ? leading : others).push(id);
+    if (words.every((word) => has(word, 'includes'))) (has(words[0]!, 'startsWith') ? leading : others).push(student);
   }
-  const ids = [...leading, ...others].slice(0, MOST_FOUND);
-  const rows = await tx.orm.select().from(students).where(inArray(students.id, ids));
-  return describeStudents(
-    tx,
-    caller.facility,
-    rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
-  );
+  return describeStudents(tx, caller.facility, [...leading, ...others].slice(0, MOST_FOUND));
 }

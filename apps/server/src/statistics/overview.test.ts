@@ -23,10 +23,9 @@ const period = { from: daysAgo(29), to: today() };
 
 /** A month of every kind of day. */
 async function recordMonth(studentId) {
-  const batch = { attendance: [], recitations: [] };
+  const batch = { attendance: [], recitations: [], reviews: [] };
   for (let ago = 31; ago >= 0; ago--) {
     const key = { studentId, date: daysAgo(ago) };
-    const review = (kind) => ({ kind, pages: pick(0.5, 3, 10), mistakes: pick(0, 4), hesitations: 0 });
     const lesson = {
       achievedPages: pick(0, 1 / 3, 0.5, 1, 1, 2),
       mistakes: pick(0, 1, 3, 12),
@@ -35,13 +34,26 @@ async function recordMonth(studentId) {
       hesitationPenalty: pick(0.5, 0.25),
       repeat: pick(false, false, true),
       deleted: pick(false, false, false, true),
-      reviews: pick([], [review('older')], [review('recent'), review('older')]),
     };
     if (pick(true, true, false)) batch.recitations.push({ ...key, ...lesson, editedAt: stampNow() });
+    for (const kind of pick([], ['older'], ['recent', 'older'])) {
+      const outcome = pick({}, {}, { repeat: true }, { deleted: true }, { unprepared: true });
+      batch.reviews.push({
+        ...key,
+        kind,
+        pages: pick(0.5, 3, 10),
+        mistakes: 1,
+        hesitations: 0,
+        ...outcome,
+        editedAt: stampNow(),
+      });
+    }
     const status = pick(null, null, 'present', 'present', 'late', 'absent', 'excused');
     if (status) batch.attendance.push({ ...key, status, editedAt: stampNow() });
   }
   await ok(admin.post('/sync', batch));
+  const cleared = { studentId, date: daysAgo(pick(1, 2, 3)), status: 'present', deleted: true, editedAt: stampNow() };
+  await ok(admin.post('/sync', { attendance: [cleared] }));
 }
 
 const PLANS = [
@@ -60,6 +72,14 @@ await ok(admin.post(`/students/${students[0].id}/archive`));
 await ok(admin.patch(`/students/${students[2].id}`, { reviewOnly: true }));
 await ok(admin.patch(`/students/${students[10].id}`, { circleId: circle.id }));
 
+for (const [ago, deleted] of [
+  [5, false],
+  [6, false],
+  [7, false],
+  [8, true],
+])
+  await ok(admin.put(`/circles/${circles[1].id}/cancellations/${daysAgo(ago)}`, { deleted, editedAt: stampNow() }));
+
 const overviewFor = (caller, query = period) => caller.get(`/facility/statistics?${new URLSearchParams(query)}`);
 async function csvOf(route, request = {}, caller = admin) {
   const { text } = await sendRequest(server, route, caller, { ...request, query: { ...period, format: 'csv' } });
@@ -73,7 +93,7 @@ test("each circle's row agrees with its statistics, its register and the exporte
   expect(overview.circles).toHaveLength(3);
   for (const row of overview.circles) {
     const own = await ok(admin.get(`/circles/${row.circleId}/statistics?days=30`));
-    for (const name of ['attendanceRate', 'averageGrade', 'plannedPages', 'achievedPages'])
+    for (const name of ['attendanceRate', 'averageGrade', 'plannedPages', 'achievedPages', 'reviewedPages'])
       expect(row[name], name).toBeCloseTo(own[name], 9);
     expect(row.studentsBehind).toBe(own.behind.length);
 
@@ -108,6 +128,7 @@ test('a lesson is not recorded when a past meeting day since the first enrolment
     [2, 'excused'],
   ])
     await ok(centre.admin.put(`/students/${id}/attendance/${daysAgo(ago)}`, { status, editedAt: stampNow() }));
-  // Five, two and one day ago.
-  expect((await ok(overviewFor(centre.admin))).total).toMatchObject({ lessonsNotRecorded: 3, averageGrade: null });
+  await ok(centre.admin.put(`/circles/${centre.circle.id}/cancellations/${daysAgo(1)}`, { editedAt: stampNow() }));
+  // Five and two days ago.
+  expect((await ok(overviewFor(centre.admin))).total).toMatchObject({ lessonsNotRecorded: 2, averageGrade: null });
 });

@@ -1,11 +1,11 @@
 import type { Circle, Facility, Overview, OverviewFigures, Routes } from '@tasmee/contract';
-import { students, type Session } from '@tasmee/db';
-import { meetsOn, scheduleOf, toPages, utcDay, type Day, type Period } from '@tasmee/rules';
-import { inArray } from 'drizzle-orm';
+import type { Session } from '@tasmee/db';
+import { ladderOf, meetsOn, scheduleOf, toPages, utcDay, type Curriculum, type Day, type Period } from '@tasmee/rules';
 import { circlesHeaded } from '../access/heads';
-import { readBranches, readLevels } from '../facility/lists';
+import { readBranches } from '../facility/lists';
 import type { Call } from '../http/handlers';
 import { describeStudents } from '../students/read';
+import { readCurriculum } from '../students/rows';
 import { readBlankDays, readSums, type CircleSums, type Sums } from './sums';
 
 type Tally = Sums & Pick<OverviewFigures, 'students' | 'studentsBehind' | 'lessonsNotRecorded'> & { circle: Circle };
@@ -15,20 +15,20 @@ const [CIRCLES_A_QUERY, QUERIES_AT_ONCE] = [20, 3];
 
 const NO_RECORDS = { attended: 0, absent: 0, grades: 0, graded: 0, planned: 0, achieved: 0, reviewed: 0, short: [] };
 
-/** Only a student on the last level can have completed, so no other history is read. */
-async function readCompleted(session: Session, facility: Facility, short: CircleSums['short'], lastLevelId?: string) {
-  const ids = short.filter(({ levelId }) => levelId === lastLevelId).map(({ id }) => id);
-  if (ids.length === 0) return new Set<string>();
-  const rows = await session.orm.select().from(students).where(inArray(students.id, ids));
-  const described = await describeStudents(session, facility, rows);
-  return new Set(described.filter(({ completed }) => completed).map(({ id }) => id));
-}
-
 interface Scope {
   facility: Facility;
+  curriculum: Curriculum;
   period: Period;
   today: Day;
-  lastLevelId?: string;
+}
+
+/** Only a student on their path's last level can have completed, so no other history is read. */
+async function readCompleted(session: Session, short: CircleSums['short'], { facility, curriculum }: Scope) {
+  const last = short.filter(({ levelId, paths }) =>
+    paths.some((path) => ladderOf(curriculum, path).at(-1)?.level.id === levelId),
+  );
+  const described = await describeStudents(session, facility, last);
+  return new Set(described.filter(({ completed }) => completed).map(({ id }) => id));
 }
 
 async function tallyCircles(session: Session, circles: Circle[], scope: Scope): Promise<Tally[]> {
@@ -38,13 +38,12 @@ async function tallyCircles(session: Session, circles: Circle[], scope: Scope): 
   const blankDays = await readBlankDays(session, facility.id, ids, period);
   const completed = await readCompleted(
     session,
-    facility,
     sums.flatMap(({ short }) => short),
-    scope.lastLevelId,
+    scope,
   );
   return circles.map((circle) => {
     const { short, ...summed } = sums.find(({ circleId }) => circleId === circle.id) ?? NO_RECORDS;
-    const schedule = scheduleOf(circle, facility);
+    const schedule = scheduleOf(circle, facility, []);
     const missed = blankDays.get(circle.id)?.filter((day) => day < today && meetsOn(schedule, day));
     const studentsBehind = short.filter(({ id }) => !completed.has(id)).length;
     return {
@@ -82,8 +81,7 @@ export async function readOverview({
   const { facility } = caller;
   const { from, to, today = utcDay(now()) } = query;
   const circles = (await circlesHeaded(database, caller, now())).map(({ circle }) => circle);
-  const lastLevelId = (await readLevels(database, facility.id)).at(-1)?.id;
-  const scope = { facility, period: { from, to }, today, lastLevelId };
+  const scope = { facility, curriculum: await readCurriculum(database, facility), period: { from, to }, today };
 
   const batches: Tally[][] = [];
   let taken = 0;

@@ -125,3 +125,35 @@ test("a male admin gets a women-only circle's totals and no names", async () => 
   expect((await ok(teacher.get(path))).behind).toHaveLength(1);
   expect(await ok(admin.get(path))).toMatchObject({ attendanceRate: 0, plannedPages: 1, behind: [] });
 });
+
+test('review is counted apart from the new lesson, and a cancelled day against nobody', async () => {
+  const { admin, circle, enrol } = await server.centre();
+  const { id } = await enrol({ name: 'Hind' });
+  const put = (path, body) => ok(admin.put(path, { ...body, editedAt: stampNow() }));
+  const review = (ago, body) =>
+    put(`/students/${id}/reviews/${daysAgo(ago)}/older`, {
+      pages: 4,
+      hesitations: 0,
+      plannedPages: 0,
+      plannedReviewPages: 5,
+      ...body,
+    });
+  await review(2, { mistakes: 1 });
+  await review(1, { mistakes: 4, repeat: true });
+  await put(`/students/${id}/attendance/${today()}`, { status: 'absent', plannedReviewPages: 5 });
+  await put(`/circles/${circle.id}/cancellations/${today()}`, {});
+
+  expect(await ok(admin.get(`/circles/${circle.id}/statistics`))).toMatchObject({
+    attendanceRate: 100,
+    averageGrade: null,
+    behind: [],
+    plannedReviewPages: 10,
+    reviewedPages: 4,
+    averageReviewGrade: 7.5,
+    behindInReview: [{ name: 'Hind', shortfallPages: 6 }],
+  });
+  expect(await ok(admin.get('/facility/today'))).toMatchObject([{ cancelled: true }]);
+  expect(await ok(admin.get(`/facility/today?date=${daysAgo(1)}`))).toMatchObject([
+    { cancelled: false, marked: 1, heard: 1 },
+  ]);
+});

@@ -1,4 +1,3 @@
-import { DIRECTIONS, type Direction } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useUpdateFacility } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
@@ -28,18 +27,14 @@ function FacilitySettings() {
   const { facility, teacher } = useDirectory();
   const today = useToday();
   const leaving = useLeaving();
-  const { name, type, studyDays, hijriOffset, levelsFollow, sameGenderTeaching } = facility;
+  const { name, type, studyDays, hijriOffset, sameGenderTeaching } = facility;
   const form = useForm({
-    initial: { name, type, studyDays, hijriOffset, levelsFollow, sameGenderTeaching },
+    initial: { name, type, studyDays, hijriOffset, sameGenderTeaching },
     schema: ({ updateFacilityBody }) => updateFacilityBody,
     update: useUpdateFacility().mutateAsync,
     onDone: leaving.leave,
   });
   const { error: sameGenderError, ...sameGender } = form.bind('sameGenderTeaching');
-  const orders = [
-    { value: null, label: t('admin.no') },
-    ...DIRECTIONS.map((value) => ({ value, label: t(`mushaf.${value}`) })),
-  ];
   return (
     <Page title={t('admin.facility')} footer={<Submit form={form} />}>
       <LeaveGuard dirty={form.dirty} leaving={leaving} />
@@ -56,12 +51,6 @@ function FacilitySettings() {
         hint={format.line(t('calendar.today'), format.hijri(today, form.values.hijriOffset))}
         options={OFFSETS}
         {...form.bind('hijriOffset')}
-      />
-      <Segmented<Direction | null>
-        label={t('admin.levelsFollow')}
-        hint={t('admin.levelsFollowHint')}
-        options={orders}
-        {...form.bind('levelsFollow')}
       />
     </Page>
   );

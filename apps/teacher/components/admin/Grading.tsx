@@ -20,10 +20,14 @@ function GradingSheet({ onClose }: { onClose: () => void }) {
       gradingMode: facility.gradingMode,
       mistakePenalty: String(facility.mistakePenalty),
       hesitationPenalty: String(facility.hesitationPenalty),
+      reviewGradePages: String(facility.reviewGradePages),
     },
     toBody: (values) => ({
       gradingMode: values.gradingMode,
-      ...(showsQuality(values.gradingMode) && penaltiesIn(values)),
+      ...(showsQuality(values.gradingMode) && {
+        ...penaltiesIn(values),
+        reviewGradePages: parseNumber(values.reviewGradePages),
+      }),
     }),
     schema: ({ updateFacilityBody }) => updateFacilityBody,
     update: useUpdateFacility().mutateAsync,
@@ -46,6 +50,12 @@ function GradingSheet({ onClose }: { onClose: () => void }) {
           <Field kind="decimal" label={t('admin.mistakePenalty')} {...form.bind('mistakePenalty')} />
           <Field kind="decimal" label={t('admin.hesitationPenalty')} {...form.bind('hesitationPenalty')} />
           {example && <Notice text={t('admin.example', example)} />}
+          <Field
+            kind="decimal"
+            label={t('admin.reviewGradePages')}
+            hint={t('admin.reviewGradePagesHint')}
+            {...form.bind('reviewGradePages')}
+          />
           <Text variant="detail" colour="quiet">
             {t('admin.gradingKept')}
           </Text>

@@ -71,7 +71,7 @@ export function LevelList({ levels, onEdit, onMove }: Props) {
             <View style={styles.name}>
               <Row
                 title={level.name}
-                detail={format.amount('pages', level.sizePages)}
+                detail={format.line(format.amount('pages', level.sizePages), level.primer && t('admin.primer'))}
                 onPress={() => onEdit(level)}
                 trailing={<View />}
               />

@@ -6,7 +6,7 @@ import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
 import { useText } from '@/hooks/useText';
 import { plainNumber } from '@/services/i18n/format';
-import { confirm, Field, FormSheet } from '../kit';
+import { confirm, Field, FormSheet, RowGroup, SwitchRow } from '../kit';
 import { RemoveButton } from './RemoveButton';
 import { useLevelWarning } from './useLevelWarning';
 
@@ -20,7 +20,7 @@ export function LevelSheet({ level, onClose }: { level?: Level; onClose: () => v
   // A juz's size is shown rounded, and stays exact unless it is retyped.
   const sizeOf = (typed: string) => (level && typed === shownSize ? level.sizePages : parseNumber(typed));
   const form = useForm({
-    initial: { name: level?.name ?? '', sizePages: shownSize },
+    initial: { name: level?.name ?? '', sizePages: shownSize, primer: level?.primer ?? false },
     toBody: (values) => ({ ...values, sizePages: sizeOf(values.sizePages) }),
     schema: ({ createLevelBody }) => createLevelBody,
     send: (body) => create.mutateAsync({ ...body, id }),
@@ -42,6 +42,16 @@ export function LevelSheet({ level, onClose }: { level?: Level; onClose: () => v
     <FormSheet title={t(level ? 'admin.editLevel' : 'admin.addLevel')} form={{ ...form, submit }} onClose={onClose}>
       <Field kind="name" label={t('admin.levelName')} {...form.bind('name')} />
       <Field kind="decimal" label={t('admin.levelSize')} onSubmitEditing={submit} {...form.bind('sizePages')} />
+      {!level?.juz && (
+        <RowGroup>
+          <SwitchRow
+            title={t('admin.primer')}
+            detail={t('admin.primerLine')}
+            value={form.values.primer}
+            onChange={(primer) => form.set({ primer })}
+          />
+        </RowGroup>
+      )}
       {level && (
         <RemoveButton
           label={t('admin.deleteLevel')}

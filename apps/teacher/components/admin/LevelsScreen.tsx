@@ -1,37 +1,18 @@
 import type { Level } from '@tasmee/contract';
-import type { Direction } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useCreateJuzLevels, useOrderLevels } from '@/hooks/data/useLevels';
+import { useOrderLevels } from '@/hooks/data/useLevels';
 import { useText } from '@/hooks/useText';
-import { Button, confirm, Page, RowGroup, Section, Vacancy } from '../kit';
+import { Button, confirm, Page, RowGroup, Section } from '../kit';
 import { Deferred } from '../shell/Deferred';
 import { AdminOnly } from '../shell/Subjects';
 import { useAction } from '../shell/useAction';
+import { DefaultPath, JuzStart } from './DefaultPath';
 import { GradingRow } from './Grading';
 import { InviteCard } from './InviteCard';
 import { LevelSheet } from './LevelSheet';
 import { useLevelWarning } from './useLevelWarning';
-
-function JuzStart() {
-  const { t } = useText();
-  const start = useAction(useCreateJuzLevels());
-  const button = (direction: Direction, label: string) => (
-    <Button
-      kind="soft"
-      label={label}
-      busy={start.pending?.input?.direction === direction}
-      onPress={() => start.mutate({ direction })}
-    />
-  );
-  return (
-    <Vacancy icon="layers" text={t('admin.noLevels')}>
-      {button('backward', t('admin.juzBackward'))}
-      {button('forward', t('admin.juzForward'))}
-    </Vacancy>
-  );
-}
 
 function LevelSetup() {
   const { t } = useText();
@@ -56,6 +37,7 @@ function LevelSetup() {
     reorder.mutate(order);
   }
 
+  const hasQuran = levels.some(({ primer }) => !primer);
   const add = <Button compact icon="plus" label={t('admin.addLevel')} onPress={() => setEditing({})} />;
   const onward = first && levels.length > 0 && (
     <Button
@@ -65,8 +47,9 @@ function LevelSetup() {
   );
   return (
     <Page title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
+      {hasQuran && <DefaultPath />}
       <Section title={t('admin.levels')} action={add}>
-        {levels.length > 0 ? (
+        {levels.length > 0 && (
           <Deferred>
             {({ LevelList }) => (
               <LevelList
@@ -76,9 +59,8 @@ function LevelSetup() {
               />
             )}
           </Deferred>
-        ) : (
-          <JuzStart />
         )}
+        {!hasQuran && <JuzStart />}
       </Section>
       <RowGroup>
         <GradingRow />

@@ -1,3 +1,4 @@
+import type { CircleDay } from '@tasmee/contract';
 import { meetsOn, scheduleOf, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,11 +7,12 @@ import { useFacilityDay } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
 import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
-import type { DayCounts } from '@/services/records/students';
 import { DayBar } from '../attendance/DayBar';
 import { ByBranch } from '../home/ByBranch';
 import { Card, Column, FailureNotice, Inline, Page, Press, Rail, RoundButton, Text, Vacancy, Waiting } from '../kit';
 import { HeadsOnly } from './HeadsOnly';
+
+type DayCounts = Pick<CircleDay, 'students' | 'marked' | 'attending' | 'heard'>;
 
 function Completion({ counts: { students, marked, attending, heard } }: { counts: DayCounts }) {
   const { t } = useText();
@@ -35,8 +37,10 @@ function FacilityDay() {
   const [date, setDate] = useState<Day>(useToday());
   const { data, error, refetch } = useFacilityDay(date);
 
-  const resting = new Set(circles.filter((circle) => !meetsOn(scheduleOf(circle, facility), date)).map(({ id }) => id));
-  const isIdle = ({ circleId, marked }: { circleId: string; marked: number }) => resting.has(circleId) && marked === 0;
+  const resting = new Set(
+    circles.filter((circle) => !meetsOn(scheduleOf(circle, facility, []), date)).map(({ id }) => id),
+  );
+  const isIdle = ({ circleId, marked, cancelled }: CircleDay) => cancelled || (resting.has(circleId) && marked === 0);
   const sum = (figure: keyof DayCounts) =>
     (data ?? []).reduce((total, row) => total + (isIdle(row) ? 0 : row[figure]), 0);
 
@@ -82,7 +86,10 @@ function FacilityDay() {
           >
             <Text variant="strong">{row.name}</Text>
             <Text variant="detail" colour="quiet">
-              {format.line(labels.teacher(row.teacherId) ?? t('home.noTeacher'), isIdle(row) && t('home.notToday'))}
+              {format.line(
+                labels.teacher(row.teacherId) ?? t('home.noTeacher'),
+                isIdle(row) && t(row.cancelled ? 'home.cancelled' : 'home.notToday'),
+              )}
             </Text>
             {!isIdle(row) && <Completion counts={row} />}
           </Press>

@@ -22,13 +22,13 @@ interface Props {
 
 /** A circle's teacher, assistants and cover, for an admin or the branch's supervisor. */
 export function StaffFields({ form: { values, errors, set }, eligible, isNew }: Props) {
-  const { t } = useText();
+  const { t, format } = useText();
   const { staff } = useDirectory();
   const labels = useLabels();
   const today = useToday();
   const { teacherId, cover, assistantIds } = values;
   const about = genderOfAll(eligible);
-  const labelOf = (id: string) => labels.teacher(id) ?? t('common.formerTeacher', { about });
+  const labelOf = (id: string) => labels.teacher(id) ?? '';
   const people = eligible.map(({ id }) => ({ value: id, label: labelOf(id) }));
   const others = people.filter(({ value }) => value !== teacherId);
   const helpers = others.filter(({ value }) => !assistantIds.includes(value));
@@ -59,21 +59,23 @@ export function StaffFields({ form: { values, errors, set }, eligible, isNew }: 
         )}
         {assistantIds.length > 0 && (
           <RowGroup>
-            {assistantIds.map((id) => (
-              <Row
-                key={id}
-                title={labelOf(id)}
-                detail={t('admin.assistant', { about: staff.find((each) => each.id === id)?.gender ?? about })}
-                trailing={
-                  <RoundButton
-                    kind="bare"
-                    icon="x"
-                    label={t('admin.remove', { name: labelOf(id) })}
-                    onPress={() => set({ assistantIds: without(id) })}
-                  />
-                }
-              />
-            ))}
+            {staff
+              .filter(({ id }) => assistantIds.includes(id))
+              .map(({ id, name, gender, email }) => (
+                <Row
+                  key={id}
+                  title={name}
+                  detail={format.line(t('admin.assistant', { about: gender }), email)}
+                  trailing={
+                    <RoundButton
+                      kind="bare"
+                      icon="x"
+                      label={t('admin.remove', { name: labelOf(id) })}
+                      onPress={() => set({ assistantIds: without(id) })}
+                    />
+                  }
+                />
+              ))}
           </RowGroup>
         )}
       </Column>

@@ -19,10 +19,12 @@ import { LeadCircle } from './LeadCircle';
 
 function CircleRow({ circle, counts, teacherName }: { circle: Circle; counts?: DayCounts; teacherName?: string }) {
   const { t, format } = useText();
-  const { facility, teacher } = useDirectory();
+  const { facility, branches, teacher } = useDirectory();
+  const forWomen =
+    circle.audience !== 'male' && branches.some(({ id, womenOnly }) => womenOnly && id === circle.branchId);
   const weekdays = meetingWeekdays(circle.weekdays, facility.studyDays);
   const detail = format.line(
-    t('units.students', { count: circle.studentCount, about: circleGender(circle, facility) }),
+    t('units.students', { count: circle.studentCount, about: forWomen ? 'female' : circleGender(circle, facility) }),
     weekdays.length === 7 ? t('calendar.everyDay') : format.list(weekdays.map(format.shortWeekday)),
     circle.teacherId !== teacher.id && (teacherName ?? t('home.noTeacher')),
   );
@@ -31,7 +33,7 @@ function CircleRow({ circle, counts, teacherName }: { circle: Circle; counts?: D
       <Row
         title={circle.name}
         detail={detail}
-        value={counts && `${counts.marked}/${counts.students}`}
+        value={counts && (counts.cancelled ? t('home.cancelled') : `${counts.marked}/${counts.students}`)}
         onPress={() => router.push(`/circle/${circle.id}`)}
       />
       {circle.teacherId === teacher.id && <MeetingButton circle={circle} />}
@@ -50,7 +52,9 @@ export function HomeScreen() {
   const own = circles.filter(
     ({ access, assistantIds }) => access === 'teacher' || access === 'cover' || assistantIds.includes(teacher.id),
   );
-  const meeting = own.filter((circle) => meetsOn(scheduleOf(circle, facility), today));
+  const meeting = own.filter((circle) =>
+    meetsOn(scheduleOf(circle, facility, counts?.[circle.id]?.cancelled ? [today] : []), today),
+  );
   const isUnfinished = ({ id }: Circle) => {
     const count = counts?.[id];
     return count && (count.marked < count.students || count.heard < count.attending);
@@ -60,20 +64,20 @@ export function HomeScreen() {
 
   const header = (
     <>
-      <Inline style={styles.date}>
-        <Column fills gap={0}>
-          <Text variant="control" colour="quiet">
+      <Column gap={0} style={styles.date}>
+        <Inline>
+          <Text variant="control" colour="quiet" fills>
             {facility.name}
           </Text>
-          <Text role="heading" aria-level={1} variant="title">
-            {format.dayName(today)}
-          </Text>
-          <Text colour="quiet">{format.hijri(today, facility.hijriOffset)}</Text>
-        </Column>
-        {others.length > 0 && (
-          <RoundButton icon="search" label={t('home.findStudent')} onPress={() => router.push('/search')} />
-        )}
-      </Inline>
+          {others.length > 0 && (
+            <RoundButton icon="search" label={t('home.findStudent')} onPress={() => router.push('/search')} />
+          )}
+        </Inline>
+        <Text role="heading" aria-level={1} variant="title">
+          {format.dayName(today)}
+        </Text>
+        <Text colour="quiet">{format.hijri(today, facility.hijriOffset)}</Text>
+      </Column>
       <FirstSteps />
       {lead && counts && <LeadCircle circle={lead} counts={counts[lead.id]} today={today} />}
       {isHead(teacher, branches) && others.length > 0 && (

@@ -1,11 +1,11 @@
 import type { Circle } from '@tasmee/contract';
-import { holidayOn, meetsOn, scheduleOf, type Day } from '@tasmee/rules';
+import { cancelledDays, holidayOn, meetsOn, scheduleOf, type Day } from '@tasmee/rules';
 import { router, type Href } from 'expo-router';
 import { RADIUS } from '@/constants/metrics';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useCircleStudents } from '@/hooks/data/useStudents';
+import { useCircleState, useCircleStudents } from '@/hooks/data/useStudents';
 import { useText } from '@/hooks/useText';
-import { nextToRecite } from '@/services/records/lesson';
+import { isAttendanceTaken, nextToRecite } from '@/services/records/lesson';
 import { circleGender } from '@/services/records/people';
 import type { DayCounts } from '@/services/records/students';
 import { MeetingButton } from '../circle/MeetingButton';
@@ -18,7 +18,8 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
   // Read here, so that the circle's own screens open without a wait.
   const students = useCircleStudents(circle.id);
   const about = circleGender(circle, facility, students);
-  const meets = meetsOn(scheduleOf(circle, facility), today);
+  const cancelled = cancelledDays(useCircleState(circle.id));
+  const meets = meetsOn(scheduleOf(circle, facility, cancelled), today);
   const holiday = holidayOn(facility.holidays, today);
   const { marked = 0, heard = 0, attending = 0, students: size = circle.studentCount } = counts ?? {};
   const next = students && nextToRecite(students, today);
@@ -26,7 +27,8 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
 
   function nextStep(): [string, Href] {
     if (size === 0 || !meets) return [t('home.openCircle'), page];
-    if (marked < size && heard === 0) return [t('circle.takeAttendance'), `/circle/${circle.id}/attendance`];
+    if (students ? !isAttendanceTaken(students, today) : marked < size)
+      return [t('circle.takeAttendance'), `/circle/${circle.id}/attendance`];
     if (!next) return [t('home.openCircle'), page];
     return [t(heard > 0 ? 'home.continueRecitation' : 'home.startRecitation'), `/student/${next.id}/recite`];
   }
@@ -42,7 +44,15 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
             {circle.access === 'cover' && (
               <Chip label={t(circle.assistantIds.includes(teacher.id) ? 'home.assisting' : 'home.covering')} />
             )}
-            {!meets && <Chip label={holiday ? t('home.holiday', { name: holiday.name }) : t('home.notToday')} />}
+            {!meets && (
+              <Chip
+                label={
+                  holiday
+                    ? t('home.holiday', { name: holiday.name })
+                    : t(cancelled.includes(today) ? 'home.cancelled' : 'home.notToday')
+                }
+              />
+            )}
           </Inline>
           <Inline>
             <Text variant="lead" fills>

@@ -31,6 +31,9 @@ import { Figure, shown } from './Figure';
 
 type CircleRow = Overview['circles'][number];
 
+/** A society's month runs to six figures, where parts of a page say nothing. */
+const brief = (value: number) => plainNumber(value >= 1000 ? Math.round(value) : value);
+
 function useFigures() {
   const { t } = useText();
   const { gradingMode } = useDirectory().facility;
@@ -49,7 +52,7 @@ function useFigures() {
     .map((name) => ({
       name,
       title: t(`statistics.${name}`),
-      of: (figures: OverviewFigures) => shown(figures[name], name === 'attendanceRate' ? percent : plainNumber),
+      of: (figures: OverviewFigures) => shown(figures[name], name === 'attendanceRate' ? percent : brief),
     }));
 }
 

@@ -35,27 +35,66 @@ interface Props {
   students: StudentFile[];
 }
 
-function Behind({ circle, students, behind }: Props & Pick<Statistics, 'behind'>) {
+interface BehindProps extends Props {
+  behind: Statistics['behind'];
+  part: 'behind' | 'behindInReview';
+}
+
+function Behind({ circle, students, behind, part }: BehindProps) {
   const { t } = useText();
   const words = useRecordText();
   const about = circleGender(circle, useDirectory().facility, students);
+  if (!seesStudents(circle.access)) return null;
   // Figures kept from earlier may name a student who has since left.
   const rows = behind.flatMap(({ studentId, shortfallPages }) => {
     const student = students.find(({ id }) => id === studentId);
     if (!student) return [];
-    const detail = t('statistics.shortBy', { amount: words.pages(shortfallPages, student.course) });
+    const amount = part === 'behind' ? words.inUnit(shortfallPages, student.course) : words.reviewPages(shortfallPages);
     return (
-      <Row key={studentId} title={student.name} detail={detail} onPress={() => router.push(`/student/${studentId}`)} />
+      <Row
+        key={studentId}
+        title={student.name}
+        detail={t('statistics.shortBy', { amount })}
+        onPress={() => router.push(`/student/${studentId}`)}
+      />
     );
   });
   return (
-    <Section title={t('statistics.behind', { about })}>
+    <Section title={t(`statistics.${part}`, { about })}>
       {rows.length > 0 ? (
         <RowGroup>{rows}</RowGroup>
       ) : (
-        <Notice tone="good" text={t('statistics.noneBehind', { about })} />
+        <Notice
+          tone="good"
+          text={t(part === 'behind' ? 'statistics.noneBehind' : 'statistics.noneBehindInReview', { about })}
+        />
       )}
     </Section>
+  );
+}
+
+function ReviewFigures({ figures, ...roster }: Props & { figures: Statistics }) {
+  const { t } = useText();
+  const words = useRecordText();
+  const { gradingMode } = useDirectory().facility;
+  const { plannedReviewPages, reviewedPages, averageReviewGrade, behindInReview } = figures;
+  const [isPlanned, isGraded] = [plannedReviewPages > 0, typeof averageReviewGrade === 'number'];
+  if (!isPlanned && !isGraded) return null;
+  return (
+    <>
+      <Section title={t('statistics.review')}>
+        <RowGroup>
+          {isPlanned && showsQuantity(gradingMode) && (
+            <Row title={t('statistics.reviewPlanned')} value={words.reviewPages(plannedReviewPages)} />
+          )}
+          <Row title={t('statistics.reviewPassed')} value={words.reviewPages(reviewedPages)} />
+          {showsQuality(gradingMode) && (
+            <Row title={t('statistics.reviewGrade')} value={shown(averageReviewGrade, plainNumber)} />
+          )}
+        </RowGroup>
+      </Section>
+      {isPlanned && <Behind {...roster} behind={behindInReview} part="behindInReview" />}
+    </>
   );
 }
 
@@ -78,12 +117,13 @@ function Figures({ figures, ...roster }: Props & { figures: Statistics }) {
         </Inline>
       </Card>
       {!recorded && <Vacancy icon="bar-chart-2" text={t('statistics.empty')} />}
-      {recorded && showsQuantity(gradingMode) && (
+      {figures.plannedPages + figures.achievedPages > 0 && showsQuantity(gradingMode) && (
         <Section title={t('statistics.quantity')}>
           <PlanChart figures={figures} />
         </Section>
       )}
-      {recorded && seesStudents(roster.circle.access) && <Behind {...roster} behind={behind} />}
+      {recorded && <Behind {...roster} behind={behind} part="behind" />}
+      <ReviewFigures {...roster} figures={figures} />
     </>
   );
 }

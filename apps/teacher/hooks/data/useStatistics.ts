@@ -21,7 +21,7 @@ const RETRY_MS = 5000;
 /** The server's figures or, while it cannot be reached, the last ones that this phone saw of the same days. */
 export function useStatistics(circleId: string, days: Window, to: Day) {
   const { store, clock, send } = useAccount();
-  const waiting = useUnsent().filter((entry) => isUnsynced(entry) && entry.student.circleId === circleId);
+  const waiting = useUnsent().filter((entry) => isUnsynced(entry) && entry.circleId === circleId);
 
   async function read() {
     const key = `statistics ${circleId} ${days}`;
@@ -45,6 +45,8 @@ export function useStatistics(circleId: string, days: Window, to: Day) {
     enabled: useIsFocused(),
     refetchInterval: ({ state }) => state.data?.stale === true && RETRY_MS,
   });
-  const missing = waiting.filter(({ date }) => data && date >= data.figures.from && date <= data.figures.to);
+  const missing = waiting.filter(
+    ({ change: { date } }) => data && date >= data.figures.from && date <= data.figures.to,
+  );
   return { reading: error ? undefined : data, error, retry: () => void refetch(), unsynced: countSaves(missing) };
 }

@@ -34,4 +34,10 @@ export const statistics = {
   lessonsNotRecorded: 'دروس لم تُرصد',
   xlsx: 'ملف Excel',
   csv: 'ملف CSV',
+  review: 'المراجعة',
+  reviewPlanned: 'المقرر',
+  reviewPassed: 'المجتاز',
+  reviewGrade: 'درجة المراجعة',
+  behindInReview: '<المتأخرون|المتأخرات> في المراجعة',
+  noneBehindInReview: 'لا <متأخرين|متأخرات> في المراجعة.',
 };

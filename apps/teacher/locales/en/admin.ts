@@ -60,7 +60,7 @@ export const admin = {
   refresh: 'Refresh',
   reorderTitle: 'Change the order of the levels?',
   unfollowText:
-    'The levels will no longer follow the mushaf: a start position will not place a student, and verses will count ten to a page.',
+    'The levels will no longer follow the mushaf: positions become sums of pages, a start will not place a student, and verses will count ten to a page.',
   reorderText:
     'Students stay on their level, but the level that each is promoted to may change, and so may who has completed.',
   changeLevelTitle: 'Change this level?',
@@ -78,4 +78,14 @@ export const admin = {
   addAssistant: 'Add an assistant',
   assistantHint: 'Takes attendance and recitation, with no end date.',
   openToMen: 'Male admins see the students of a circle outside a women-only branch.',
+  primer: 'Primer',
+  primerLine: 'A book such as the Qaida, Nooraniyah or Iqra, counted in its own pages',
+  defaultPathHint: 'New students start on this path, unless they are given their own.',
+  listedPath: 'Juz {juz} first',
+  recountTitle: 'Count progress another way?',
+  followText:
+    "Each student's position will be what they have memorised of their level's ayahs, and no longer a sum of pages.",
+  reviewGradePages: 'Pages that a review is graded on',
+  reviewGradePagesHint:
+    'In a longer review, slips count in proportion: at 5, four mistakes in 10 pages cost as much as two.',
 };

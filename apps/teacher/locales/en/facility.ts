@@ -24,4 +24,9 @@ export const facility = {
   quantityLine: 'Shows how much of the plan was recited.',
   qualityLine: 'Shows a grade out of 10, from mistakes and hesitations.',
   bothLine: 'Shows the share of the plan, and a grade out of 10.',
+  fromNas: 'From An-Nas',
+  fromFatihah: 'From Al-Fatihah',
+  lastJuzFirst: 'Juz 30, then from Al-Baqarah',
+  lastThreeFirst: 'Juz 30, 29 and 28, then from Al-Baqarah',
+  juzByJuz: 'Juz by juz from 30 down',
 };

@@ -25,4 +25,5 @@ export const home = {
   findStudent: 'Find a student',
   searchHint: 'Type any part of a name, in any spelling.',
   nobodyFound: 'No student has that name. Try fewer letters.',
+  cancelled: 'Lesson cancelled',
 };

@@ -30,4 +30,10 @@ export const statistics = {
   lessonsNotRecorded: 'Lessons not recorded',
   xlsx: 'Excel',
   csv: 'CSV',
+  review: 'Review',
+  reviewPlanned: 'Planned',
+  reviewPassed: 'Passed',
+  reviewGrade: 'Review grade',
+  behindInReview: 'Behind in review',
+  noneBehindInReview: 'No one is behind in review.',
 };

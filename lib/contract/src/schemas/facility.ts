@@ -96,7 +96,8 @@ export const circleDay = z
     students: z.int(),
     marked: z.int(),
     attending: z.int(),
-    heard: z.int(),
+    heard: z.int().describe('In a lesson or a review'),
+    cancelled: z.boolean(),
   })
   .meta({ id: 'CircleDay' });
 export type CircleDay = z.infer<typeof circleDay>;

@@ -4,15 +4,21 @@ import { day, id, says, teachersDay } from './fields';
 
 export const statisticsQuery = z.object({ days: z.enum(['7', '30']).default('7'), to: day.optional() });
 
+const behind = z
+  .array(z.object({ studentId: id, name: z.string(), shortfallPages: z.number() }))
+  .describe('Furthest behind first; empty for a caller who sees only the totals');
+
 export const statistics = z
   .object({
     attendanceRate: z.number().nullable(),
     averageGrade: z.number().nullable(),
     plannedPages: z.number(),
     achievedPages: z.number(),
-    behind: z
-      .array(z.object({ studentId: id, name: z.string(), shortfallPages: z.number() }))
-      .describe('Furthest behind first; empty for a caller who sees only the totals'),
+    behind,
+    plannedReviewPages: z.number(),
+    reviewedPages: z.number().describe('Of the reviews that were passed'),
+    averageReviewGrade: z.number().nullable(),
+    behindInReview: behind,
     from: day,
     to: day,
     daily: z.array(z.object({ date: day, plannedPages: z.number(), achievedPages: z.number() })),
@@ -34,7 +40,9 @@ const overviewFigures = z.object({
   achievedPages: z.number(),
   reviewedPages: z.number(),
   studentsBehind: z.int(),
-  lessonsNotRecorded: z.int().describe('Meeting days before `today` on which nobody was marked or heard'),
+  lessonsNotRecorded: z
+    .int()
+    .describe('Meeting days before `today` that were not cancelled, and on which nobody was marked or heard'),
 });
 export type OverviewFigures = z.infer<typeof overviewFigures>;
 
