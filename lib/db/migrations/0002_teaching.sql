@@ -16,7 +16,9 @@ UPDATE "students" s SET "version" = c."version", "joined_version" = c."version",
 	"settled_before" = (s."baselines" -> 0 ->> 'before')::date, "recent_before" = (s."baselines" -> 1 ->> 'before')::date
 FROM "circles" c WHERE c."id" = s."circle_id";--> statement-breakpoint
 ALTER TABLE "students" DROP COLUMN "baselines";--> statement-breakpoint
-ALTER TABLE "student_days" ADD COLUMN "cleared_mark" jsonb, ADD COLUMN "reviews" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "student_days" ADD COLUMN "cleared_mark" jsonb, ADD COLUMN "reviews" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	ADD COLUMN "proposed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "student_days_proposed" ON "student_days" USING btree ("student_id","date") WHERE proposed;--> statement-breakpoint
 ALTER TABLE "adjustments" ADD COLUMN "place" integer, ADD COLUMN "entry" jsonb;--> statement-breakpoint
 UPDATE "adjustments" a SET "place" = n."place", "entry" = jsonb_build_object(
 	'id', a."id", 'date', a."date", 'kind', a."kind", 'pages', a."units"::float8 / 300, 'restart', a."restart",

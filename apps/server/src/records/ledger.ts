@@ -64,8 +64,8 @@ const READ = `
     (select json_agg(s) from unnest($2::uuid[], $3::date[]) as k (id, lesson), lateral (
       select s.facility_id = $1 as "isOurs", ${PROFILE_JSON} as profile, ${BASELINE_DATES},
         s.left_circle_id as "leftCircleId", s.left_at as "leftAt",
-        k.lesson is not null and exists (select from student_days where facility_id = $1 and student_id = s.id
-          and date > k.lesson and recitation -> 'proposed' = 'true') as "proposesLater"
+        k.lesson is not null and exists (select from student_days where student_id = s.id and date > k.lesson and proposed)
+          as "proposesLater"
       from students s where s.id = k.id offset 0) s where s."isOurs") as students,
     (select json_agg(d order by k.date) from unnest($4::uuid[], $5::date[]) as k (id, date), lateral (
       select d.student_id as "studentId", d.circle_id as "circleId", ${DAY_JSON} as day from student_days d

@@ -78,12 +78,15 @@ const WRITE_DAYS = `
     update circles set version = $2, author_ids = array(
       select unnest(author_ids || $4::uuid[]) union select unnest(author_ids) from circles where id = any($5::uuid[]))
     where id = any($3::uuid[]))
-  insert into student_days (facility_id, student_id, date, circle_id, mark, cleared_mark, recitation, reviews, version)
-  select $1, "studentId", date, "circleId", mark, "clearedMark", recitation, reviews, $2
+  insert into student_days
+    (facility_id, student_id, date, circle_id, mark, cleared_mark, recitation, reviews, proposed, version)
+  select $1, "studentId", date, "circleId", mark, "clearedMark", recitation, reviews,
+    coalesce(recitation -> 'proposed' = 'true', false), $2
   from jsonb_to_recordset($6::text::jsonb) as day ("studentId" uuid, date date, "circleId" uuid, mark jsonb,
     "clearedMark" jsonb, recitation jsonb, reviews jsonb)
   on conflict (facility_id, student_id, date) do update set mark = excluded.mark, cleared_mark = excluded.cleared_mark,
-    recitation = excluded.recitation, reviews = excluded.reviews, version = excluded.version`;
+    recitation = excluded.recitation, reviews = excluded.reviews, proposed = excluded.proposed,
+    version = excluded.version`;
 
 /** Leave that was given ahead goes along with a student who moves. */
 const MOVE = `

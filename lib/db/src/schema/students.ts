@@ -11,6 +11,7 @@ import type {
   Review,
   ReviewPlan,
 } from '@tasmee/rules';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -95,11 +96,16 @@ export const studentDays = pgTable(
     clearedMark: jsonb('cleared_mark').$type<Mark>(),
     recitation: jsonb('recitation').$type<Recitation>(),
     reviews: jsonb('reviews').$type<Review[]>().notNull().default([]),
+    /** The recitation's own, for its index: an earlier lesson asks whether any such follows it. */
+    proposed: boolean('proposed').notNull().default(false),
     version: version(),
   },
   (table) => [
     primaryKey({ columns: [table.facilityId, table.studentId, table.date] }),
     index('student_days_by_circle').on(table.facilityId, table.circleId, table.date),
+    index('student_days_proposed')
+      .on(table.studentId, table.date)
+      .where(sql`proposed`),
   ],
 );
 
