@@ -12,7 +12,7 @@ export { Icon, type IconName } from './Icon';
 export { Column, Inline } from './Layout';
 export { List } from './List';
 export { FailureNotice, Notice, Vacancy, Waiting } from './Notice';
-export { goBack, Page, useIsWide, type PageProps } from './Page';
+export { goBack, Page, useIsWide } from './Page';
 export { Box } from './plain';
 export { Press } from './Press';
 export { Rail } from './Rail';

@@ -8,12 +8,6 @@ import { PAGES, QuranText } from '@/services/quran/text';
 import { act, openAppAs, press, router, screen, seedCircle, server } from '@/testing/screens';
 import { JuzMap, RecitingPage, WeakWords } from '.';
 
-// Node has no app bundle to read assets from.
-jest.mock('@/services/quran/assets', () => ({
-  loadQuranFont: async () => {},
-  readQuranAsset: () => require('node:fs/promises').readFile(`${__dirname}/../../assets/quran/pages.txt`, 'utf8'),
-}));
-
 const text = new QuranText(readFileSync(`${__dirname}/../../assets/quran/pages.txt`, 'utf8'));
 const at = (surah, ayah) => ({ surah, ayah });
 const wordAt = (surah, ayah, word) => text.wordsOf({ surah, ayah })[word - 1].text;

@@ -35,6 +35,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// Node has no app bundle to read assets from.
+jest.mock('@/services/quran/assets', () => ({
+  loadQuranFont: async () => {},
+  readQuranAsset: () => require('node:fs/promises').readFile(`${__dirname}/../../assets/quran/pages.txt`, 'utf8'),
+}));
+
 jest.mock('expo-network', () => {
   const state = { type: 'WIFI', isConnected: true, isInternetReachable: true };
   return {
