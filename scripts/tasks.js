@@ -15,7 +15,8 @@ const tests = {
   embedded: (exec) => exec(vitest('embedded')),
   postgres: (exec) => exec(vitest('postgres')),
   sync: (exec) => exec(vitest('sync')),
-  native: (exec) => exec(['npm', 'run', 'export:native'], { cwd: app }),
+  native: (exec) =>
+    exec(['node', '--test', 'scripts/native.test.js']).then(() => exec(['npm', 'run', 'export:native'], { cwd: app })),
   rules: (exec) => exec(vitest('rules')),
 };
 

@@ -1,7 +1,7 @@
 import type { Day } from './days';
 import type { Slips } from './grades';
 import { indexOfAyah, isSameAyah, type Ayah } from './mushaf/ayahs';
-import table from './mushaf/table.generated.json';
+import table from './mushaf/table.generated.json' with { type: 'json' };
 
 /** In the order that taps on one word go through. */
 export const MARK_KINDS = ['mistake', 'hesitation', 'tajweed'] as const;

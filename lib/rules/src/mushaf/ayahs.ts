@@ -1,5 +1,5 @@
 import { UNITS_PER_PAGE } from '../amounts';
-import table from './table.generated.json';
+import table from './table.generated.json' with { type: 'json' };
 
 export interface Ayah {
   surah: number;

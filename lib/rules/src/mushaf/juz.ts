@@ -12,7 +12,7 @@ import {
   type Passage,
   type Span,
 } from './ayahs';
-import table from './table.generated.json';
+import table from './table.generated.json' with { type: 'json' };
 
 const spansFrom = (starts: number[]) => starts.map((first, index): Span => [first, starts[index + 1] ?? AYAH_COUNT]);
 

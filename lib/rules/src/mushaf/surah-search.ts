@@ -1,5 +1,5 @@
 import { looseText } from '../typed-text';
-import names from './surah-names.json';
+import names from './surah-names.json' with { type: 'json' };
 
 const WORD_SURAH = /^\s*(?:s(?:u|oo|ou)ra(?:h|te?)?|q\.?s|سور[ةه])[\s.:]+/i;
 const ARTICLE = /^(?:a(?:[lnrtdzs]|sh|dh)[- ]|ال)/i;

@@ -1,6 +1,6 @@
 import { LOCALES, type Locale } from '../languages';
 import { pageOf, type Passage } from './ayahs';
-import names from './surah-names.json';
+import names from './surah-names.json' with { type: 'json' };
 
 export { findSurah, surahsMatching } from './surah-search';
 
