@@ -24,14 +24,14 @@ export interface Journal {
 
 async function* everyRow(tx: Session): AsyncGenerator<Batch> {
   for (const { name, key, columns } of SHAPES) {
-    const entry = `jsonb_build_object('key', ${objectOf(key, 't')}, 'row', ${objectOf(columns, 't')})`;
+    const entry = `json_build_object('key', ${objectOf(key, 't')}, 'row', ${objectOf(columns, 't')})`;
     yield* readSelect(tx, name, `select ${entry}::text as json from ${quote(name)} t`);
   }
 }
 
 const changedRows = (tx: Session, { name, key, columns }: Shape, after: number) =>
   tx.query<{ json: string; deleted: boolean }>(
-    `select jsonb_build_object('key', m.key, 'row', found.row)::text as json, found.row is null as deleted
+    `select json_build_object('key', m.key, 'row', found.row)::text as json, found.row is null as deleted
      from (select distinct key from journal_marks where name = $1 and position > $2) m
      cross join jsonb_populate_record(null::${quote(name)}, m.key) k
      left join lateral (select ${objectOf(columns, 't')} as row from ${quote(name)} t

@@ -4,6 +4,6 @@ import { quote } from '../backup/rows';
 export const listOf = (columns: string[], row?: string) =>
   columns.map((column) => (row ? `${row}.${quote(column)}` : quote(column))).join(', ');
 
-/** Those columns of `row`, as one jsonb object. */
+/** Those columns of `row`, as one JSON object. It is several times quicker than `json_build_object`. */
 export const objectOf = (columns: string[], row: string) =>
-  `jsonb_build_object(${columns.map((column) => `'${column}', ${row}.${quote(column)}`).join(', ')})`;
+  `(select row_to_json(picked) from (select ${listOf(columns, row)}) picked)`;
