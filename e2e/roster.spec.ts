@@ -73,6 +73,20 @@ test('a file is previewed with what was not read, completed, and stored once tho
   ]);
 });
 
+test('the preview says in words what a student comes with', async ({ page, server }) => {
+  const seeded = await seedCircle(server, { students: [], levels: [], circle: { audience: 'male' } });
+  await seeded.api('POST', '/levels/juz', { direction: 'backward' });
+  await openCircle(page, seeded);
+  await button(page, 'Add many students').tap();
+  await page.getByRole('textbox').last().fill('Name;Start;Memorised\nBilal;Al-Baqarah;Juz 30, Ya-Sin');
+  await button(page, 'Preview').tap();
+  await expect(button(page, /^Bilal/)).toContainText(/Has memorised .*juz 30.*Ya-Sin.*Juz 30, then from Al-Baqarah/);
+  await button(page, 'Add 1 student').tap();
+  await expect(page.getByText('1 student added')).toBeVisible();
+  const [bilal] = await seeded.api('GET', `/circles/${seeded.circle.id}/students`);
+  expect(bilal).toMatchObject({ levelName: 'Juz 1', juzOrder: [30], nextPortion: { from: { surah: 2, ayah: 1 } } });
+});
+
 test('the register downloads with what was just recorded, and a refusal says why', async ({ page, server }) => {
   const seeded = await seedCircle(server);
   await openCircle(page, seeded);

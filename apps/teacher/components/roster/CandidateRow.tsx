@@ -1,12 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { useDirectory } from '@/contexts/SessionContext';
-import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import { Column, Notice, RoundButton, Row } from '../kit';
 import type { Candidate } from './useEnrolment';
-
-/** Where a student starts unless the list or the teacher says otherwise. */
-const USUAL_START = { surah: 114, ayah: 1 };
+import { usePlaceWords } from './usePlaceWords';
 
 export function CandidateRow({
   student,
@@ -18,16 +14,16 @@ export function CandidateRow({
   onToggle: () => void;
 }) {
   const { t, format } = useText();
-  const words = useRecordText();
-  const { levels } = useDirectory();
+  const place = usePlaceWords(student);
   const { name, gender, planType, dailyAmount, leftOut } = student;
   const detail = [
     format.line(
       gender && t(`common.${gender}`),
-      levels.find(({ id }) => id === student.levelId)?.name,
+      place?.level,
       planType && !!dailyAmount && t('units.perDay', { amount: format.amount(planType, dailyAmount) }),
-      words.ayah(student.start ?? USUAL_START),
+      place?.start,
     ),
+    place?.learning,
     format.line(student.parentName, student.parentContact),
   ];
   const warning = student.lacksUnit ? t('roster.needsUnit', { amount: dailyAmount, about: gender }) : student.warning;

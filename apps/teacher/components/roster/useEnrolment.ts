@@ -1,12 +1,19 @@
 import type { Circle, ListedStudent, RosterResult } from '@tasmee/contract';
-import { lacksUnit, parseNumber, withListDefaults, type Ayah } from '@tasmee/rules';
+import {
+  defaultStudentGender,
+  lacksUnit,
+  parseNumber,
+  withListDefaults,
+  type Ayah,
+  type PlanType,
+} from '@tasmee/rules';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useEnrolMany } from '@/hooks/data/useRoster';
 import { useToday } from '@/hooks/data/useToday';
 import { useForm } from '@/hooks/useForm';
-import { newStudentValues } from '../student/studentValues';
+import { curriculumOf } from '@/services/records/judging';
 
 export type Candidate = ListedStudent & { leftOut: boolean; lacksUnit: boolean; warning?: string };
 
@@ -21,8 +28,12 @@ export function useEnrolment(circle: Circle, list: RosterResult, onDone: (added:
   // By its id, a row that is sent again replaces what an earlier try stored.
   const [ids] = useState(() => list.students.map(() => randomUUID()));
   const enrol = useEnrolMany(circle.id);
-  const { gender, levelId, planType, dailyAmount } = newStudentValues(circle, directory);
-  const initial = { gender, levelId, planType, dailyAmount };
+  const initial = {
+    gender: defaultStudentGender(directory.facility.type, circle.audience),
+    levelId: directory.levels[0]?.id ?? null,
+    planType: 'pages' as PlanType,
+    dailyAmount: '1',
+  };
 
   function candidatesWith(values: typeof initial): Candidate[] {
     const defaults = {
@@ -31,11 +42,14 @@ export function useEnrolment(circle: Circle, list: RosterResult, onDone: (added:
       planType: values.planType,
       dailyAmount: parseNumber(values.dailyAmount) ?? undefined,
     };
-    const syllabus = { levels: directory.levels, levelsFollow: directory.facility.levelsFollow };
     const warnings = new Map(list.warnings?.map(({ row, message }) => [row, message]));
     return list.students.map((listed, index) => {
       const { row } = listed;
-      const student = withListDefaults({ ...listed, start: starts[row] ?? listed.start }, defaults, syllabus);
+      const student = withListDefaults(
+        { ...listed, start: starts[row] ?? listed.start },
+        defaults,
+        curriculumOf(directory),
+      );
       const warning = starts[row] ? undefined : warnings.get(row);
       return { ...student, id: ids[index], leftOut: !!leftOut[row], lacksUnit: lacksUnit(listed, student), warning };
     });
