@@ -22,6 +22,7 @@ module.exports = {
     // routes → components → hooks → services
     forbid('nothing-imports-a-route', '^apps/teacher/(?!app/)', app('app')),
     forbid('hooks-know-no-component', app('hooks', 'contexts'), app('components')),
+    forbid('screens-call-no-api', app('app', 'components'), `${app('services/api')}(?!address)|/useServer\\.ts$`),
     forbid('services-know-no-screen', app('services'), app('components', 'hooks', 'contexts')),
     forbid(
       'services-know-no-react',
@@ -30,6 +31,12 @@ module.exports = {
     ),
 
     forbid('product-imports-no-test-code', '^(apps|lib)/', `^(apps|lib)/.*(${TESTS})`),
+    {
+      name: 'no-import-cycle',
+      severity: 'error',
+      from: { path: '^(apps|lib)/' },
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    },
     // An alias that stopped resolving would silently switch the rules above off.
     {
       name: 'own-imports-resolve',

@@ -24,6 +24,7 @@ const linters = {
   eslint: (exec) => exec(['eslint', '--max-warnings=0', '--cache', `--cache-location=${cache('eslint/')}`]),
   prettier: (exec) => exec(['prettier', '--check', '--cache', '--log-level=warn', '.']),
   imports: (exec) => exec(['depcruise', 'apps', 'lib']),
+  generated: (exec) => exec(['node', 'scripts/check-generated.js']),
   unused: (exec) => exec(['knip', '--no-progress']),
 };
 

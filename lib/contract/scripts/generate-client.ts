@@ -7,7 +7,7 @@ const inApp = (file: string) => fileURLToPath(new URL(`../../../apps/teacher/ser
 await generate({
   input: { target: JSON.parse(JSON.stringify(describeApi())) as Record<string, unknown> },
   output: {
-    target: inApp('client.generated.ts'),
+    target: inApp(process.argv[2] ?? 'client.generated.ts'),
     client: 'axios-functions',
     override: { mutator: { path: inApp('request.ts'), name: 'request' }, enumGenerationType: 'union' },
   },
