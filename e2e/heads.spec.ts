@@ -141,11 +141,23 @@ test("an admin's forms undo nobody's work, survive a lost reply, and warn first"
   ]);
 });
 
-test('resizing a juz warns that they all become ordinary levels', async ({ page, server }) => {
+test('levels get a primer, the juz and a default path, and resizing a juz warns first', async ({ page, server }) => {
   const { teacher, api } = await seedCircle(server, { levels: [], students: [] });
-  await api('POST', '/levels/juz', { direction: 'backward' });
   await signIn(page, teacher);
   await page.goto('/app/levels');
+  await tap(page, 'Add level');
+  await input(page, 'Level name').fill('Qaida');
+  await input(page, 'Size in pages').fill('32');
+  await page.getByRole('switch', { name: 'Primer' }).click();
+  await tap(page, 'Save');
+  await tap(page, 'The 30 juz, from An-Nas');
+  await pick(page, 'Levels follow the mushaf', 'Juz 30, then from Al-Baqarah');
+  await tap(page, /^Grading/);
+  await input(page, 'Pages that a review is graded on').fill('10');
+  await tap(page, 'Save');
+  await expect.poll(() => api('GET', '/facility')).toMatchObject({ juzOrder: [30], reviewGradePages: 10 });
+  await expect(button(page, /^Qaida/)).toContainText('32 pages · Primer');
+
   await tap(page, /^Juz 30/);
   await input(page, 'Size in pages').fill('20');
   await tap(page, 'Save');

@@ -81,3 +81,13 @@ for (const gradingMode of ['quantity', 'quality']) {
     await expect(text(page, 'Achieved')).toBeVisible({ visible: gradingMode === 'quantity' });
   });
 }
+
+test('review stands apart from the new lesson, and a lines plan is behind in lines', async ({ page, server }) => {
+  const students = [{ name: 'Ahmad', planType: 'lines', dailyAmount: 5 }];
+  const { teacher, api, ...seeded } = await seedCircle(server, { students });
+  const review = { pages: 4, mistakes: 1, hesitations: 0, plannedReviewPages: 10, editedAt: new Date().toISOString() };
+  await api('PUT', `/students/${seeded.students[0].id}/reviews/${day(-1)}/older`, review);
+  await openStatistics(page, teacher);
+  await expect(button(page, /behind$/)).toHaveText([/^Ahmad5 lines/, /^Ahmad6 pages/]);
+  await sees(page, /Planned10 pages.*Passed4 pages.*Review grade9/);
+});
