@@ -17,16 +17,12 @@ import {
   test,
   text,
 } from './support';
+import { colleagueIn, pick } from './support/staff';
 
 const openSetting = async (page: Page, name: string | RegExp) => {
   await page.goto('/app/settings');
   await tap(page, name);
 };
-
-async function pick(page: Page, field: string, option: string | RegExp) {
-  await tap(page, new RegExp(`^${field}:`));
-  await choose(page, option);
-}
 
 async function createFacility(page: Page, type: RegExp) {
   await choose(page, 'Create');
@@ -44,12 +40,6 @@ async function enrolAndHear(page: Page) {
   await tap(page, 'Save');
   await recite(page, 'Ahmad', '1');
   await expect(row(page, 'Ahmad')).toContainText('Heard · 10/10');
-}
-
-async function colleagueIn(server, facility, fields) {
-  const colleague = await seedTeacher(server, fields);
-  await colleague.api('POST', '/facilities/join', { inviteCode: facility.inviteCode });
-  return colleague;
 }
 
 test('a centre hides branches, from its creation to a saved recitation', async ({ page, server }) => {

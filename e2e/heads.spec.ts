@@ -9,25 +9,15 @@ import {
   seedCircle,
   seedMark,
   seedRecitation,
-  seedTeacher,
   sees,
   signIn,
   tap,
   test,
   text,
 } from './support';
+import { colleagueIn, pick } from './support/staff';
 
 const daily = { weekdays: [0, 1, 2, 3, 4, 5, 6], remote: false };
-const pick = async (page, field, option) => {
-  await tap(page, new RegExp(`^${field}:`));
-  await choose(page, option);
-};
-
-async function colleagueIn(server, { inviteCode }, fields) {
-  const colleague = await seedTeacher(server, fields);
-  await colleague.api('POST', '/facilities/join', { inviteCode });
-  return colleague;
-}
 
 test("a supervisor runs the women's branch, whose totals alone reach a male admin", async ({
   page,
