@@ -28,3 +28,10 @@ export function isDailyAmount(planType: PlanType, amount: number): boolean {
   const { min, max } = DAILY_AMOUNT_RANGE[planType];
   return amount >= min && amount <= max && (planType === 'pages' || Number.isInteger(amount));
 }
+
+/** The same daily amount in another unit, as near as a plan allows. */
+export function convertDailyAmount(amount: number, from: PlanType, to: PlanType): number {
+  const exact = pagesToAmount(to, amountToPages(from, amount));
+  const { min, max } = DAILY_AMOUNT_RANGE[to];
+  return Math.min(max, Math.max(min, to === 'pages' ? exact : Math.round(exact)));
+}

@@ -1,8 +1,8 @@
 import { UNITS_PER_PAGE } from './amounts';
 import { dayNumber, type Day } from './days';
 import { LIMITS } from './limits';
-import { intersection, unitsOfSet } from './mushaf/ayah-sets';
-import { PAGE_COUNT, pageOf, pageSpan } from './mushaf/ayahs';
+import { holdsIndex, intersection, unitsOfSet } from './mushaf/ayah-sets';
+import { indexOfAyah, PAGE_COUNT, pageOf, pageSpan, passageOfSpan, type Passage } from './mushaf/ayahs';
 import { HEARD_DAYS_KEPT, type Tally } from './tally';
 
 export interface MappedPage {
@@ -29,4 +29,11 @@ export function pageMap({ memorised, heard, weakPlaces }: Tally, today: Day): Ma
     if (age <= MAP_DAYS) for (const page of pages.slice(first - 1, last)) page.daysSinceHeard = age;
   }
   return pages;
+}
+
+/** A page as a review: the run of its memorised ayahs that holds a weak place, or else the first. Null with none. */
+export function reviewOfPage({ memorised, weakPlaces }: Tally, page: number): Passage | null {
+  const runs = intersection([pageSpan(page)], memorised);
+  const run = runs.find((span) => weakPlaces.some((place) => holdsIndex([span], indexOfAyah(place)))) ?? runs[0];
+  return run ? passageOfSpan(run) : null;
 }
