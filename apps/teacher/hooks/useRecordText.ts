@@ -15,18 +15,19 @@ import {
   type Ayah,
   type Direction,
   type Gender,
+  type GradingMode,
   type Measure,
   type Passage,
   type Portion,
   type StudentDay,
 } from '@tasmee/rules';
-import { use } from 'react';
+import { use, useMemo } from 'react';
 import { DirectoryContext } from '@/contexts/SessionContext';
 import { percent } from '@/services/i18n/format';
 import { gradeOf, isReview, pagesIn, type Part, type PartRecord } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import { spokenAmount } from '@/services/turn/amounts';
-import { useText } from './useText';
+import { useText, type Wording } from './useText';
 
 interface Learner {
   gender: Gender;
@@ -34,11 +35,7 @@ interface Learner {
 }
 
 /** Portions and results in words, showing only what the facility's grading mode shows. */
-export function useRecordText() {
-  const { t, format, locale } = useText();
-  // A teacher who has left the facility can still read their unsynced records.
-  const gradingMode = use(DirectoryContext)?.facility.gradingMode ?? 'both';
-
+export function recordTextFor({ t, format, locale }: Wording, gradingMode: GradingMode) {
   const range = (ayahs: Passage) => rangeLabel(ayahs, locale);
   const partName = (part: Part) => t(`recitation.${part}`);
   const band = (grade: number) => t(`recitation.band_${gradeBand(grade)}`);
@@ -132,4 +129,11 @@ export function useRecordText() {
       ];
     },
   };
+}
+
+export function useRecordText() {
+  const text = useText();
+  // A teacher who has left the facility can still read their unsynced records.
+  const gradingMode = use(DirectoryContext)?.facility.gradingMode ?? 'both';
+  return useMemo(() => recordTextFor(text, gradingMode), [text, gradingMode]);
 }
