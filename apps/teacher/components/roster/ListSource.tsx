@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Circle, RosterResult } from '@tasmee/contract';
 import { LIMITS, type Gender } from '@tasmee/rules';
+import { useListPreview } from '@/hooks/data/useRoster';
 import { useText } from '@/hooks/useText';
-import { previewClassList } from '@/services/api/files';
 import { pickFile } from '@/services/device/files';
 import { copiedText } from '@/services/device/share';
 import { Refused } from '@/services/failures';
@@ -19,6 +19,7 @@ interface Props {
 export function ListSource({ circle, about, names, onNames, onRead }: Props) {
   const { t, problem } = useText();
   const leaving = useLeaving();
+  const preview = useListPreview(circle.id);
   const refused = (message: string) => new Refused({ code: 'invalid', message }, 400);
 
   const sources = {
@@ -39,7 +40,7 @@ export function ListSource({ circle, about, names, onNames, onRead }: Props) {
   const reading = useMutation({
     async mutationFn(source: keyof typeof sources) {
       const list = await sources[source]();
-      if (list !== null) onRead(await previewClassList(circle.id, list));
+      if (list !== null) onRead(await preview.mutateAsync(list));
     },
   });
   const readsFrom = (source: keyof typeof sources) => ({

@@ -1,6 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import type { Circle } from '@tasmee/contract';
-import { fetchRegister, type RegisterQuery } from '@/services/api/files';
+import { fetchRegister, previewClassList, type RegisterQuery } from '@/services/api/files';
 import { useServerWrite, type Api } from './useServer';
+
+/** What a file or pasted text holds. Nothing is stored. */
+export const useListPreview = (circleId: string) =>
+  useMutation({ mutationFn: (list: ArrayBuffer | string) => previewClassList(circleId, list) });
 
 export const useEnrolMany = (circleId: string) =>
   useServerWrite((api, body: Parameters<Api['enrolMany']>[1]) => api.enrolMany(circleId, body));
