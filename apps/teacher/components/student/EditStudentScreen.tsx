@@ -1,67 +1,109 @@
 import type { Circle } from '@tasmee/contract';
-import { managesStudents, mayEnrol } from '@tasmee/rules';
+import { parseNumber, passagesOf } from '@tasmee/rules';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useDirectory } from '@/contexts/SessionContext';
-import { useToday } from '@/hooks/data/useToday';
-import { useServerForm } from '@/hooks/useServerForm';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useCircle } from '@/hooks/data/useStudents';
+import { useFixing } from '@/hooks/data/useSync';
+import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
+import { NO_TICKS, placeAgain } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
-import { Button, confirm, goBack, LeaveGuard, Page, Select, Submit, useLeaving } from '../kit';
+import { Button, confirm, LeaveGuard, Page, Select, Submit, useLeaving } from '../kit';
 import { WithStudent } from '../shell/Subjects';
-import { useServerAction } from '../shell/useServerAction';
-import { IdentityFields, LevelFields, ParentFields, PlanFields } from './StudentFields';
-import { changesBetween, valuesOfStudent } from './studentValues';
+import { pagesAreMeant, PlaceFields } from './PlaceFields';
+import { IdentityFields, ParentFields, PlanFields } from './StudentFields';
+import {
+  countsPages,
+  detailsOf,
+  planOf,
+  studentSchema,
+  valuesOfDetails,
+  valuesOfStudent,
+  wishOf,
+  type StudentValues,
+} from './studentValues';
+import { useHomes } from './useHomes';
+import { useStudentAction, useStudentSave, useTrial } from './useStudentSave';
 
 function StudentEditor({ circle, student }: { circle: Circle; student: StudentFile }) {
-  const { t } = useText();
-  const { circles } = useDirectory();
-  const date = useToday();
-  const leaving = useLeaving();
-  const [initial] = useState(valuesOfStudent(student));
+  const text = useText();
+  const { t } = text;
   const { id, name, gender: about } = student;
+  const trial = useTrial();
+  const leaving = useLeaving();
+  const { changes: refused, fixes } = useFixing();
+  const save = useStudentSave(id, { fixes });
+  const archive = useStudentAction(id);
+  const [initial] = useState(() => valuesOfStudent(student));
 
-  const form = useServerForm({
+  // A level that was not touched is not sent, as another phone may have promoted the student meanwhile.
+  const newLevel = ({ levelId }: StudentValues) => (levelId === initial.levelId ? null : levelId);
+  const asksPages = (values: StudentValues) =>
+    newLevel(values) !== null && countsPages(values.levelId, student.course.curriculum);
+  const asked = (values: StudentValues) => wishOf({ ...values, levelId: newLevel(values) }, asksPages(values));
+  const placed = (values: StudentValues) =>
+    placeAgain(student, { ...asked(values), reached: true }, values.ticks, { ...trial, plan: planOf(values) });
+
+  const form = useForm({
     initial,
-    toBody: (values) => ({ ...changesBetween(initial, values), date }),
-    schema: ({ updateStudentBody }) => updateStudentBody,
-    write: (api, body) => api.updateStudent(id, body),
-    afterPending: true,
-    onDone: () => leaving.leave(goBack),
+    toBody: (values) => ({
+      ...detailsOf(values),
+      ...asked(values),
+      positionPages: asksPages(values) ? parseNumber(values.positionPages) : undefined,
+      memorised: values.ticks === NO_TICKS ? undefined : passagesOf(placed(values).after.tally.memorised),
+    }),
+    schema: studentSchema,
+    update({ levelId, positionPages, start, direction, juzOrder, memorised, ...details }): Promise<void> {
+      const { move } = placed(form.values);
+      const { planType, dailyAmount } = planOf(form.values);
+      const plan = (details.planType ?? details.dailyAmount) !== undefined && { planType, dailyAmount };
+      return save(move && { type: 'move', ...move }, { type: 'edit', ...details, ...plan });
+    },
+    onDone: leaving.leave,
   });
-  // The pull that follows takes the student off the phone, and this screen with them, so it leaves before that.
-  const archive = useServerAction((api) =>
-    api.archiveStudent(id).then(() => leaving.leave(() => router.dismissTo(`/circle/${circle.id}`))),
-  );
+  const { values } = form;
 
-  async function askToArchive() {
-    const [title, text] = [t('student.archiveTitle', { name }), t('student.archiveText', { about })];
-    if (await confirm(title, text, t('student.archiveAction'), 'danger')) archive.mutate();
+  // Laid over the opening values, a refused edit counts as changed and is sent again.
+  const reopen = useEffectEvent(() => {
+    for (const change of refused) if (change.type === 'edit') form.set(valuesOfDetails(change));
+  });
+  useEffect(() => reopen(), []);
+
+  async function submit() {
+    if (asksPages(values) && !(await pagesAreMeant(text, values.positionPages, placed(values).after))) return;
+    const endsLinks = initial.parentContact !== '' && values.parentContact.trim() !== initial.parentContact;
+    if (endsLinks && !(await confirm(t('student.contactTitle'), t('student.contactText'), t('student.contactAction'))))
+      return;
+    await form.submit();
   }
 
-  const { circleId, gender, levelId } = form.values;
-  const homes = circles.filter(
-    ({ access, audience }) => managesStudents(access) && mayEnrol(audience, gender ?? about),
-  );
+  async function askToArchive() {
+    const [title, consequence] = [t('student.archiveTitle', { name }), t('student.archiveText', { about })];
+    if (!(await confirm(title, consequence, t('student.archiveAction'), 'danger'))) return;
+    // The save takes this screen's student away, so it leaves first.
+    leaving.leave(() => router.dismissTo(`/circle/${circle.id}`));
+    archive.mutate({ type: 'edit', status: 'archived' });
+  }
+
+  const homes = useHomes(values.gender ?? about);
+  const { audience } = useCircle(values.circleId) ?? circle;
   return (
-    <Page title={t('student.editTitle', { about })} subtitle={name} footer={<Submit form={form} />}>
+    <Page title={t('student.editTitle', { about })} subtitle={name} footer={<Submit form={{ ...form, submit }} />}>
       <LeaveGuard dirty={form.dirty} leaving={leaving} />
-      <IdentityFields form={form} audience={(homes.find((each) => each.id === circleId) ?? circle).audience} />
+      <IdentityFields form={form} audience={audience} />
       <PlanFields form={form} />
-      <LevelFields form={form} asksPages={levelId !== initial.levelId} />
-      {homes.length > 1 && (
-        <Select
-          label={t('student.circle')}
-          options={homes.map((each) => ({ value: each.id, label: each.name }))}
-          {...form.bind('circleId')}
-        />
-      )}
+      <PlaceFields
+        form={form}
+        asksPages={asksPages(values)}
+        before={student}
+        prospectOf={(each) => placed(each).after}
+      />
+      {homes.length > 1 && <Select label={t('student.circle')} options={homes} {...form.bind('circleId')} />}
       <ParentFields form={form} />
       <Button
         kind="danger"
         icon="trash-2"
         label={t('student.archive', { about })}
-        busy={!!archive.pending}
         onPress={() => void askToArchive()}
       />
     </Page>

@@ -40,8 +40,8 @@ export function ProgressChart({ student, today }: { student: StudentFile; today:
     <Section title={t('student.chart')}>
       <Card>
         <Inline wraps gap={12}>
-          {key('achieved', t('student.chartAchieved', { amount: words.pages(achieved, student.course) }))}
-          {key('planned', t('student.chartPlanned', { amount: words.pages(planned, student.course) }))}
+          {key('achieved', t('student.chartAchieved', { amount: words.inUnit(achieved, student.course) }))}
+          {key('planned', t('student.chartPlanned', { amount: words.inUnit(planned, student.course) }))}
         </Inline>
         <Box aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

@@ -1,7 +1,16 @@
-import { GENDERS, mayEnrol, PLAN_TYPES, type Audience, type PlanType } from '@tasmee/rules';
+import {
+  convertDailyAmount,
+  GENDERS,
+  mayEnrol,
+  parseNumber,
+  PLAN_TYPES,
+  type Audience,
+  type PlanType,
+} from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
 import type { Form } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
+import { plainNumber } from '@/services/i18n/format';
 import { GenderField } from '../auth/GenderField';
 import { Field, RowGroup, Segmented, Select, SwitchRow } from '../kit';
 import { USUAL_AMOUNT, type StudentValues } from './studentValues';
@@ -39,22 +48,13 @@ interface Bound<Value> {
 export function LevelSelect(bound: Bound<string | null>) {
   const { t, format } = useText();
   const { levels } = useDirectory();
-  const options = levels.map(({ id, name, sizePages }) => ({
+  const options = levels.map(({ id, name, sizePages, juz }) => ({
     value: id,
     label: name,
-    detail: format.amount('pages', sizePages),
+    // A juz level's size depends on the student's path.
+    detail: juz === null ? format.amount('pages', sizePages) : undefined,
   }));
   return <Select label={t('student.level')} options={options} {...bound} />;
-}
-
-export function LevelFields({ form, asksPages, hint }: Props & { asksPages: boolean; hint?: string | false }) {
-  const { t } = useText();
-  return (
-    <>
-      <LevelSelect {...form.bind('levelId')} />
-      {asksPages && <Field kind="decimal" label={t('student.pagesDone')} hint={hint} {...form.bind('positionPages')} />}
-    </>
-  );
 }
 
 interface AmountProps {
@@ -65,14 +65,15 @@ interface AmountProps {
 
 export function AmountFields({ planType, amount, onPlan }: AmountProps) {
   const { t } = useText();
-  const typedOwn = amount.value !== USUAL_AMOUNT[planType];
+  const typed = parseNumber(amount.value);
+  const amountIn = (unit: PlanType) => (typed ? convertDailyAmount(typed, planType, unit) : USUAL_AMOUNT[unit]);
   return (
     <>
       <Segmented
         label={t('student.plan')}
         options={PLAN_TYPES.map((value) => ({ value, label: t(`units.${value}Name`) }))}
         value={planType}
-        onChange={(next) => onPlan({ planType: next, dailyAmount: typedOwn ? amount.value : USUAL_AMOUNT[next] })}
+        onChange={(unit) => unit !== planType && onPlan({ planType: unit, dailyAmount: plainNumber(amountIn(unit)) })}
       />
       <Field
         kind={planType === 'pages' ? 'decimal' : 'whole'}

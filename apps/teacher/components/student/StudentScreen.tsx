@@ -1,11 +1,10 @@
 import type { Circle } from '@tasmee/contract';
-import { managesStudents } from '@tasmee/rules';
+import { managesStudents, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useHistory } from '@/hooks/data/useHistory';
 import { useToday } from '@/hooks/data/useToday';
 import { useAfterOpening } from '@/hooks/useAfterOpening';
-import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { LinkCard } from '../chat/LinkCard';
@@ -26,32 +25,39 @@ import { WithStudent } from '../shell/Subjects';
 import { useShare } from '../shell/useShare';
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { HistoryRow } from './HistoryRow';
+import { Homework } from './Homework';
+import { LeaveSheet } from './LeaveSheet';
 import { LevelCard } from './LevelCard';
+import { CorrectionSheet, NextPortionSheet } from './PositionSheets';
 import { ProgressChart } from './ProgressChart';
-import { CorrectionSheet, ExcuseSheet, NextPortionSheet } from './StudentSheets';
+import { reviewPlanText } from './reviewAmounts';
+import { ReviewPlanSheet } from './ReviewPlanSheet';
 import { useDayReport } from './useDayReport';
-import { useOutlook } from './useOutlook';
+import { useOutlook, type Outlook } from './useOutlook';
 
-const SHEETS = { portion: NextPortionSheet, correction: CorrectionSheet, excuse: ExcuseSheet };
+type OpenSheet = { sheet: 'portion' | 'correction' | 'review' | 'leave'; leave?: readonly Day[] };
 
 interface Props {
   student: StudentFile;
   circle: Circle;
 }
 
-function Overview({ student, circle }: Props) {
+interface PartProps extends Props {
+  outlook: Outlook;
+  onOpen: (open: OpenSheet) => void;
+}
+
+function Overview({ student, circle, outlook, onOpen }: PartProps) {
   const { t, format } = useText();
-  const words = useRecordText();
-  const today = useToday();
-  const report = useDayReport(student, today);
+  const report = useDayReport(student, useToday());
   const { share } = useShare();
-  const { onPlan } = useOutlook(student, circle);
-  const { id, gender: about, standing, parentName, parentContact } = student;
-  const portion = standing.nextPortion ? words.portion(standing.nextPortion) : t('recitation.endOfMushaf', { about });
+  const { id, tally } = student;
+  const weak = tally.weakPlaces.length;
+  const spanOf = (leave: Day[]) => [...new Set([leave[0]!, leave.at(-1)!])].map(format.dayName).join(' – ');
 
   return (
     <>
-      <LevelCard student={student} circle={circle} />
+      <LevelCard student={student} outlook={outlook} mayPromote={managesStudents(circle.access)} />
       <Inline wraps>
         <Button
           compact
@@ -70,35 +76,64 @@ function Overview({ student, circle }: Props) {
           onPress={() => share(report())}
         />
       </Inline>
+      <Homework student={student} />
       <RowGroup>
-        <Row icon="book-open" title={t('student.nextPortion')} detail={portion} />
-        {!!(parentName || parentContact) && (
-          <Row icon="phone" title={t('student.parent')} detail={format.line(parentName, parentContact)} />
-        )}
+        {outlook.leaves.map((leave) => (
+          <Row
+            key={leave[0]}
+            icon="calendar"
+            title={t('student.onLeave')}
+            detail={spanOf(leave)}
+            onPress={() => onOpen({ sheet: 'leave', leave })}
+          />
+        ))}
+        <Row
+          icon="grid"
+          title={t('student.map')}
+          detail={weak > 0 && t('recitation.weakPlaces', { count: weak })}
+          onPress={() => router.push(`/student/${id}/map`)}
+        />
       </RowGroup>
-      <Section title={t('student.last30')}>
-        <AttendanceCalendar student={student} today={today} finish={onPlan} />
-      </Section>
     </>
   );
 }
 
 /** What lies below the screen's edge when it opens. */
-function Further({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof typeof SHEETS) => void }) {
-  const { t } = useText();
-  const { id } = student;
+function Further({ student, circle, outlook, onOpen }: PartProps) {
+  const text = useText();
+  const { t, format } = text;
+  const today = useToday();
+  const { id, level, standing, parentName, parentContact } = student;
   const manages = managesStudents(circle.access);
   return (
     <>
-      <ProgressChart student={student} today={useToday()} />
+      <Section title={t('student.last30')}>
+        <AttendanceCalendar student={student} today={today} finish={outlook.onPlan} />
+      </Section>
+      <ProgressChart student={student} today={today} />
       <RowGroup>
         {manages && (
           <Row icon="sliders" title={t('student.editPlan')} onPress={() => router.push(`/student/${id}/edit`)} />
         )}
-        {manages && <Row icon="bookmark" title={t('student.setNextPortion')} onPress={() => onOpen('portion')} />}
-        {manages && <Row icon="edit-2" title={t('student.correct')} onPress={() => onOpen('correction')} />}
-        <Row icon="calendar" title={t('student.excuse')} onPress={() => onOpen('excuse')} />
+        {manages && (
+          <Row
+            icon="refresh-cw"
+            title={t('student.reviewPlan')}
+            detail={reviewPlanText(text, student.reviewPlan)}
+            onPress={() => onOpen({ sheet: 'review' })}
+          />
+        )}
+        {manages && !level.primer && !standing.hafiz && (
+          <Row icon="bookmark" title={t('student.setNextPortion')} onPress={() => onOpen({ sheet: 'portion' })} />
+        )}
+        {manages && <Row icon="edit-2" title={t('student.correct')} onPress={() => onOpen({ sheet: 'correction' })} />}
+        <Row icon="calendar" title={t('student.excuse')} onPress={() => onOpen({ sheet: 'leave' })} />
       </RowGroup>
+      {!!(parentName || parentContact) && (
+        <RowGroup>
+          <Row icon="phone" title={t('student.parent')} detail={format.line(parentName, parentContact)} />
+        </RowGroup>
+      )}
       {circle.access === 'teacher' && <LinkCard student={student} />}
       <Section title={t('student.history')} />
     </>
@@ -108,9 +143,10 @@ function Further({ student, circle, onOpen }: Props & { onOpen: (sheet: keyof ty
 function Details({ student, circle }: Props) {
   const { t } = useText();
   const history = useHistory(student);
-  const [open, setOpen] = useState<keyof typeof SHEETS | null>(null);
+  const [open, setOpen] = useState<OpenSheet | null>(null);
   const whole = useAfterOpening();
-  const OpenSheet = open && SHEETS[open];
+  const parts = { student, circle, outlook: useOutlook(student, circle), onOpen: setOpen };
+  const close = () => setOpen(null);
 
   const edit = managesStudents(circle.access) && (
     <RoundButton
@@ -134,15 +170,18 @@ function Details({ student, circle }: Props) {
         keyExtractor={({ key }) => key}
         ListHeaderComponent={
           <Column gap={20}>
-            <Overview student={student} circle={circle} />
-            {whole && <Further student={student} circle={circle} onOpen={setOpen} />}
+            <Overview {...parts} />
+            {whole && <Further {...parts} />}
           </Column>
         }
         ListEmptyComponent={history.hasOlder || !whole ? null : <Vacancy icon="clock" text={t('student.noHistory')} />}
         ListFooterComponent={whole ? older : null}
         renderItem={({ item }) => <HistoryRow line={item} student={student} />}
       />
-      {OpenSheet && <OpenSheet student={student} circle={circle} onClose={() => setOpen(null)} />}
+      {open?.sheet === 'portion' && <NextPortionSheet student={student} onClose={close} />}
+      {open?.sheet === 'correction' && <CorrectionSheet student={student} onClose={close} />}
+      {open?.sheet === 'review' && <ReviewPlanSheet students={[student]} onClose={close} />}
+      {open?.sheet === 'leave' && <LeaveSheet student={student} circle={circle} leave={open.leave} onClose={close} />}
     </Page>
   );
 }

@@ -1,88 +1,113 @@
 import type { Circle } from '@tasmee/contract';
 import {
-  defaultDirection,
+  ayahsOfAll,
   defaultStudentGender,
+  isDailyAmount,
+  ladderOf,
+  NO_REVIEW,
   parseNumber,
-  placeInLevels,
+  pathFor,
+  placeStudent,
+  rungAt,
   type Ayah,
-  type Direction,
+  type Curriculum,
+  type Details,
+  type EditChange,
+  type EnrolChange,
   type Gender,
+  type Path,
   type PlanType,
 } from '@tasmee/rules';
 import type { FacilityDirectory } from '@/contexts/SessionContext';
 import { plainNumber } from '@/services/i18n/format';
+import { curriculumOf } from '@/services/records/judging';
+import { NO_TICKS, ticksAfter, type Plan, type Ticks } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
 
-export interface StudentValues {
-  circleId: string;
-  name: string;
+export interface StudentValues extends Omit<Details, 'status' | 'gender' | 'dailyAmount'> {
   gender: Gender | null;
-  parentName: string;
-  parentContact: string;
-  levelId: string | null;
-  start: Ayah;
-  direction: Direction;
-  positionPages: string;
-  planType: PlanType;
   dailyAmount: string;
-  reviewOnly: boolean;
+  levelId: string | null;
+  positionPages: string;
+  /** These two are null until the teacher picks them, and meanwhile follow from the rest. */
+  start: Ayah | null;
+  path: Path | null;
+  ticks: Ticks;
 }
 
-/** What each plan's amount starts as: about a page. */
-export const USUAL_AMOUNT: Record<PlanType, string> = { pages: '1', lines: '15', verses: '10' };
+/** About a page, for a plan whose amount is not yet typed. */
+export const USUAL_AMOUNT: Record<PlanType, number> = { pages: 1, lines: 15, verses: 10 };
 
-/** The values that follow from a start position. */
-export function startingAt(start: Ayah, { facility: { levelsFollow }, levels }: FacilityDirectory) {
-  const placed = levelsFollow && placeInLevels(levels, start, levelsFollow);
-  return {
-    start,
-    direction: defaultDirection(start, levelsFollow),
-    ...(placed && { levelId: placed.level.id, positionPages: plainNumber(placed.positionPages) }),
-  };
-}
+const UNPLACED = { start: null, path: null, ticks: NO_TICKS };
+
+/** Where a beginner starts on a path, past any primers where the levels follow the mushaf. */
+export const firstLevelOn = (path: Path, curriculum: Curriculum): string | null =>
+  (rungAt(ladderOf(curriculum, path), 0)?.level ?? curriculum.levels[0])?.id ?? null;
 
 export function newStudentValues(circle: Circle, directory: FacilityDirectory): StudentValues {
-  const { facility, levels } = directory;
+  const curriculum = curriculumOf(directory);
   return {
     circleId: circle.id,
     name: '',
-    gender: defaultStudentGender(facility.type, circle.audience),
+    gender: defaultStudentGender(directory.facility.type, circle.audience),
     parentName: '',
     parentContact: '',
-    levelId: levels[0]?.id ?? null,
-    positionPages: '0',
     planType: 'pages',
-    dailyAmount: USUAL_AMOUNT.pages,
+    dailyAmount: String(USUAL_AMOUNT.pages),
     reviewOnly: false,
-    ...startingAt({ surah: facility.levelsFollow === 'forward' ? 1 : 114, ayah: 1 }, directory),
+    reviewPlan: NO_REVIEW,
+    levelId: firstLevelOn(pathFor({}, undefined, curriculum), curriculum),
+    positionPages: '0',
+    ...UNPLACED,
   };
 }
 
-export function valuesOfStudent(student: StudentFile): StudentValues {
-  const { circleId, name, gender, parentName, parentContact, levelId, start, direction, planType, reviewOnly } =
-    student;
-  const kept = { circleId, name, gender, parentName, parentContact, levelId, start, direction, planType, reviewOnly };
-  return { ...kept, positionPages: '', dailyAmount: plainNumber(student.dailyAmount) };
+/** Those of the details that are given, as the form holds them. */
+export function valuesOfDetails(details: Partial<Details> | EditChange): Partial<StudentValues> {
+  const { circleId, name, gender, parentName, parentContact, planType, reviewOnly, reviewPlan } = details;
+  const dailyAmount = details.dailyAmount && plainNumber(details.dailyAmount);
+  const all = { circleId, name, gender, parentName, parentContact, planType, dailyAmount, reviewOnly, reviewPlan };
+  return Object.fromEntries(Object.entries(all).filter(([, value]) => value !== undefined));
 }
 
-/** The pages that a start position fills in are shown rounded, and sent exact. */
-export function openingPages(
-  { start, levelId, positionPages }: StudentValues,
-  { facility, levels }: FacilityDirectory,
-) {
-  const placed = facility.levelsFollow && placeInLevels(levels, start, facility.levelsFollow);
-  const untouched = placed && placed.level.id === levelId && plainNumber(placed.positionPages) === positionPages;
-  return untouched ? placed.positionPages : parseNumber(positionPages);
-}
+export const valuesOfStudent = (student: StudentFile) =>
+  ({ ...valuesOfDetails(student), levelId: student.levelId, positionPages: '', ...UNPLACED }) as StudentValues;
 
-/** Only what was changed, so that saving does not undo what someone else changed meanwhile. */
-export function changesBetween(before: StudentValues, after: StudentValues) {
-  const changed = Object.entries(after).filter(([name, value]) => value !== before[name as keyof StudentValues]);
-  const { positionPages: _, ...changes } = Object.fromEntries(changed) as Partial<StudentValues>;
-  const plan = { planType: after.planType, dailyAmount: parseNumber(after.dailyAmount) };
+/** An enrolment that was refused, to be put right. */
+export function valuesOfEnrolment(enrolment: EnrolChange, curriculum: Curriculum): Partial<StudentValues> {
+  const { levelId = null, start = null, direction, juzOrder = [], positionPages = 0, memorised } = enrolment;
+  const implied = placeStudent({ ...enrolment, memorised: undefined }, curriculum)?.cameWith ?? [];
   return {
-    ...changes,
-    ...((changes.planType ?? changes.dailyAmount) !== undefined && plan),
-    ...(changes.levelId && { positionPages: parseNumber(after.positionPages) }),
+    ...valuesOfDetails(enrolment),
+    levelId,
+    start,
+    path: direction ? { direction, juzOrder } : null,
+    positionPages: plainNumber(positionPages),
+    ticks: memorised ? ticksAfter(NO_TICKS, ayahsOfAll(implied), ayahsOfAll(memorised)) : NO_TICKS,
   };
 }
+
+export function detailsOf({ levelId, positionPages, start, path, ticks, ...details }: StudentValues) {
+  return { ...details, dailyAmount: parseNumber(details.dailyAmount) };
+}
+
+/** The plan to preview with: what is typed, once that is a plan. */
+export function planOf({ planType, dailyAmount, reviewOnly }: StudentValues): Plan {
+  const typed = parseNumber(dailyAmount) ?? 0;
+  return { planType, reviewOnly, dailyAmount: isDailyAmount(planType, typed) ? typed : USUAL_AMOUNT[planType] };
+}
+
+/** Whether the position in a level is a sum of pages, which the form must ask for. */
+export const countsPages = (levelId: string | null, curriculum: Curriculum): boolean =>
+  !ladderOf(curriculum, pathFor({}, undefined, curriculum)).find(({ level }) => level.id === levelId)?.stretch;
+
+/** The form's placement as the rules take it. Pages that are no number count as none until the form is checked. */
+export function wishOf({ levelId, start, path, positionPages }: StudentValues, asksPages: boolean) {
+  const pages = asksPages ? Math.max(0, parseNumber(positionPages) ?? 0) : undefined;
+  return { levelId: levelId ?? undefined, start: start ?? undefined, ...path, positionPages: pages };
+}
+
+type Contract = typeof import('@tasmee/contract');
+
+export const studentSchema = ({ studentDetails, placeWish, checkPlan }: Contract) =>
+  studentDetails.omit({ status: true }).extend(placeWish.shape).superRefine(checkPlan);

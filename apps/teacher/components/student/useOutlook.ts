@@ -1,20 +1,29 @@
 import type { Circle } from '@tasmee/contract';
-import { daysLeftAtPace, finishDate, scheduleOf, type Day } from '@tasmee/rules';
+import { cancelledDays, daysLeftAtPace, finishDate, leavesFrom, scheduleOf } from '@tasmee/rules';
 import { useDirectory } from '@/contexts/SessionContext';
+import { useCircleState } from '@/hooks/data/useStudents';
 import { useToday } from '@/hooks/data/useToday';
 import type { StudentFile } from '@/services/records/students';
-import { dayIn } from '@/services/store/unsent';
 
-/** When the level will be finished on plan, and at the student's real pace. Neither, on review only. */
-export function useOutlook(
-  { history, standing, reviewOnly }: StudentFile,
-  circle: Circle,
-): Record<'onPlan' | 'atPace', Day | null> {
-  const schedule = scheduleOf(circle, useDirectory().facility);
+/** A pace that would take decades says nothing. */
+const MOST_DAYS = 5000;
+
+/** What lies ahead of a student. One with no new lesson has no finish date, but for a hafiz's round. */
+export function useOutlook({ history: { days }, standing, course }: StudentFile, circle: Circle) {
+  const schedule = scheduleOf(circle, useDirectory().facility, cancelledDays(useCircleState(circle.id)));
   const today = useToday();
-  const finishAfter = (days: number | null) =>
-    days && !reviewOnly ? finishDate(days, schedule, dayIn(history.days, today)) : null;
-  const atPace = daysLeftAtPace(standing.pagesLeft, history.days, schedule, today);
-  // A pace that would take decades says nothing.
-  return { onPlan: finishAfter(standing.daysLeft), atPace: finishAfter(atPace && atPace < 5000 ? atPace : null) };
+  const learns = !course.reviewOnly && !standing.hafiz && !standing.completed;
+  const after = (count: number | false | null) =>
+    count && count < MOST_DAYS ? finishDate(count, schedule, days, today) : null;
+  const daysLeft = learns || standing.showsRound ? standing.daysLeft : 0;
+  return {
+    /** 0 where there are none to count. */
+    daysLeft,
+    onPlan: after(daysLeft),
+    atPace: after(learns && daysLeftAtPace(standing.pagesLeft, days, schedule, today)),
+    wholeQuran: after(learns && standing.quranDaysLeft),
+    leaves: leavesFrom(days, schedule, today),
+  };
 }
+
+export type Outlook = ReturnType<typeof useOutlook>;

@@ -1,0 +1,1 @@
+export { StudentPageScreen as default } from '@/components/student/StudentPageScreen';

@@ -1,0 +1,106 @@
+import type { Circle } from '@tasmee/contract';
+import { managesStudents, pageMap, pageOf, type WeakPlace } from '@tasmee/rules';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useToday } from '@/hooks/data/useToday';
+import { useRecordText } from '@/hooks/useRecordText';
+import { useText } from '@/hooks/useText';
+import { placeAgain, type Ticks } from '@/services/records/placing';
+import type { StudentFile } from '@/services/records/students';
+import { Button, Card, Column, Icon, Inline, List, Page, Press, Section, Text, Vacancy } from '../kit';
+import { useMushafText } from '../mushaf/useMushafText';
+import { JuzMap, WeakWords } from '../page';
+import { WithStudent } from '../shell/Subjects';
+import { MemorisedSheet } from './MemorisedSheet';
+import { usePlaceText } from './usePlaceText';
+import { useStudentAction, useTrial } from './useStudentSave';
+
+function WeakRow({ place, onOpen }: { place: WeakPlace; onOpen: (page: number) => void }) {
+  const { t, format } = useText();
+  const words = useRecordText();
+  const page = pageOf(place);
+  return (
+    <Press role="button" label={null} onPress={() => onOpen(page)} style={styles.row}>
+      <Inline>
+        <Column fills gap={1}>
+          <Text variant="strong">{words.ayah(place)}</Text>
+          <Text variant="detail" colour="quiet">
+            {format.line(
+              t('page.number', { page }),
+              t('student.markedOn', { date: format.dayAndMonth(place.lastMarkedOn) }),
+            )}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" colour="quiet" />
+      </Inline>
+      <WeakWords place={place} />
+    </Press>
+  );
+}
+
+function EditMemorised({ student }: { student: StudentFile }) {
+  const { t } = useText();
+  const trial = useTrial();
+  const edit = useStudentAction(student.id);
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const placed = (ticks: Ticks) => placeAgain(student, {}, ticks, trial);
+  function save(ticks: Ticks) {
+    const { move } = placed(ticks);
+    if (move) edit.mutate({ type: 'move', ...move }, close);
+    else close();
+  }
+  return (
+    <>
+      <Button compact kind="outline" icon="grid" label={t('student.editMemorised')} onPress={() => setOpen(true)} />
+      {open && (
+        <MemorisedSheet
+          subtitle={student.name}
+          prospectWith={(ticks) => placed(ticks).after}
+          doneLabel={t('common.save')}
+          onDone={save}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+function Memorised({ student, circle }: { student: StudentFile; circle: Circle }) {
+  const { t } = useText();
+  const say = useMushafText();
+  const place = usePlaceText();
+  const today = useToday();
+  const { id, tally } = student;
+  const pages = useMemo(() => pageMap(tally, today), [tally, today]);
+  const open = (page: number) => router.push(`/student/${id}/page/${page}`);
+  const header = (
+    <Column gap={20}>
+      <Card kind="lead">
+        <Column gap={2}>
+          {tally.memorised.length > 0 && <Text variant="lead">{say.total(tally.memorised)}</Text>}
+          <Text colour="leadQuiet">{place.known(student)}</Text>
+        </Column>
+        {managesStudents(circle.access) && <EditMemorised student={student} />}
+      </Card>
+      <JuzMap pages={pages} onOpenPage={open} />
+      <Section title={t('student.weakPlaces')} />
+    </Column>
+  );
+  return (
+    <Page isList title={t('student.map')} subtitle={student.name}>
+      <List
+        data={tally.weakPlaces}
+        keyExtractor={({ surah, ayah }) => `${surah}:${ayah}`}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Vacancy icon="check" text={t('student.noWeakPlaces')} />}
+        renderItem={({ item }) => <WeakRow place={item} onOpen={open} />}
+      />
+    </Page>
+  );
+}
+
+export const MapScreen = () => <WithStudent screen={Memorised} />;
+
+const styles = StyleSheet.create({ row: { paddingVertical: 10 } });
