@@ -61,8 +61,7 @@ export function useMushafText() {
 
     path(path: Path) {
       const name = nameOfPath(path);
-      if (!name) return t('mushaf.listedPath', { list: format.list(path.juzOrder.map(String)) });
-      return t(name === 'fromNas' || name === 'fromFatihah' ? `mushaf.${path.direction}` : `mushaf.${name}`);
+      return name ? t(`facility.${name}`) : t('mushaf.listedPath', { list: format.list(path.juzOrder.map(String)) });
     },
   };
 }
