@@ -113,7 +113,7 @@ test('parts are heard in any order and by two teachers, and only what was heard 
     await openCircle(other);
     await tap(other, /^Next to recite.*Ahmad.*Older: Al-Haqqah 1/);
     await tap(other, 'Not prepared');
-    await sees(other, /Homework: Al-Mulk 1–12 · Recent: Al-Qalam 1–52 · Older: Al-Haqqah 1/);
+    await sees(other, /Homework: Al-Mulk 1–12\sRecent: Al-Qalam 1–52\sOlder: Al-Haqqah 1/);
     const reviews = [
       { kind: 'recent', teacherId: teacher.id },
       { kind: 'older', teacherId: cover.id, unprepared: true },
@@ -194,7 +194,7 @@ test('a draft keeps what was entered and never what was proposed, and can be dis
   await tap(page, /^Mistakes: add one/);
   await tap(page, '+ Ayah');
   await sees(page, /^Al-Mulk 1–13$/);
-  await tap(page, 'Back');
+  await page.waitForTimeout(1000);
 
   const plan = { start: { surah: 36, ayah: 1 }, planType: 'lines', dailyAmount: 10 };
   await api('PATCH', `/students/${students[0].id}`, plan);

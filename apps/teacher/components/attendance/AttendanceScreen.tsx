@@ -78,7 +78,7 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
     kept.change({ ...picked, ...Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])) });
   }
 
-  const discard = () => kept.draft && kept.change(undefined);
+  const discard = useSteady(() => kept.draft && kept.change(undefined));
 
   async function changeDay(next: string) {
     if (changes.length > 0 && !(await mayDiscard(t))) return;

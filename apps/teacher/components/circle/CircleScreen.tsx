@@ -73,6 +73,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
         {isWide && <Box style={styles.aside}>{actions}</Box>}
         <Column fills>
           <List
+            undivided
             data={roll}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={(!isWide && actions) || null}

@@ -118,9 +118,9 @@ export const StudentRow = memo(function StudentRow({ student, date, isCancelled,
 const styles = StyleSheet.create({
   // The button's icon, and not its touch area, ends at the margin.
   row: { marginEnd: -12 },
-  main: { flex: 1, minHeight: 64, gap: 2, paddingVertical: 5 },
+  main: { flex: 1, minHeight: 66, gap: 1, paddingTop: 4, paddingBottom: 7 },
   name: { flexGrow: 1, flexBasis: 90 },
-  details: { columnGap: 8, marginBottom: 1 },
+  details: { columnGap: 8, marginBottom: 2 },
   progress: { flexGrow: 1 },
   flag: { maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 import { LIMITS, type Passage, type WordMark } from '@tasmee/rules';
+import { StyleSheet } from 'react-native';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import type { Part } from '@/services/records/lesson';
@@ -55,8 +56,8 @@ export function OnThePage(props: Props) {
   const bar = (
     <Column gap={6}>
       {stopped && <Notice tone="bad" text={stopped} />}
-      <Inline gap={6}>
-        <Column fills gap={0} role="group" aria-label={lead!.name} aria-live="polite">
+      <Inline wraps gap={6}>
+        <Column gap={0} style={styles.grade} role="group" aria-label={lead!.name} aria-live="polite">
           <Text variant="control" numberOfLines={1}>
             {format.line(lead!.value, lead!.word)}
           </Text>
@@ -66,7 +67,7 @@ export function OnThePage(props: Props) {
           </Text>
         </Column>
         <Button compact kind="soft" label={t('recitation.repeat')} onPress={() => ending.save('next', 'repeat')} />
-        <Button compact fills label={t('recitation.saveAndNext')} onPress={() => ending.save('next')} />
+        <Button compact label={t('recitation.saveAndNext')} onPress={() => ending.save('next')} />
       </Inline>
     </Column>
   );
@@ -101,3 +102,5 @@ export function OnThePage(props: Props) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ grade: { flexGrow: 1, flexBasis: 70, paddingStart: 4 } });

@@ -35,6 +35,8 @@ export const PartTab = memo(function PartTab({ student, date, part, extent, isOp
   const task = taskOf(student, date, part, facility);
   const { portion } = sizeOf(task, extent && extentHolds(task, extent) ? extent : undefined);
   const ayahs = portion?.range ? words.range(portion.range) : portion?.pages ? words.amount(portion, task) : '—';
+  // Two surahs take a line each, and so do one surah and its numbers.
+  const lines = ayahs.replace(ayahs.includes(' – ') ? /( –) / : /(\D) (?=[\d–]+$)/, '$1\n').split('\n');
   const outcome = task.saved && outcomeOf(task.saved);
   const grade = task.saved && !isEntered && showsQuality(facility.gradingMode) ? gradeOf(task.saved) : null;
   const result = outcome && t(`recitation.${outcome === 'passed' ? 'heard' : outcome}`, { about });
@@ -50,20 +52,28 @@ export const PartTab = memo(function PartTab({ student, date, part, extent, isOp
       onPress={() => onOpen(part)}
       style={[styles.tab, look && styles[look.tone], isOpen && styles.open]}
     >
-      <Inline gap={4} wraps>
+      <Inline gap={3}>
         <Icon name={isEntered ? 'edit-2' : (look?.icon ?? PART_ICONS[part])} size={13} colour={ink} />
-        <Text variant="small" colour={ink}>
+        <Text variant="small" colour={ink} numberOfLines={1} fills>
           {t(`recitation.short_${part}`)}
         </Text>
         {grade !== null && (
-          <Text variant="small" colour={ink} style={styles.grade}>
+          <Text variant="small" colour={ink}>
             {grade}
           </Text>
         )}
       </Inline>
-      <Text variant="detail" colour={isOpen ? 'page' : (look?.tone ?? 'quiet')} numberOfLines={1}>
-        {ayahs}
-      </Text>
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          variant="detail"
+          colour={isOpen ? 'page' : (look?.tone ?? 'quiet')}
+          numberOfLines={1}
+          style={styles.ayahs}
+        >
+          {line}
+        </Text>
+      ))}
     </Press>
   );
 });
@@ -71,7 +81,8 @@ export const PartTab = memo(function PartTab({ student, date, part, extent, isOp
 const useStyles = themed((palette) => ({
   tab: {
     flex: 1,
-    paddingHorizontal: 8,
+    justifyContent: 'flex-start',
+    paddingHorizontal: 7,
     paddingVertical: 6,
     borderRadius: RADIUS.control,
     backgroundColor: palette.page,
@@ -79,5 +90,5 @@ const useStyles = themed((palette) => ({
   good: { backgroundColor: palette.goodWash },
   warn: { backgroundColor: palette.warnWash },
   open: { backgroundColor: palette.ink },
-  grade: { marginStart: 'auto' },
+  ayahs: { fontSize: 12, marginTop: -1 },
 }));

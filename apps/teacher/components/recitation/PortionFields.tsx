@@ -8,7 +8,6 @@ import { ayahsIn } from '@/services/turn/figures';
 import { isPrimer, type Task } from '@/services/turn/task';
 import { Column, Inline, RoundButton, Text } from '../kit';
 import { AmountStepper } from './AmountStepper';
-import { RangeKeys } from './RangeKeys';
 
 interface Props {
   task: Task;
@@ -87,7 +86,6 @@ export const PortionFields = memo(function PortionFields({ task, extent, size, o
           onStep={(by) => onExtent(withStep(task, extent, by))}
         />
       )}
-      {onExtent && !isPrimer(task) && <RangeKeys {...{ task, extent, size, onExtent }} />}
     </>
   );
 });

@@ -91,7 +91,14 @@ export function RangeKeys({ task, extent, size, onExtent }: Props) {
 }
 
 const useStyles = themed((palette) => ({
-  keys: { gap: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
+  keys: {
+    gap: 1,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.border,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
   row: { flexDirection: 'row', gap: 1 },
   key: { flex: 1, backgroundColor: palette.page },
   face: { flexGrow: 1, paddingHorizontal: 2 },

@@ -1,7 +1,7 @@
 import { dayIn, isAway, type Day, type Slips } from '@tasmee/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useToday } from '@/hooks/data/useToday';
 import { useDraft } from '@/hooks/useDraft';
@@ -12,16 +12,20 @@ import type { StudentFile } from '@/services/records/students';
 import { turnDraftKey, type Entry, type Extent, type TurnDraft } from '@/services/turn/drafts';
 import { sizeOf } from '@/services/turn/extents';
 import { entryFor, figuresOf } from '@/services/turn/figures';
-import { taskOf } from '@/services/turn/task';
+import { isPrimer, taskOf } from '@/services/turn/task';
 import { Button, Card, Column, Inline, Notice, Page, RoundButton, Text } from '../kit';
 import { OnThePage } from './OnThePage';
 import { PartTab } from './PartTab';
 import { PortionFields } from './PortionFields';
+import { RangeKeys } from './RangeKeys';
 import { SlipCounters } from './SlipCounters';
 import { TurnExtras } from './TurnExtras';
 import { AwayNotice, PartNotice } from './TurnNotices';
 import { usePagePreference } from './usePagePreference';
 import { useTurnSaving, type Place } from './useTurnSaving';
+
+/** On a shorter screen the range's keys go below the counters, which must show without scrolling. */
+const ROOMY_HEIGHT = 780;
 
 interface Props {
   student: StudentFile;
@@ -37,6 +41,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
   const { t, format, failure } = useText();
   const { facility } = useDirectory();
   const today = useToday();
+  const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
   const { id: studentId, name, gender: about } = student;
   const subject = `${studentId} ${part}`;
 
@@ -93,6 +98,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
     );
   }
 
+  const keys = isLive && !isPrimer(task) && <RangeKeys {...{ task, extent, size }} onExtent={resize} />;
   const footer = (
     <>
       {stopped && <Notice tone="bad" text={stopped} />}
@@ -118,9 +124,6 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
     >
       <Column>
         {away && <AwayNotice student={student} date={date} mark={day.mark!} />}
-        {(task.saved || !isLive) && (
-          <PartNotice {...{ task, size, locked }} outcome={figures.outcome} onEnter={enter} onRemove={remove} />
-        )}
         <Card kind="lead" style={styles.card}>
           <Text role="heading" aria-level={2} variant="section" colour="leadQuiet">
             {name}
@@ -140,11 +143,15 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
               ))}
             </Inline>
           )}
+          {(task.saved || !isLive) && (
+            <PartNotice {...{ task, size, locked }} outcome={figures.outcome} onEnter={enter} onRemove={remove} />
+          )}
           <PortionFields
             {...{ task, extent, size }}
             onExtent={isLive ? resize : null}
             onPage={range ? openPage : null}
           />
+          {!isShort && keys}
         </Card>
         {isLive && <SlipCounters task={task} figures={figures} pages={size.portion?.pages} onCount={count} />}
         <Inline wraps>
@@ -171,6 +178,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
           )}
           <Button compact fills kind="soft" icon="skip-forward" label={t('recitation.skip')} onPress={ending.skip} />
         </Inline>
+        {isShort && keys}
       </Column>
       <TurnExtras
         {...{ student, date }}

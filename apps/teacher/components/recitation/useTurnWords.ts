@@ -16,10 +16,9 @@ export function useTurnWords() {
   async function homeworkOf(studentId: string) {
     const student = await readStudent(account.store, studentId);
     const parts = student ? words.homework(student) : [];
-    const portions = parts.map(({ part, portion }) =>
+    return parts.map(({ part, portion }) =>
       part === 'lesson' ? portion : `${t(`recitation.short_${part}`)}: ${portion}`,
     );
-    return parts.length > 0 && t('recitation.homework', { portion: format.line(...portions) });
   }
 
   async function praiseLine(praise: Saving['praise']) {
@@ -56,10 +55,14 @@ export function useTurnWords() {
     /** The homework comes with the save that ends the turn. */
     async saved({ id, name }: StudentFile, { parts, praise }: Saving, endsTurn: boolean): Promise<string> {
       const heard = format.list(parts.map(words.partName));
+      const portions = endsTurn ? await homeworkOf(id) : [];
+      const homework = portions.length > 0 ? t('recitation.homework', { portion: portions.join('\n') }) : '';
+      // With a line for each part, the name gives way, or the toast would cover the next student's.
       const lead =
-        endsTurn || !heard ? t('recitation.savedFor', { name }) : t('recitation.partSaved', { part: heard, name });
-      const homework = endsTurn && (await homeworkOf(id));
-      return [homework ? `${lead} ${homework}` : lead, await praiseLine(praise)].filter(Boolean).join('\n');
+        portions.length > 1
+          ? t('recitation.saved')
+          : t(endsTurn || !heard ? 'recitation.savedFor' : 'recitation.partSaved', { part: heard, name });
+      return [`${lead} ${homework}`.trim(), await praiseLine(praise)].filter(Boolean).join('\n');
     },
   };
 }

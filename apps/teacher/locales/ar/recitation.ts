@@ -67,6 +67,7 @@ export const recitation = {
   praiseSent: 'أُرسل الثناء',
   praiseWithheld: 'لم يُرسل الثناء، إذ لم يُجتَز شيء.',
   saveAndNext: 'اعتماد والتالي',
+  saved: 'سُجِّل.',
   savedFor: 'سُجِّل تسميع {name}.',
   partSaved: '{part}: سُجِّل تسميع {name}.',
   notSavedFor: 'لم يُسجَّل تسميع {name}. {reason}',

@@ -63,6 +63,7 @@ export const recitation = {
   praiseSent: 'Praise sent',
   praiseWithheld: 'No praise was sent, as nothing was passed.',
   saveAndNext: 'Save and next',
+  saved: 'Saved.',
   savedFor: 'Saved for {name}.',
   partSaved: '{part}: saved for {name}.',
   notSavedFor: 'Not saved for {name}. {reason}',
