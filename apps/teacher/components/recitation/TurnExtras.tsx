@@ -1,8 +1,9 @@
 import { anyHearingOn, dayIn, heardOn, type Day } from '@tasmee/rules';
+import { memo } from 'react';
 import { useToday } from '@/hooks/data/useToday';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
-import { recordOf, type Part } from '@/services/records/lesson';
+import { PARTS, recordOf, type Part } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import type { TurnDraft } from '@/services/turn/drafts';
 import { isNoteTooLong } from '@/services/turn/saving';
@@ -28,8 +29,8 @@ function Homework({ student }: { student: StudentFile }) {
 interface Props extends Pick<TurnDraft, 'note' | 'praise'> {
   student: StudentFile;
   date: Day;
-  /** Those that are not planned, and can be heard all the same. */
-  otherParts: Part[];
+  /** Joined, so that the same parts are the same value. The others are not planned, and can be heard from here. */
+  shownParts: string;
   onAmend: (changes: TurnDraft) => void;
   onPart: (part: Part) => void;
   /** Null while nothing is entered. */
@@ -37,7 +38,15 @@ interface Props extends Pick<TurnDraft, 'note' | 'praise'> {
 }
 
 /** What a turn needs now and then, below what it needs every time. */
-export function TurnExtras({ student, date, otherParts, onAmend, onPart, onDiscard, ...entered }: Props) {
+export const TurnExtras = memo(function TurnExtras({
+  student,
+  date,
+  shownParts,
+  onAmend,
+  onPart,
+  onDiscard,
+  ...entered
+}: Props) {
   const { t, problem } = useText();
   const words = useRecordText();
   const today = useToday();
@@ -47,7 +56,7 @@ export function TurnExtras({ student, date, otherParts, onAmend, onPart, onDisca
   const locked = (recordOf(day, 'lesson')?.enteredOn ?? today) !== today;
 
   const rows = [
-    ...otherParts.map((part) => (
+    ...PARTS.filter((part) => !shownParts.includes(part)).map((part) => (
       <Row key={part} icon={PART_ICONS[part]} title={words.partName(part)} onPress={() => onPart(part)} />
     )),
     !locked && (
@@ -80,4 +89,4 @@ export function TurnExtras({ student, date, otherParts, onAmend, onPart, onDisca
       {date === today && anyHearingOn(day) && <Homework student={student} />}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { dayIn, isAway, type Day, type Slips } from '@tasmee/rules';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useToday } from '@/hooks/data/useToday';
@@ -50,10 +50,12 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
   const onFailure = (error: unknown) => setStop({ studentId, part, reason: failure(error) });
   const kept = useDraft<TurnDraft>(turnDraftKey(studentId, date), onFailure);
 
-  const task = taskOf(student, date, part, facility);
-  const entry = entryFor(task, kept.draft?.[part]);
+  // The task and its size stay the same through a run of taps on a counter, which then redraws no ayahs.
+  const task = useMemo(() => taskOf(student, date, part, facility), [student, date, part, facility]);
+  const drafted = kept.draft?.[part];
+  const entry = useMemo(() => entryFor(task, drafted), [task, drafted]);
   const extent = entry?.extent;
-  const size = sizeOf(task, extent);
+  const size = useMemo(() => sizeOf(task, extent), [task, extent]);
   const figures = figuresOf(task, entry, size);
 
   function onStop(place: Place, reason: string) {
@@ -182,7 +184,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
       </Column>
       <TurnExtras
         {...{ student, date }}
-        otherParts={PARTS.filter((each) => !tabs.includes(each))}
+        shownParts={tabs.join()}
         note={kept.draft?.note}
         praise={kept.draft?.praise}
         onAmend={amend}
