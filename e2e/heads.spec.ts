@@ -141,7 +141,7 @@ test('levels get a primer, the juz and a default path, and resizing a juz warns 
   await page.getByRole('switch', { name: 'Primer' }).click();
   await tap(page, 'Save');
   await tap(page, 'The 30 juz, from An-Nas');
-  await pick(page, 'Levels follow the mushaf', 'Juz 30, then from Al-Baqarah');
+  await pick(page, 'Order of learning', 'Juz 30, then from Al-Baqarah');
   await tap(page, /^Grading/);
   await input(page, 'Pages that a review is graded on').fill('10');
   await tap(page, 'Save');

@@ -16,7 +16,6 @@ export const admin = {
   moveDown: 'Move {name} down',
   levelsFollow: 'Levels follow the mushaf',
   levelsFollowHint: 'Then a start position places a student in their level, and verses count for their true size.',
-  no: 'No',
   penalties: 'A mistake costs {mistake}, a hesitation {hesitation}',
   mistakePenalty: 'Penalty for a mistake',
   hesitationPenalty: 'Penalty for a hesitation',
@@ -80,8 +79,8 @@ export const admin = {
   openToMen: 'Male admins see the students of a circle outside a women-only branch.',
   primer: 'Primer',
   primerLine: 'A book such as the Qaida, Nooraniyah or Iqra, counted in its own pages',
-  defaultPathHint: 'New students start on this path, unless they are given their own.',
-  listedPath: 'Juz {juz} first',
+  defaultPathHint:
+    'New students start on this path, unless they are given their own. Each meets the juz in the order of their path.',
   recountTitle: 'Count progress another way?',
   followText:
     "Each student's position will be what they have memorised of their level's ayahs, and no longer a sum of pages.",
