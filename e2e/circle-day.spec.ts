@@ -79,12 +79,17 @@ test('seven rows fit, and each tells how the day went', async ({ page, server })
   expect(first.x).toBeGreaterThan(next.x + next.width);
 });
 
-test('offline, a lesson is cancelled and held after all, and a review week leaves own settings', async ({
+test('offline, a circle gets a review plan and a review week, and a lesson is cancelled and held after all', async ({
   page,
   server,
   newDevice,
 }) => {
-  const { teacher } = await seedCircle(server, { students: [{ name: 'Ahmad', reviewOnly: true }, 'Bilal'] });
+  const { teacher } = await seedCircle(server, {
+    students: [
+      { name: 'Ahmad', reviewOnly: true },
+      { name: 'Bilal', start: { surah: 90, ayah: 1 } },
+    ],
+  });
   async function fromMenu(action) {
     await tap(page, 'Circle actions');
     await tap(page, action);
@@ -100,7 +105,12 @@ test('offline, a lesson is cancelled and held after all, and a review week leave
   await tap(page, 'Hold it after all');
   await expect(row(page, 'Bilal')).toContainText('Not heard');
 
+  await fromMenu(/^Review plan for everyone/);
+  await tap(page, 'Save');
+  await expect(row(page, 'Bilal').getByRole('img')).toHaveCount(3);
+
   await fromMenu(/^Review only, for everyone/);
+  await expect(row(page, 'Bilal').getByRole('img')).toHaveCount(2);
   await expect(row(page, 'Bilal')).toContainText('Review only');
   await fromMenu(/^Resume new lessons/);
   await expect(row(page, 'Bilal')).toContainText('20 days left');

@@ -10,6 +10,7 @@ import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { Row, RowGroup, Sheet } from '../kit';
 import { useAction } from '../shell/useAction';
+import { ReviewPlanSheet } from '../student/ReviewPlanSheet';
 import { CancelLessonSheet } from './CancelLessonSheet';
 
 interface Props {
@@ -73,6 +74,7 @@ export function CircleMenu({ circle: { id, name, access }, students, date, about
         <Row icon="archive" title={t('admin.archive')} onPress={open(`/archive?circle=${id}`)} />
       </RowGroup>
       {sheet === 'cancel' && cancelling}
+      {sheet === 'plan' && <ReviewPlanSheet students={students} onClose={onClose} />}
     </Sheet>
   );
 }

@@ -70,6 +70,7 @@ export function RangeKeys({ task, extent, size, onExtent }: Props) {
       {picking === 'first' && (
         <AyahSheet
           nearby
+          falling={direction === 'backward'}
           title={t('recitation.firstAyah')}
           value={from}
           onPick={(first) => onExtent(withStart(task, extent, first))}
@@ -79,6 +80,7 @@ export function RangeKeys({ task, extent, size, onExtent }: Props) {
       {picking === 'last' && from && (
         <AyahSheet
           nearby
+          falling={direction === 'backward'}
           title={t('recitation.lastAyah')}
           value={range?.to ?? from}
           after={isLesson ? { from, direction, juzOrder, last: furthestEnd(task, from) } : undefined}

@@ -7,24 +7,9 @@ import { PARTS, recordOf, type Part } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import type { TurnDraft } from '@/services/turn/drafts';
 import { isNoteTooLong } from '@/services/turn/saving';
-import { Field, Fold, Row, RowGroup, Section, SwitchRow } from '../kit';
+import { Field, Fold, Row, RowGroup, SwitchRow } from '../kit';
+import { Homework } from '../student/Homework';
 import { PART_ICONS } from './partLooks';
-
-function Homework({ student }: { student: StudentFile }) {
-  const { t } = useText();
-  const words = useRecordText();
-  const parts = words.homework(student);
-  if (parts.length === 0) return null;
-  return (
-    <Section title={t('recitation.homeworkTitle')}>
-      <RowGroup>
-        {parts.map(({ part, portion }) => (
-          <Row key={part} icon={PART_ICONS[part]} title={portion} detail={words.partName(part)} />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
 
 interface Props extends Pick<TurnDraft, 'note' | 'praise'> {
   student: StudentFile;
