@@ -16,3 +16,4 @@ onlyBuiltDependencies:
 ignoredBuiltDependencies:
   - '@parcel/watcher'
   - '@scarf/scarf'
+  - react-native-gifted-chat

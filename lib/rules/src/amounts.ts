@@ -35,3 +35,10 @@ export function convertDailyAmount(amount: number, from: PlanType, to: PlanType)
   const { min, max } = DAILY_AMOUNT_RANGE[to];
   return Math.min(max, Math.max(min, to === 'pages' ? exact : Math.round(exact)));
 }
+
+/** An amount as a teacher says it: whole lines and verses, and pages in quarters or else tenths. */
+export function spokenAmount(planType: PlanType, amount: number): number {
+  if (amount === 0 || (planType === 'pages' && Number.isInteger(amount * 4))) return amount;
+  const steps = planType === 'pages' ? 10 : 1;
+  return Math.max(1, Math.round(amount * steps)) / steps;
+}
