@@ -3,7 +3,8 @@ import { useAccount } from '@/contexts/SessionContext';
 import { useStudent } from '@/hooks/data/useStudents';
 import { useWatched } from '@/hooks/data/useWatched';
 import { useText } from '@/hooks/useText';
-import { isRefusedAs, type Unsent } from '@/services/store/unsent';
+import type { Unsent } from '@/services/store/unsent';
+import { awaitsAttendance } from '@/services/sync/resend';
 import { Button, Inline } from '../kit';
 import { useUnsentActions } from './useUnsentActions';
 
@@ -17,12 +18,11 @@ export function Remedies({ save }: { save: Unsent[] }) {
   const hasStudent = !!useStudent(student?.id ?? '');
   const isInReach = !resent && (student && change.type !== 'enrol' ? hasStudent : hasCircle);
   const about = student?.gender;
-  const awaitsMark = delivery.state === 'uncounted' || isRefusedAs(first, 'not_attending');
   const mayFix = delivery.state === 'refused' || (delivery.state === 'superseded' && isRecordChange(change));
 
   return (
     <Inline wraps>
-      {isInReach && awaitsMark && (
+      {isInReach && awaitsAttendance(first) && (
         <>
           <Button
             compact

@@ -25,7 +25,7 @@ import { Refused } from '../failures';
 import type { Account } from '../session/account';
 import { endCovers } from '../store';
 import type { Transaction } from '../store/database';
-import { isInForce, nameStudent, saveOfRecord, slotOf, subjectOf, type Unsent } from '../store/unsent';
+import { isInForce, nameStudent, saveOfRecord, slotOf, type Unsent } from '../store/unsent';
 import { reviseWaiting } from '../sync/resend';
 import { changesOfDay, standingVersion } from './as-changes';
 import { circleStateOf, judgingOf } from './judging';
@@ -148,7 +148,7 @@ function grouped(entries: readonly Unsent[]): Unsent[] {
     save:
       isOneDay && isRecordChange(entry.change)
         ? saveOfRecord(entry.change, entry.circleId)
-        : `${subjectOf(first)} ${first.editedAt}`,
+        : `${slotOf(first)} ${first.editedAt}`,
   }));
 }
 

@@ -1,6 +1,7 @@
 import { mergeDays, type Day, type Profile, type StudentDay, type StudentState } from '@tasmee/rules';
 import { watched } from '../watched';
 import type { LocalDatabase, Reading, Transaction } from './database';
+import { KEPT_FOR_RESTORE_MS } from './unsent';
 
 /** A student as a pull brings them. Unless it is `whole`, `days` holds only those that changed. */
 export interface PulledStudent extends StudentState {
@@ -20,9 +21,6 @@ export interface StudentOnDay extends Pick<Profile, 'id' | 'circleId' | 'status'
 }
 
 const LISTED = '(select value from json_each(?2))';
-
-/** A student who leaves the teacher's circles is hidden and kept this long, in case the server is restored. */
-export const HIDDEN_MS = 14 * 86_400_000;
 
 /** The phone's copy of what the server holds. Students stay in memory once read, so a tap never parses history. */
 export class Replica {
@@ -103,7 +101,7 @@ export class Replica {
   /** Drops those who have been hidden for long enough. */
   async forgetHidden(database: LocalDatabase, now: number): Promise<void> {
     const sql = 'select id from students where owner = ? and left_at < cast(? as integer)';
-    const rows = await database.read(({ all }) => all<{ id: string }>(sql, this.owner, String(now - HIDDEN_MS)));
+    const rows = await database.read(({ all }) => all<{ id: string }>(sql, this.owner, String(now - KEPT_FOR_RESTORE_MS)));
     if (rows.length > 0)
       await database.write((tx) =>
         this.remove(

@@ -13,8 +13,8 @@ export type Delivery =
   | { state: 'pending' }
   /** The server has it. It still lies over the replica, until a pull has brought it back. */
   | { state: 'delivered' }
-  /** A copy that was refused. The teacher is not told, and it goes again if its student comes back. */
-  | { state: 'parked' }
+  /** Kept unseen for a restore, where the replica cannot hold it. It goes again then, or if its student comes back. */
+  | { state: 'parked'; until: number }
   | { state: 'refused'; code: string; message: string }
   // These two no longer wait. They tell the teacher what became of their version, and keep it.
   | { state: 'superseded'; winner: Stamped | null }
@@ -47,6 +47,9 @@ export interface Unsent<Saved extends Change = Change> {
   /** It is resent, and is another teacher's to answer for. */
   isCopy?: boolean;
 }
+
+/** What has left the teacher's reach is hidden and kept this long, in case the server is restored. */
+export const KEPT_FOR_RESTORE_MS = 14 * 86_400_000;
 
 export const subjectOf = (change: Change): string => (isCircleChange(change) ? change.circleId : change.studentId);
 
@@ -96,6 +99,11 @@ export const isRefusedAs = ({ delivery }: Unsent, code: string): boolean =>
   delivery.state === 'refused' && delivery.code === code;
 
 export const pendingAgain = (entry: Unsent): Unsent => ({ ...entry, delivery: { state: 'pending' } });
+
+export const parked = (entry: Unsent, now: number): Unsent => ({
+  ...entry,
+  delivery: { state: 'parked', until: now + KEPT_FOR_RESTORE_MS },
+});
 
 export const countSaves = (entries: readonly Unsent[]): number => new Set(entries.map(({ save }) => save)).size;
 

@@ -1,6 +1,7 @@
 import {
   dayIn,
   isAway,
+  isCircleChange,
   isRecordChange,
   isSameValue,
   recordFor,
@@ -14,7 +15,7 @@ import { changesOfDay } from '../records/as-changes';
 import type { Store } from '../store';
 import type { Reading } from '../store/database';
 import type { PulledStudent } from '../store/replica';
-import { isDelivered, nameStudent, saveOfRecord, slotOf, type Delivery, type Unsent } from '../store/unsent';
+import { nameStudent, parked, saveOfRecord, slotOf, subjectOf, type Delivery, type Unsent } from '../store/unsent';
 
 // A teacher is told when a record of theirs that the server had taken is replaced or uncounted from another phone.
 
@@ -81,21 +82,19 @@ export async function noticesOfPull(reading: Reading, store: Store, pulled: read
   return notices;
 }
 
-/** Once a pull is through, the replica shows what became of each delivered change: most need not stay. */
-export async function reviewDelivered(reading: Reading, store: Store) {
-  const delivered = store.outbox.entries.get().filter(isDelivered);
-  const records = delivered.filter(
-    (entry): entry is Unsent<RecordChange> => isRecordChange(entry.change) && !entry.resent,
-  );
-  const held = await store.replica.students(
-    reading,
-    records.map(({ change }) => change.studentId),
-  );
-  const notices: Unsent[] = [];
-  for (const entry of records) {
-    const { studentId, date } = entry.change;
-    const delivery = await fateOf(reading, store, entry.change, dayIn(held.get(studentId)?.days ?? [], date));
-    if (delivery) notices.push({ ...entry, delivery });
+/** What stays of the delivered entries once a pull is through. The replica now shows what became of each. */
+export async function remainsOf(reading: Reading, store: Store, delivered: readonly Unsent[], now: number) {
+  const held = await store.replica.students(reading, [...new Set(delivered.flatMap(({ student }) => student?.id ?? []))]);
+  const remains: Unsent[] = [];
+  for (const entry of delivered) {
+    const { change } = entry;
+    const state = held.get(subjectOf(change));
+    const isInReplica = isCircleChange(change) ? change.circleId in store.circleStates.get() : state && change.date >= state.baseline.before;
+    if (!isInReplica) remains.push(parked(entry, now));
+    else if (isRecordChange(change) && !entry.resent) {
+      const delivery = await fateOf(reading, store, change, dayIn(state!.days, change.date));
+      if (delivery) remains.push({ ...entry, delivery });
+    }
   }
-  return { delivered, notices };
+  return remains;
 }

@@ -6,12 +6,12 @@ import { upgradeDirectory } from '../format-1/directory';
 import { readFirstFeed } from '../format-1/server';
 import { endCovers, type CircleStates, type Store } from '../store';
 import type { Reading, Transaction } from '../store/database';
-import { HIDDEN_MS, type PulledCircle } from '../store/replica';
-import { isParked, isRefusedAs, pendingAgain } from '../store/unsent';
-import { noticesOfPull, reviewDelivered } from './notices';
+import type { PulledCircle } from '../store/replica';
+import { isDelivered, isParked, isRefusedAs, pendingAgain } from '../store/unsent';
+import { noticesOfPull, remainsOf } from './notices';
 import type { SyncParts } from './parts';
 import { PROTOCOL, protocolOf, serverProtocol } from './queue';
-import { reviseWaiting } from './resend';
+import { awaitsAttendance, reviseWaiting } from './resend';
 import { queueAfterRestore, survivorsIn } from './restore';
 
 /** How many of other teachers' circles an admin's phone keeps: all of a small facility, else the last opened. */
@@ -92,13 +92,13 @@ async function tidyOutbox({ store, clock }: SyncParts) {
   const { database, outbox } = store;
   if (outbox.entries.get().length === 0) return;
   await database.write(async (tx) => {
-    const { delivered, notices } = await reviewDelivered(tx, store);
-    const expired = outbox.entries
-      .get()
-      .filter((entry) => isParked(entry) && clock.correct(entry.madeAt) + HIDDEN_MS < clock.now());
-    await outbox.change(tx, notices, [...delivered, ...expired, ...(await survivorsIn(tx, store))]);
+    const [entries, now] = [outbox.entries.get(), clock.now()];
+    const delivered = entries.filter(isDelivered);
+    const expired = entries.filter(({ delivery }) => delivery.state === 'parked' && delivery.until < now);
+    const dropped = [...delivered, ...expired, ...(await survivorsIn(tx, store))];
+    await outbox.change(tx, await remainsOf(tx, store, delivered, now), dropped);
   });
-  await database.write((tx) => reviseWaiting(tx, store));
+  if (outbox.entries.get().some(awaitsAttendance)) await database.write((tx) => reviseWaiting(tx, store));
 }
 
 /** Brings the phone's copy up to date, a page at a time. */

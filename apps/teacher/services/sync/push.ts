@@ -2,7 +2,7 @@ import { isRecordChange, stampTime, type Change, type Stamped } from '@tasmee/ru
 import { api } from '../api';
 import { Unreachable } from '../failures';
 import { firstServerKeeps, withStoredReviews } from '../format-1/server';
-import { subjectOf, type Unsent } from '../store/unsent';
+import { parked, subjectOf, type Unsent } from '../store/unsent';
 import { agreesWith } from './notices';
 import type { SyncParts } from './parts';
 import { hasSendable, nextBatch, PROTOCOL, protocolOf, serverProtocol } from './queue';
@@ -42,7 +42,7 @@ async function send({ store, clock, send: sendAs }: SyncParts, changes: readonly
 /** What the entry becomes by the server's answer. */
 function afterResult(entry: Unsent, result: Result, { clock }: SyncParts, serverTime: number): Unsent {
   if (result.outcome === 'refused') {
-    if (entry.isCopy) return { ...entry, delivery: { state: 'parked' } };
+    if (entry.isCopy) return parked(entry, serverTime);
     const corrected = result.code === 'clock_ahead' && !entry.resent && restamped(entry, clock, serverTime);
     if (corrected && stampTime(corrected.change.editedAt) < stampTime(entry.change.editedAt)) return corrected;
     return { ...entry, delivery: { state: 'refused', code: result.code, message: result.message } };

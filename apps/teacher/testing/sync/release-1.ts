@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rename, rm, symlink } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -37,6 +37,7 @@ async function unpack(root, folder) {
   await mkdir(dirname(folder), { recursive: true });
   const draft = await mkdtemp(`${folder}-`);
   execFileSync('tar', ['-x', '-C', draft], { input: git('-C', root, 'archive', COMMIT, ...SOURCES) });
+  await symlink(join(root, 'apps/server/node_modules'), join(draft, 'apps/server/node_modules'));
   const { dependencies } = JSON.parse(await readFile(join(root, 'package.json'), 'utf8'));
   for (const [name, contents] of Object.entries(ENTRIES)) {
     await build({
@@ -45,7 +46,6 @@ async function unpack(root, folder) {
       outfile: join(draft, `lib/db/bundles/${name}.mjs`),
       absWorkingDir: draft,
       alias: Object.fromEntries(['rules', 'contract', 'db'].map((lib) => [`@tasmee/${lib}`, `./lib/${lib}/src`])),
-      nodePaths: [join(root, 'apps/server/node_modules')],
       external: [...Object.keys(dependencies), 'pg-native', 'exceljs'],
       banner: { js: "import { createRequire as from } from 'node:module'; const require = from(import.meta.url);" },
       ...{
@@ -64,7 +64,7 @@ async function unpack(root, folder) {
 
 async function load(name) {
   const root = git('rev-parse', '--show-toplevel').toString().trim();
-  const key = createHash('sha256').update(JSON.stringify(ENTRIES)).digest('hex').slice(0, 8);
+  const key = createHash('sha256').update(await readFile(join(root, 'apps/teacher/testing/sync/release-1.ts'))).digest('hex').slice(0, 8);
   const folder = join(root, `node_modules/.cache/tasmee/${COMMIT}-${key}`);
   if (!existsSync(folder)) await unpack(root, folder);
   return import(pathToFileURL(join(folder, `lib/db/bundles/${name}.mjs`)).href);
