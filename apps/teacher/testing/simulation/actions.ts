@@ -1,20 +1,23 @@
-import { addDays, ATTENDANCE_STATUSES } from '@tasmee/rules';
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { api } from '../../services/api';
 import { Refused, Unreachable } from '../../services/failures';
-import { discardUnsent, retryUnsent, saveMarks } from '../../services/records/save';
-import { isPending } from '../../services/store/unsent';
+import { discardUnsent, putBack, retryUnsent, withDependants } from '../../services/records/remedies';
+import { saveChanges } from '../../services/records/save';
+import { readFiles } from '../../services/records/students';
+import { isPending, isRefused } from '../../services/store/unsent';
 import { DAY, HOUR, MINUTE } from '../sync/time';
+import { firstAppSave, SAVES } from './changes';
 
 /** Whether `work` succeeded. It may fail only as the faults explain, and never for a mistake in the app. */
 async function attempt(device, work) {
-  const { database } = device;
+  const { database, firstApp } = device;
   try {
     await work();
     return true;
   } catch (error) {
-    const explained = error instanceof Refused || error instanceof Unreachable;
+    const explained = [Refused, Unreachable, firstApp?.Refused, firstApp?.Unreachable].some(
+      (kind) => kind && error instanceof kind,
+    );
     if (error instanceof assert.AssertionError || !(explained || device.failing || device.database !== database)) {
       throw error;
     }
@@ -22,60 +25,62 @@ async function attempt(device, work) {
   }
 }
 
-const someDate = ({ random }, device) =>
-  addDays(device.today, random.pick([0, 0, 0, 0, 0, 0, -1, -1, 1, -random.between(2, 62)]));
-
-/** Saves as a teacher would, and enters in the ledger whatever the app confirms. */
-async function save(world, device, kind, date, entries, work) {
-  const shown = new Map();
-  const confirmed = await attempt(device, async () => {
-    for (const { student } of entries) {
-      shown.set(student, (await device.file(student))?.history.days.find((day) => day.date === date)?.[kind]);
-    }
-    await work();
-  });
-  if (!confirmed) return;
-  for (const { student, content } of entries) {
-    world.trace.push(`  saved ${student.name} ${date} ${JSON.stringify(content)}`);
-    const at = world.server.now();
-    world.ledger.saved(device, { kind, studentId: student.id, date, content, shown: shown.get(student), at });
-  }
-  if (world.waiting.has(device)) world.count('edit during a sync');
+export function filesOn(device, students) {
+  const { store } = device.account;
+  const ids = students.map(({ id }) => id);
+  return store.database.read((reading) => (device.firstApp?.readFiles ?? readFiles)(reading, store, ids));
 }
 
-const settled = (device) => device.unsent.filter((entry) => !isPending(entry));
+function saveOn({ firstApp, account }, changes) {
+  if (!firstApp) return saveChanges(account, changes);
+  return changes[0].type === 'mark'
+    ? firstApp.saveMarks(account, changes)
+    : firstApp.saveRecitation(account, changes[0]);
+}
+
+/** Saves as a teacher would, and enters in the ledger whatever the app confirms. */
+const saving = (name) => (world, device) =>
+  attempt(device, async () => {
+    const { clock } = device.phone;
+    // The teacher answers the app's question truly.
+    if (clock.isInDoubt?.()) await clock.setToday(clock.stamp(world.server.now()).slice(0, 10));
+    const files = await filesOn(device, world.students);
+    const changes = device.firstApp
+      ? firstAppSave(world, name, files, device.today)
+      : SAVES[name](world, files, device.today);
+    if (changes.length === 0) return;
+    await saveOn(device, changes);
+    enter(world, device, changes, files);
+    world.count(device.firstApp ? 'saved on the first release' : `saved: ${name}`);
+    if (world.waiting.has(device)) world.count('edit during a sync');
+  });
+
+function enter({ trace, ledger, server }, device, changes, files) {
+  for (const change of changes) {
+    trace.push(`  saved ${JSON.stringify(change)}`);
+    ledger.saved(
+      device,
+      change,
+      files.find(({ id }) => id === change.studentId),
+      server.now(),
+    );
+  }
+}
+
+const some = ({ random }, entries, share) => entries.filter(() => random.chance(share));
 
 /** What a teacher, an admin or a phone may do next. */
 export const ACTIONS = {
-  mark(world, device) {
-    const { random, students } = world;
-    const date = someDate(world, device);
-    const entries = students
-      .filter(() => random.chance(0.5))
-      .map((student) => ({ student, content: { status: random.pick(['present', ...ATTENDANCE_STATUSES]) } }));
-    const changes = entries.map(({ student, content }) => ({ studentId: student.id, date, ...content }));
-    return save(world, device, 'mark', date, entries, () => saveMarks(device.account, changes));
-  },
-
-  recite(world, device) {
-    const { random } = world;
-    const student = random.pick(world.students);
-    const date = someDate(world, device);
-    const content = {
-      achievedPages: random.pick([0, 0.7, 1, 4 / 3, 2, 3.5]),
-      mistakes: random.between(0, 5),
-      note: `Step ${world.trace.length}`,
-      repeat: random.chance(0.1),
-      deleted: random.chance(0.08),
-      praise: random.chance(0.1),
-    };
-    const work = () => device.recite(student, { date, ...content });
-    return save(world, device, 'recitation', date, [{ student, content }], work);
-  },
+  ...Object.fromEntries(Object.keys(SAVES).map((name) => [name, saving(name)])),
 
   sync: (_world, device) => attempt(device, () => device.sync()),
 
   restart: (_world, device) => device.start(),
+
+  async update({ count }, device) {
+    if (device.firstApp) count(device.unsent.length > 0 ? 'update with unsent records' : 'update');
+    await device.update();
+  },
 
   signal: ({ random }, device) => void (device.offline = random.chance(0.45)),
 
@@ -83,60 +88,40 @@ export const ACTIONS = {
     if (!trueClocks) device.skew = random.pick([0, 4 * MINUTE, 20 * MINUTE, 3 * HOUR, 2 * DAY]) * random.pick([1, -1]);
   },
 
-  retry({ random }, device) {
-    const entries = settled(device).filter(({ delivery }) => delivery.state === 'refused' && random.chance(0.7));
-    return retryUnsent(device.account, entries);
+  retry: (world, device) =>
+    (device.firstApp?.retryUnsent ?? retryUnsent)(device.account, some(world, device.unsent.filter(isRefused), 0.7)),
+
+  async discard(world, device) {
+    const picked = some(
+      world,
+      device.unsent.filter((entry) => !isPending(entry)),
+      0.4,
+    );
+    const entries = device.firstApp ? picked : await withDependants(device.account.store, picked);
+    world.ledger.discarded(device, entries);
+    await (device.firstApp?.discardUnsent ?? discardUnsent)(device.account, entries);
   },
 
-  async discard({ random, ledger }, device) {
-    const entries = settled(device).filter(() => random.chance(0.4));
-    ledger.seen(device, entries);
-    await discardUnsent(device.account, entries);
-  },
-
-  switchTeacher: (world) => switchTeacher(world, world.random.pick(world.teachers)),
-
-  promote: ({ random, students }, device) =>
+  putBack: (world, device) =>
     attempt(device, async () => {
-      const files = await Promise.all(students.map((each) => device.file(each)));
-      const student = random.pick(files.filter((file) => file?.standing.canPromote));
-      if (!student) return;
-      await device.sync();
-      await api.promoteStudent(student.id, { fromLevelId: student.levelId, date: device.today }, device.account.send);
+      const entry = device.unsent.find(({ delivery, change }) => delivery.state === 'superseded' && change);
+      if (!entry) return;
+      const files = await filesOn(device, world.students);
+      await putBack(device.account, [entry]);
+      enter(world, device, [{ ...entry.change, isPutBack: true }], files);
+      world.count('put back');
     }),
 
-  /** Tried from a phone and, whatever came of that, sent again from the office: it must count once. */
-  async correct({ random, students, office }, device) {
-    const student = random.pick(students);
-    const body = { id: randomUUID(), pages: random.pick([-1, 0.5, 3]), reason: 'Recount', date: office.today };
-    await attempt(device, () => api.correctPosition(student.id, body, device.account.send));
-    if (await attempt(office, () => api.correctPosition(student.id, body, office.account.send))) {
-      student.correctedPages += body.pages;
-    }
-  },
-
-  archive({ random, students, office }) {
-    const { id } = random.pick(students);
-    const { send } = office.account;
-    return random.chance(0.4) ? api.archiveStudent(id, send) : api.restoreStudent(id, {}, send);
-  },
-
-  move({ random, students, circles, office }) {
-    const [student, circle] = [random.pick(students), random.pick(circles)];
-    return attempt(office, () => api.updateStudent(student.id, { circleId: circle.id }, office.account.send));
-  },
+  switchTeacher: (world) => switchTeacher(world, world.random.pick(world.teachers)),
 
   handOver: ({ random, circles, teachers, office }) =>
     api.updateCircle(random.pick(circles).id, { teacherId: random.pick(teachers).id }, office.account.send),
 };
 
-/** The shared phone changes hands. Signing out clears the notices of superseded records, which its teacher has seen. */
+/** The shared phone changes hands. */
 export async function switchTeacher({ devices, ledger }, teacher) {
   const shared = devices.at(-1);
-  ledger.seen(
-    shared,
-    shared.unsent.filter(({ delivery }) => delivery.state === 'superseded'),
-  );
   await shared.phone.signOut();
-  await shared.phone.signIn(teacher);
+  await shared.phone.signIn((shared.teacher = teacher));
+  ledger.watch(shared);
 }

@@ -1,24 +1,38 @@
-import { openingBaseline, tally } from '@tasmee/rules';
+import { addDays, courseOf, inOrderOfEffect, openingBaseline, standingOf, tallyOf } from '@tasmee/rules';
 import assert from 'node:assert/strict';
+import { readCircleStates } from '../../../server/src/records/circle-states';
+import { DAY_JSON } from '../../../server/src/records/histories';
+import { PROFILE_JSON } from '../../../server/src/students/rows';
 import { api } from '../../services/api';
-import { openStore } from '../../services/store';
-import { isPending } from '../../services/store/unsent';
-import { contentsOf } from '../sync/device';
+import { circleStateOf, curriculumOf } from '../../services/records/judging';
+import { hasSendable } from '../../services/sync/queue';
+import { contentsOf, contentsOnDisk } from '../sync/device';
+import { filesOn } from './actions';
 
-export async function checkMemory({ name, account: { store } }) {
-  const reopened = await openStore(store.database, store.teacherId);
-  assert.deepEqual(await contentsOf(store), await contentsOf(reopened), `${name}'s memory differs from its disk`);
+export async function checkMemory(device) {
+  if (device.firstApp) return;
+  assert.deepEqual(
+    await contentsOf(device.account.store),
+    await contentsOnDisk(device),
+    `${device.name}'s memory differs from its disk`,
+  );
 }
 
+const WHOLE_HISTORIES = `
+  select ${PROFILE_JSON} as profile, s.archived_at::text as "archivedOn",
+    to_json(array(select ${DAY_JSON} from student_days d where facility_id = $1 and student_id = s.id order by date)) as days,
+    to_json(array(select entry from adjustments where facility_id = $1 and student_id = s.id order by place)) as adjustments
+  from students s where id = any($2::uuid[])`;
+
 /** The position from the whole history, by plain addition and with none of the product's code. */
-function recount({ openingPages, correctedPages }, days, levelsLeft) {
+function recount({ profile, days, adjustments }, levelsLeft) {
   const passed = days.filter(
     ({ mark, recitation }) =>
       recitation && !recitation.deleted && !recitation.repeat && !['absent', 'excused'].includes(mark?.status),
   );
   const amounts = [
-    openingPages,
-    correctedPages,
+    profile.openingPages,
+    ...adjustments.filter(({ kind }) => kind !== 'promotion').map(({ pages }) => pages),
     ...passed.map(({ recitation }) => recitation.achievedPages),
     ...levelsLeft.map(({ sizePages }) => -sizePages),
   ];
@@ -30,56 +44,99 @@ function recount({ openingPages, correctedPages }, days, levelsLeft) {
   );
 }
 
-/** The history as stored. The API would fill in the ranges that follow from the amounts. */
-const storedDays = ({ database }, facilityId, studentId) =>
-  database.query(
-    'select date, mark, recitation from student_days where facility_id = $1 and student_id = $2 order by date',
-    [facilityId, studentId],
-  );
+const FIGURES = [
+  'positionPages',
+  'daysLeft',
+  'canPromote',
+  'nextPortion',
+  'nextReviews',
+  'memorisedPages',
+  'plannedPages',
+];
 
-/** What the server holds of each student, once its own figures have been checked against that history. */
-export async function checkServer({ server, office, students, levels, circles, count }) {
-  const held = [];
+/** What the server holds, once its own figures have been checked against a replay of each whole history. */
+export async function checkServer(world) {
+  const { server, office, devices, facilityId, levels, count } = world;
+  const directory = devices[0].account.store.directory.get();
+  const circleIds = world.circles.map(({ id }) => id);
+  const circles = Object.fromEntries(await readCircleStates(server.database, circleIds, '0001-01-01'));
+  const students = await server.database.query(WHOLE_HISTORIES, [facilityId, world.students.map(({ id }) => id)]);
+  const answers = [];
+  for (const id of circleIds) answers.push(...(await api.listStudents(id, office.account.send)));
+
   for (const student of students) {
-    const answer = await api.getStudent(student.id, office.account.send);
-    const days = await storedDays(server, circles[0].facilityId, student.id);
+    const { profile, days, adjustments } = student;
+    const history = { baseline: openingBaseline(profile), days, adjustments: inOrderOfEffect(adjustments) };
+    const course = courseOf(profile, curriculumOf(directory), circles[profile.circleId].reviewWeek?.on);
+    student.standing = standingOf(tallyOf(history), course);
+    const answer = answers.find(({ id }) => id === profile.id);
+    for (const figure of answer ? FIGURES : []) {
+      assert.deepEqual(answer[figure], student.standing[figure], `${figure} of ${profile.name} differs from a replay`);
+    }
+    if (adjustments.some(({ kind }) => kind === 'promotion')) count('promoted student');
+    if (world.levelsFollow || world.movesLevels) continue;
     const levelsLeft = levels.slice(
       0,
-      levels.findIndex(({ id }) => id === answer.levelId),
+      levels.findIndex(({ id }) => id === profile.levelId),
     );
-    levelsLeft.forEach(() => count('promotion'));
-    assert.equal(answer.positionPages, recount(student, days, levelsLeft), `${student.name}'s position is miscounted`);
-    const baseline = openingBaseline(0, student.start, student.direction);
-    const { bookmark } = tally({ baseline, days, adjustments: [] });
-    assert.deepEqual(
-      answer.nextPortion?.from ?? null,
-      bookmark.next,
-      `${student.name}'s portion differs from a replay`,
+    assert.equal(
+      student.standing.positionPages,
+      recount(student, levelsLeft),
+      `${profile.name}'s position is miscounted`,
     );
-    held.push({ answer, days });
   }
-  return held;
+  return {
+    students,
+    circles,
+    teacherOf: Object.fromEntries(directory.circles.map(({ id, teacherId }) => [id, teacherId])),
+  };
 }
 
-/** A phone that has just synced holds exactly the students in its teacher's reach, as the server does. */
-export async function checkDevice({ teachers, ledger, count }, device, held, circles) {
-  const { teacherId } = device.account.store;
-  assert.deepEqual(device.unsent.filter(isPending), [], `${device.name} left records pending`);
-  ledger.seen(device, device.unsent);
-  await checkMemory(device);
+/** The first release knows no more of a day than this. */
+const outline = (days) =>
+  days
+    .filter(({ mark, recitation }) => mark || recitation)
+    .map(({ date, mark, recitation }) => [date, mark?.status, recitation?.note, recitation?.achievedPages]);
 
-  for (const { answer, days } of held) {
-    const about = `${answer.name} on ${device.name}`;
-    const teaches = circles.find(({ id }) => id === answer.circleId).teacherId === teacherId;
-    const file = await device.file(answer);
-    assert.equal(Boolean(file), answer.status === 'active' && (teaches || teacherId === teachers[0].id), about);
-    if (!file) continue;
-    const { before } = file.history.baseline;
-    const recent = (list) => list.filter(({ date }) => date >= before);
-    if (recent(days).length < days.length) count('days folded into a baseline');
-    assert.deepEqual(recent(file.history.days), recent(days), `The days of ${about} differ from the server's`);
-    for (const figure of ['circleId', 'levelId', 'positionPages', 'daysLeft', 'canPromote', 'nextPortion']) {
-      assert.deepEqual({ ...file, ...file.standing }[figure], answer[figure], `${figure} of ${about}`);
+/** A phone that has just synced holds exactly the students in its teacher's reach, as the server does. */
+export async function checkDevice({ students, teachers, ledger, count }, device, held) {
+  const { store } = device.account;
+  const reaches = (circleId) => [held.teacherOf[circleId], teachers[0].id].includes(store.teacherId);
+  assert(device.firstApp || !hasSendable(store), `${device.name} left changes pending`);
+  ledger.discarded(device, device.unsent);
+  await checkMemory(device);
+  const files = await filesOn(device, students);
+
+  for (const { profile, days, adjustments, standing, archivedOn } of held.students) {
+    const about = `${profile.name} on ${device.name}`;
+    const file = files.find(({ id }) => id === profile.id);
+    const isActive = profile.status === 'active';
+    if (isActive || device.firstApp || archivedOn > addDays(device.today, -58)) {
+      assert.equal(
+        Boolean(file),
+        reaches(profile.circleId) && (isActive || !device.firstApp),
+        `Whether there is ${about}`,
+      );
     }
+    if (!file) continue;
+    const recent = (list) => list.filter(({ date }) => date >= file.history.baseline.before);
+    if (recent(days).length < days.length) count('days folded into a baseline');
+    if (device.firstApp) {
+      assert.deepEqual(outline(recent(file.history.days)), outline(recent(days)), `The days of ${about} differ`);
+      continue;
+    }
+    assert.deepEqual(file.state.profile, profile, `The profile of ${about} differs from the server's`);
+    assert.deepEqual(recent(file.history.days), recent(days), `The days of ${about} differ from the server's`);
+    for (const figure of FIGURES) assert.deepEqual(file.standing[figure], standing[figure], `${figure} of ${about}`);
+    assert.deepEqual(file.history.adjustments, inOrderOfEffect(adjustments), `The adjustments of ${about} differ`);
+  }
+
+  const lately = ({ cancellations, reviewWeek }) => [
+    reviewWeek,
+    cancellations.filter(({ date }) => date > addDays(device.today, -60)),
+  ];
+  for (const [id, state] of Object.entries(held.circles)) {
+    if (reaches(id) && !device.firstApp)
+      assert.deepEqual(lately(circleStateOf(store, id)), lately(state), `A circle on ${device.name}`);
   }
 }

@@ -1,96 +1,79 @@
 import assert from 'node:assert/strict';
 
-const KINDS = { attendance: 'mark', recitations: 'recitation' };
-const FAIR_REFUSALS = ['not_attending', 'same_day_only', 'future_day', 'too_far_ahead', 'too_old', 'not_found'];
+const FAIR_REFUSALS = [
+  ...['not_attending', 'same_day_only', 'future_day', 'too_far_ahead', 'too_old', 'not_found', 'forbidden'],
+  ...['level_unfinished', 'is_archived', 'below_zero'],
+];
 
-const slotOf = (kind, studentId, date) => `${kind} ${studentId} ${date}`;
+/** What a change is a version of, worked out apart from the app's own keys. */
+export function slotOf({ type, studentId, circleId, date, kind, id }) {
+  if (['mark', 'recitation', 'review', 'cancellation'].includes(type)) {
+    return [type, type === 'cancellation' ? circleId : studentId, date, kind ?? ''].join(' ');
+  }
+  return `${type} ${id ?? studentId ?? circleId}`;
+}
+
+/** An outbox entry of either release as a change. */
+const changeIn = ({ change, kind, record, student, date }) =>
+  change ?? { ...record, type: kind, studentId: student.id, date };
+
 const ownerOf = (device) => `${device.name} ${device.account.store.teacherId}`;
-const isVersion = (save, record) =>
-  Boolean(record) &&
-  save.stamps.includes(record.editedAt) &&
-  Object.entries(save.content).every(([field, value]) => record[field] === value);
 
-/** An account of every save that the app confirmed, kept from what the teacher did and what crossed the network. */
+/** An account of every save that the app confirmed: what the teacher entered, and what the phone then showed of it. */
 export class Ledger {
-  private readonly bySlot = new Map();
+  readonly saves = [];
+  private readonly watched = new WeakSet();
 
-  private latest(owner, slot) {
-    return this.bySlot.get(slot)?.findLast((save) => save.owner === owner);
-  }
-
-  /** `shown` is the version that the teacher was looking at. */
-  saved(device, { kind, studentId, date, content, shown, at }) {
-    const slot = slotOf(kind, studentId, date);
-    const earlier = this.bySlot.get(slot) ?? [];
-    const over = earlier.filter((save) => isVersion(save, shown)).flatMap((save) => [save, ...save.over]);
-    const stamps = [device.account.store.outbox.find(kind, studentId, date).record.editedAt];
-    const save = { owner: ownerOf(device), kind, studentId, date, content, at, stamps, over: [...new Set(over)] };
-    this.bySlot.set(slot, [...earlier, save]);
-  }
-
-  /** The saves in a sync request, by list. A stamp not seen before is a restamp of the phone's latest save. */
-  sent(device, body) {
-    const saveOf = (kind, record) => {
-      const slot = slotOf(kind, record.studentId, record.date);
-      const owner = ownerOf(device);
-      const known = this.bySlot.get(slot)?.findLast((save) => save.owner === owner && isVersion(save, record));
-      const save = known ?? this.latest(owner, slot);
-      assert(save, `${device.name} sent a record that this teacher never saved: ${slot}`);
-      if (!known) save.stamps.push(record.editedAt);
-      return save;
-    };
-    return Object.entries(KINDS).map(([list, kind]) => [list, body[list].map((record) => saveOf(kind, record))]);
-  }
-
-  answered(sent, reply) {
-    for (const [list, saves] of sent) {
-      saves.forEach((save, index) => (save.applied ||= reply[list][index].outcome === 'applied'));
-    }
-  }
-
-  /** Notes that the teacher saw these refused or superseded entries. They may then leave the screen. */
-  seen(device, entries) {
-    for (const { kind, student, date, delivery, record } of entries) {
-      const save = this.latest(ownerOf(device), slotOf(kind, student.id, date));
-      assert.deepEqual(record, { ...record, ...save.content }, `${device.name} shows other than its last save`);
-      if (delivery.state === 'refused') {
-        assert(FAIR_REFUSALS.includes(delivery.code) && delivery.message, `Refused as ${delivery.code}`);
-      }
-      save.shownAs = delivery.state;
-    }
-  }
-
-  /** What became of each save, given every day that the server holds. It throws if one is lost. */
-  fates(daysByStudent, trueClocks) {
-    for (const [studentId, days] of daysByStudent) {
-      for (const day of days) {
-        for (const kind of Object.values(KINDS).filter((each) => day[each])) {
-          const saves = this.bySlot.get(slotOf(kind, studentId, day.date)) ?? [];
-          assert(
-            saves.some((save) => isVersion(save, day[kind])),
-            `The server holds a ${kind} of ${day.date} that nobody saved`,
-          );
-        }
-      }
-    }
-    return [...this.bySlot].flatMap(([slot, saves]) => {
-      const { kind, studentId, date } = saves[0];
-      const stored = daysByStudent.get(studentId).find((day) => day.date === date)?.[kind];
-      const winners = saves.filter((save) => isVersion(save, stored));
-      return saves.map((save) => {
-        if (winners.includes(save)) return 'stored';
-        if (save !== this.latest(save.owner, slot)) return 'edited again';
-        if (save.shownAs === 'refused') return 'visibly refused';
-        const lost = (how) => `A save was lost (${how}): ${JSON.stringify({ ...save, over: undefined, stored })}`;
-        assert(
-          stored && Date.parse(stored.editedAt) >= Date.parse(save.stamps.at(-1)),
-          lost('nothing later is stored'),
-        );
-        assert(!winners.every((winner) => save.over.includes(winner)), lost('to the version that it replaced'));
-        assert(!trueClocks || winners.some(({ at }) => at > save.at), lost('to an earlier edit'));
-        assert(save.applied || save.shownAs === 'superseded', lost('its teacher was not told'));
-        return 'superseded';
-      });
+  /** `file` is the student as the teacher saw them. */
+  saved(device, change, file, at) {
+    const slot = slotOf(change);
+    const madeAt = device.phone.clock.device.now();
+    const entry = device.unsent.findLast((each) => each.madeAt === madeAt && slotOf(changeIn(each)) === slot);
+    assert(entry, `${device.name} confirmed a save and queued nothing: ${slot}`);
+    const day = file?.history.days.find(({ date }) => date === change.date);
+    const shown = change.type === 'review' ? day?.reviews.find(({ kind }) => kind === change.kind) : day?.[change.type];
+    this.saves.push({
+      ...{ slot, change, at, madeAt, owner: ownerOf(device), device: device.name, onFirstApp: !!device.firstApp },
+      ...{ teacherId: device.account.store.teacherId, stamps: [changeIn(entry).editedAt], over: shown?.editedAt },
     });
+  }
+
+  private saveOf(owner, entry) {
+    const change = changeIn(entry);
+    const slot = slotOf(change);
+    const isIt = (save) =>
+      (entry.resent ? false : save.madeAt === entry.madeAt) || save.stamps.includes(change.editedAt);
+    return this.saves.findLast((save) => save.owner === owner && save.slot === slot && isIt(save));
+  }
+
+  /** Follows a phone's outbox from now on, for restamps and for what its teacher is shown. */
+  watch(device) {
+    const outbox = device.account?.store.outbox;
+    if (!outbox || this.watched.has(outbox)) return;
+    this.watched.add(outbox);
+    const owner = ownerOf(device);
+    const known = new WeakSet();
+    const look = () => {
+      for (const entry of outbox.entries.get().filter((each) => !known.has(each))) {
+        known.add(entry);
+        const { state, code } = entry.delivery;
+        if (state === 'refused' && !FAIR_REFUSALS.includes(code)) this.unfair = JSON.stringify(entry);
+        const save = this.saveOf(owner, entry);
+        if (!save) continue;
+        const { editedAt } = changeIn(entry);
+        if (!save.stamps.includes(editedAt)) save.stamps.push(editedAt);
+        save.wasTold ||= state === 'superseded';
+      }
+    };
+    outbox.entries.subscribe(look);
+    look();
+  }
+
+  /** The teacher has these before them as refused, or gives them up. */
+  discarded(device, entries) {
+    for (const entry of entries) {
+      const save = this.saveOf(ownerOf(device), entry);
+      if (save && !['superseded', 'uncounted'].includes(entry.delivery.state)) save.wasRefused = true;
+    }
   }
 }

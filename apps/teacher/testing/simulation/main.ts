@@ -2,10 +2,10 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { addEvents, startSimulator } from './simulate';
+import { addEvents, ROUND, runRound } from './simulate';
 
-/** The embedded database never vacuums in memory, so a worker starts afresh after this many. */
-const SEEDS_PER_SERVER = 250;
+/** A worker starts afresh after this many, as closed databases give their memory back slowly. */
+const SEEDS_PER_WORKER = 500;
 
 const { values } = parseArgs({
   options: {
@@ -18,9 +18,12 @@ const { values } = parseArgs({
 const [seeds, start, workers] = [values.seeds, values.start, values.workers].map(Number);
 
 async function work() {
-  const simulator = await startSimulator();
-  for (let seed = start; seed < start + seeds; seed++) process.send(await simulator.run(seed));
-  await simulator.close();
+  for (let first = start; first < start + seeds;) {
+    const end = Math.min(start + seeds, Math.ceil(first / ROUND) * ROUND + 1);
+    const results = await runRound(Array.from({ length: end - first }, (_, index) => first + index));
+    for (const result of results) process.send({ ...result, trace: values.trace && result.trace });
+    first = end;
+  }
   process.send('done', () => process.disconnect());
 }
 
@@ -37,11 +40,15 @@ async function direct() {
     if (++ran % 100 === 0) console.log(`${ran} seeds, ${failed.length} failed`);
   }
 
-  const share = Math.min(SEEDS_PER_SERVER, Math.ceil(seeds / workers));
+  const share = Math.min(SEEDS_PER_WORKER, Math.ceil(seeds / workers));
   let next = start;
   async function keepBusy() {
     while (next < start + seeds) {
-      const args = [`--start=${next}`, `--seeds=${Math.min(share, start + seeds - next)}`];
+      const args = [
+        `--start=${next}`,
+        `--seeds=${Math.min(share, start + seeds - next)}`,
+        ...(values.trace ? ['--trace'] : []),
+      ];
       next += share;
       await once(fork(process.argv[1], args).on('message', report), 'close');
     }

@@ -1,10 +1,21 @@
-import axios, { AxiosError } from 'axios';
+import { AxiosError } from 'axios';
+import { request as httpRequest } from 'node:http';
 
-const http = axios.getAdapter('http');
-
-/** Takes a request to the server. */
-export const deliver = (request) =>
-  http({ ...request, proxy: false, maxRedirects: 0 }).then((response) => ({ ...response, config: request }));
+/** Takes a request to the server. It does less than axios's own adapter, which would be most of a simulation's time. */
+export const deliver = (config) =>
+  new Promise((resolve, reject) => {
+    const url = new URL(config.url, config.baseURL);
+    for (const [name, value] of Object.entries(config.params ?? {})) if (value) url.searchParams.set(name, value);
+    const { method, timeout } = config;
+    const request = httpRequest(url, { method, timeout, headers: config.headers.toJSON() }, (response) => {
+      const { statusCode: status, headers } = response;
+      let data = '';
+      response.setEncoding('utf8').on('data', (chunk) => (data += chunk));
+      response.on('end', () => resolve({ status, statusText: '', headers, data, config }));
+    });
+    request.on('timeout', () => request.destroy());
+    request.on('error', ({ message, code }) => reject(new AxiosError(message, code, config))).end(config.data);
+  });
 
 // A network is a function from a request to its response.
 
