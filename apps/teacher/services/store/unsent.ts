@@ -49,7 +49,8 @@ export interface Unsent<Saved extends Change = Change> {
 }
 
 /** What has left the teacher's reach is hidden and kept this long, in case the server is restored. */
-export const KEPT_FOR_RESTORE_MS = 14 * 86_400_000;
+export const KEPT_FOR_RESTORE_DAYS = 14;
+export const KEPT_FOR_RESTORE_MS = KEPT_FOR_RESTORE_DAYS * 86_400_000;
 
 export const subjectOf = (change: Change): string => (isCircleChange(change) ? change.circleId : change.studentId);
 

@@ -1,7 +1,8 @@
 import {
   dayIn,
   isAway,
-  isCircleChange,
+  addDays,
+  LIMITS,
   isRecordChange,
   isSameValue,
   recordFor,
@@ -15,7 +16,8 @@ import { changesOfDay } from '../records/as-changes';
 import type { Store } from '../store';
 import type { Reading } from '../store/database';
 import type { PulledStudent } from '../store/replica';
-import { nameStudent, parked, saveOfRecord, slotOf, subjectOf, type Delivery, type Unsent } from '../store/unsent';
+import { KEPT_FOR_RESTORE_DAYS, nameStudent, parked, saveOfRecord, slotOf, subjectOf, type Delivery, type Unsent } from '../store/unsent';
+import type { Clock } from './clock';
 
 // A teacher is told when a record of theirs that the server had taken is replaced or uncounted from another phone.
 
@@ -83,18 +85,19 @@ export async function noticesOfPull(reading: Reading, store: Store, pulled: read
 }
 
 /** What stays of the delivered entries once a pull is through. The replica now shows what became of each. */
-export async function remainsOf(reading: Reading, store: Store, delivered: readonly Unsent[], now: number) {
+export async function remainsOf(reading: Reading, store: Store, delivered: readonly Unsent[], clock: Clock) {
   const held = await store.replica.students(reading, [...new Set(delivered.flatMap(({ student }) => student?.id ?? []))]);
+  // An older day may be summed into its baseline while a restore could still need it.
+  const heldSince = addDays(clock.today(), KEPT_FOR_RESTORE_DAYS - LIMITS.recordDays);
   const remains: Unsent[] = [];
   for (const entry of delivered) {
     const { change } = entry;
     const state = held.get(subjectOf(change));
-    const isInReplica = isCircleChange(change) ? change.circleId in store.circleStates.get() : state && change.date >= state.baseline.before;
-    if (!isInReplica) remains.push(parked(entry, now));
-    else if (isRecordChange(change) && !entry.resent) {
-      const delivery = await fateOf(reading, store, change, dayIn(state!.days, change.date));
-      if (delivery) remains.push({ ...entry, delivery });
-    }
+    const isChecked = state && isRecordChange(change) && !entry.resent;
+    const delivery = isChecked && (await fateOf(reading, store, change, dayIn(state.days, change.date)));
+    const isInReplica = (state || subjectOf(change) in store.circleStates.get()) && change.date >= heldSince;
+    if (delivery) remains.push({ ...entry, delivery });
+    else if (!isInReplica) remains.push(parked(entry, clock.now()));
   }
   return remains;
 }

@@ -10,7 +10,7 @@ import type { PulledCircle } from '../store/replica';
 import { isDelivered, isParked, isRefusedAs, pendingAgain } from '../store/unsent';
 import { noticesOfPull, remainsOf } from './notices';
 import type { SyncParts } from './parts';
-import { PROTOCOL, protocolOf, serverProtocol } from './queue';
+import { noteProtocol, PROTOCOL, protocolOf } from './queue';
 import { awaitsAttendance, reviseWaiting } from './resend';
 import { queueAfterRestore, survivorsIn } from './restore';
 
@@ -83,6 +83,7 @@ async function applyPage(tx: Transaction, { store, clock }: SyncParts, page: Cha
   await keepCircleStates(tx, store, page);
   await values.setIn(tx, 'cursor', page.cursor);
   if (!pulled) return;
+  await values.setIn(tx, 'feedProtocol', protocolOf(page));
   await values.setIn(tx, 'directory', pulled);
   tx.onCommit(() => store.directory.set(pulled));
 }
@@ -96,7 +97,7 @@ async function tidyOutbox({ store, clock }: SyncParts) {
     const delivered = entries.filter(isDelivered);
     const expired = entries.filter(({ delivery }) => delivery.state === 'parked' && delivery.until < now);
     const dropped = [...delivered, ...expired, ...(await survivorsIn(tx, store))];
-    await outbox.change(tx, await remainsOf(tx, store, delivered, now), dropped);
+    await outbox.change(tx, await remainsOf(tx, store, delivered, clock), dropped);
   });
   if (outbox.entries.get().some(awaitsAttendance)) await database.write((tx) => reviseWaiting(tx, store));
 }
@@ -105,24 +106,22 @@ async function tidyOutbox({ store, clock }: SyncParts) {
 export async function pull(parts: SyncParts): Promise<void> {
   const { store, clock, send } = parts;
   const { database, values } = store;
-  for (let more = true; more;) {
-    const cursor = values.get<string>('cursor');
-    const also = othersToKeep(store).join();
+
+  async function fetchPage(cursor: string | undefined, also: string) {
     const page = await clock.setBy(() => api.pullChanges({ cursor, scope: 'own', also: also || undefined }, send));
     if (!Array.isArray(page.circleIds)) throw new Unreachable();
     if (page.restored) await database.write((tx) => queueAfterRestore(tx, store, clock));
+    await noteProtocol(store, page);
+    return page;
+  }
 
-    const protocol = protocolOf(page);
-    if (protocol !== serverProtocol(store) || protocol !== values.get('feedProtocol')) {
-      // What was pulled in another protocol lacks what this one tells, so all of it is fetched again.
-      const startsOver = !!cursor && protocol !== (values.get('feedProtocol') ?? 1);
-      await values.setAll({
-        serverProtocol: protocol,
-        feedProtocol: protocol,
-        ...(startsOver && { cursor: undefined }),
-      });
-      if (startsOver) continue;
-    }
+  for (let more = true; more;) {
+    const cursor = values.get<string>('cursor');
+    const also = othersToKeep(store).join();
+    let page = await fetchPage(cursor, also);
+    // What was pulled in another protocol lacks what this one tells. The old cursor is still how a restore is noticed.
+    const startsOver = !!cursor && !page.restored && protocolOf(page) !== (values.get('feedProtocol') ?? 1);
+    if (startsOver) page = await fetchPage(undefined, also);
     if (page.cursor !== cursor || page.directory || page.circles.length > 0) {
       await database.write((tx) => applyPage(tx, parts, page));
     }

@@ -5,7 +5,7 @@ import { firstServerKeeps, withStoredReviews } from '../format-1/server';
 import { parked, subjectOf, type Unsent } from '../store/unsent';
 import { agreesWith } from './notices';
 import type { SyncParts } from './parts';
-import { hasSendable, nextBatch, PROTOCOL, protocolOf, serverProtocol } from './queue';
+import { hasSendable, nextBatch, noteProtocol, PROTOCOL, protocolOf, serverProtocol } from './queue';
 import { restamped } from './resend';
 
 type Result =
@@ -27,11 +27,10 @@ async function send({ store, clock, send: sendAs }: SyncParts, changes: readonly
   });
   const reply: Reply = await clock.setBy(() => api.pushRecords(body, sendAs));
   if (reply.attendance?.length !== body.attendance.length) throw new Unreachable();
-  const protocol = protocolOf(reply);
-  if (protocol !== serverProtocol(store)) await store.values.set('serverProtocol', protocol);
+  await noteProtocol(store, reply);
 
   const results = changes.map((change, index) => {
-    if (protocol < PROTOCOL && !firstServerKeeps(change)) return null;
+    if (protocolOf(reply) < PROTOCOL && !firstServerKeeps(change)) return null;
     const result = reply[listOf(change)]?.[places[index]!];
     if (!result) throw new Unreachable();
     return result;

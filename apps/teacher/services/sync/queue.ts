@@ -11,7 +11,11 @@ export const protocolOf = (reply: { protocol?: number }): number => reply.protoc
 /** As of its last answer. Undefined before the first. */
 export const serverProtocol = ({ values }: Store): number | undefined => values.get<number>('serverProtocol');
 
-export type Hindrance = 'older_server' | 'enrolment';
+export async function noteProtocol(store: Store, reply: { protocol?: number }): Promise<void> {
+  if (protocolOf(reply) !== serverProtocol(store)) await store.values.set('serverProtocol', protocolOf(reply));
+}
+
+type Hindrance = 'older_server' | 'enrolment';
 
 /** Why a pending change cannot be sent yet, if it cannot. */
 export function hindranceTo(store: Store, { change }: Unsent): Hindrance | null {

@@ -114,8 +114,11 @@ export const ACTIONS = {
 
   switchTeacher: (world) => switchTeacher(world, world.random.pick(world.teachers)),
 
-  handOver: ({ random, circles, teachers, office }) =>
-    api.updateCircle(random.pick(circles).id, { teacherId: random.pick(teachers).id }, office.account.send),
+  async handOver({ random, circles, teachers }, device) {
+    const [circle, teacher] = [random.pick(circles), random.pick(teachers)];
+    if (device.teacher !== teachers[0]) return;
+    await attempt(device, () => api.updateCircle(circle.id, { teacherId: teacher.id }, device.account.send));
+  },
 };
 
 /** The shared phone changes hands. */

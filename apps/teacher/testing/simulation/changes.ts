@@ -1,5 +1,4 @@
 import { addDays, ATTENDANCE_STATUSES, moveOf, portionOfAmount, REVIEW_KINDS, turnOn } from '@tasmee/rules';
-import { randomUUID } from 'node:crypto';
 import { PLANS } from './world';
 
 // What a teacher may save. Each gives the changes of one save, from the students' files as the phone shows them.
@@ -63,7 +62,7 @@ const ofStudent =
     return changes.map((change) => ({ studentId: file.id, date, ...change }));
   };
 
-const adjusting = (type, fields) => fields && { type, id: randomUUID(), ...fields };
+const adjusting = ({ random }, type, fields) => fields && { type, id: random.uuid(), ...fields };
 
 export const SAVES = {
   mark({ random }, files, today) {
@@ -88,7 +87,7 @@ export const SAVES = {
 
   enrol(world, _files, date) {
     const { random, students, circles, levels } = world;
-    const student = { id: randomUUID(), name: `Student ${students.length}` };
+    const student = { id: random.uuid(), name: `Student ${students.length}` };
     students.push(student);
     const place = { circleId: random.pick(circles).id, levelId: levels[0].id, ...random.pick(PLANS) };
     if (world.levelsFollow) delete place.start;
@@ -104,11 +103,11 @@ export const SAVES = {
     ({ status }) => status === 'archived',
   ),
 
-  move: ofStudent((world, file) => adjusting('move', moveOf(file.tally, file.course, wish(world)))),
-  correct: ofStudent(({ random }) => adjusting('correction', { pages: random.pick([-1, 0.5, 3]), reason: 'Recount' })),
-  weakPage: ofStudent(() => adjusting('weak_page', { review: surah(114) })),
+  move: ofStudent((world, file) => adjusting(world, 'move', moveOf(file.tally, file.course, wish(world)))),
+  correct: ofStudent((world) => adjusting(world, 'correction', { pages: world.random.pick([-1, 0.5, 3]), reason: 'Recount' })),
+  weakPage: ofStudent((world) => adjusting(world, 'weak_page', { review: surah(114) })),
   promote: ofStudent(
-    (_world, file) => adjusting('promotion', { fromLevelId: file.levelId }),
+    (world, file) => adjusting(world, 'promotion', { fromLevelId: file.levelId }),
     undefined,
     ({ standing }) => standing.canPromote,
   ),

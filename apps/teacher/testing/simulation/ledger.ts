@@ -17,7 +17,7 @@ export function slotOf({ type, studentId, circleId, date, kind, id }) {
 const changeIn = ({ change, kind, record, student, date }) =>
   change ?? { ...record, type: kind, studentId: student.id, date };
 
-const ownerOf = (device) => `${device.name} ${device.account.store.teacherId}`;
+const ownerOf = (device, teacherId = device.account.store.teacherId) => `${device.name} ${teacherId}`;
 
 /** An account of every save that the app confirmed: what the teacher entered, and what the phone then showed of it. */
 export class Ledger {
@@ -70,9 +70,9 @@ export class Ledger {
   }
 
   /** The teacher has these before them as refused, or gives them up. */
-  discarded(device, entries) {
+  discarded(device, entries, teacherId?) {
     for (const entry of entries) {
-      const save = this.saveOf(ownerOf(device), entry);
+      const save = this.saveOf(ownerOf(device, teacherId), entry);
       if (save && !['superseded', 'uncounted'].includes(entry.delivery.state)) save.wasRefused = true;
     }
   }

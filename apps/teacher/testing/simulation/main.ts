@@ -1,10 +1,10 @@
+import { startPostgres } from '@tasmee/db/testing';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { addEvents, ROUND, runRound } from './simulate';
 
-/** A worker starts afresh after this many, as closed databases give their memory back slowly. */
 const SEEDS_PER_WORKER = 500;
 
 const { values } = parseArgs({
@@ -53,7 +53,10 @@ async function direct() {
       await once(fork(process.argv[1], args).on('message', report), 'close');
     }
   }
-  await Promise.all(Array.from({ length: workers }, keepBusy));
+  // The embedded engine would take most of the time.
+  const cluster = await startPostgres();
+  process.env.TEST_DATABASE_URL = cluster.url;
+  await Promise.all(Array.from({ length: workers }, keepBusy)).finally(cluster.remove);
 
   console.table(Object.fromEntries(Object.entries(total).sort()));
   console.log(`${ran} of ${seeds} seeds ran. Failed: ${failed.join(', ') || 'none'}`);

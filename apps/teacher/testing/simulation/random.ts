@@ -13,6 +13,7 @@ export function randomFrom(seed: number) {
   return {
     between,
     pick,
+    uuid: () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => between(0, 15).toString(16)),
     chance: (probability: number) => fraction() < probability,
     /** One of the keys, in proportion to its weight. */
     weighted: (weights: Record<string, number>) =>

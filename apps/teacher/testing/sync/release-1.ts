@@ -70,5 +70,6 @@ async function load(name) {
   return import(pathToFileURL(join(folder, `lib/db/bundles/${name}.mjs`)).href);
 }
 
-export const firstApp = () => load('app');
+let app;
+export const firstApp = () => (app ??= load('app'));
 export const firstServer = () => load('server');
