@@ -2,6 +2,9 @@ import type { LocalDatabase, Transaction } from './database';
 
 /** One owner's small values, all held in memory. The caller names a value's type; it is whatever was last set. */
 export class KeyValues {
+  /** For each key, the writes of `setAtOnce` still under way. Memory is ahead of whatever commits meanwhile. */
+  private readonly unwritten = new Map<string, number>();
+
   private constructor(
     private readonly database: LocalDatabase,
     private readonly owner: string,
@@ -33,13 +36,14 @@ export class KeyValues {
   /** Readable at once, before the disk has it: for a draft, whose screen may be reopened in that moment. */
   setAtOnce(key: string, value: unknown): Promise<void> {
     this.values.set(key, value);
-    return this.set(key, value);
+    this.unwritten.set(key, (this.unwritten.get(key) ?? 0) + 1);
+    return this.set(key, value).finally(() => this.unwritten.set(key, this.unwritten.get(key)! - 1));
   }
 
   async setIn(tx: Transaction, key: string, value: unknown): Promise<void> {
     if (value === undefined) await tx.run('delete from key_values where owner = ? and key = ?', this.owner, key);
     else await tx.run('replace into key_values values (?, ?, ?)', this.owner, key, JSON.stringify(value));
-    tx.onCommit(() => this.values.set(key, value));
+    tx.onCommit(() => this.unwritten.get(key) || this.values.set(key, value));
   }
 
   async clear(tx: Transaction): Promise<void> {

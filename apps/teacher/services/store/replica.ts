@@ -101,7 +101,9 @@ export class Replica {
   /** Drops those who have been hidden for long enough. */
   async forgetHidden(database: LocalDatabase, now: number): Promise<void> {
     const sql = 'select id from students where owner = ? and left_at < cast(? as integer)';
-    const rows = await database.read(({ all }) => all<{ id: string }>(sql, this.owner, String(now - KEPT_FOR_RESTORE_MS)));
+    const rows = await database.read(({ all }) =>
+      all<{ id: string }>(sql, this.owner, String(now - KEPT_FOR_RESTORE_MS)),
+    );
     if (rows.length > 0)
       await database.write((tx) =>
         this.remove(

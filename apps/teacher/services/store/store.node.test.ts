@@ -55,6 +55,16 @@ describe('a failed write', () => {
   );
 });
 
+it('shows the latest draft while earlier ones are still being written', async () => {
+  const { values } = (await world.centre()).phone.account.store;
+  const writes = [
+    values.setAtOnce('draft', 'first'),
+    values.set('draft', undefined),
+    values.setAtOnce('draft', 'last'),
+  ];
+  for (const write of writes) expect(await write.then(() => values.get('draft'))).toBe('last');
+});
+
 it('saves a sheet wholly or not at all', async () => {
   const { phone, student } = await world.centre();
   const sheet = [student.id, crypto.randomUUID()].map((studentId) => ({

@@ -16,7 +16,16 @@ import { changesOfDay } from '../records/as-changes';
 import type { Store } from '../store';
 import type { Reading } from '../store/database';
 import type { PulledStudent } from '../store/replica';
-import { KEPT_FOR_RESTORE_DAYS, nameStudent, parked, saveOfRecord, slotOf, subjectOf, type Delivery, type Unsent } from '../store/unsent';
+import {
+  KEPT_FOR_RESTORE_DAYS,
+  nameStudent,
+  parked,
+  saveOfRecord,
+  slotOf,
+  subjectOf,
+  type Delivery,
+  type Unsent,
+} from '../store/unsent';
 import type { Clock } from './clock';
 
 // A teacher is told when a record of theirs that the server had taken is replaced or uncounted from another phone.
@@ -59,6 +68,9 @@ async function fateOf(reading: Reading, store: Store, mine: RecordChange, day: S
   return isUncounted ? { state: 'uncounted', winner: by(day.mark!) } : null;
 }
 
+/** Entries that hold no other version than the replica's. */
+const GIVES_WAY: Delivery['state'][] = ['uncounted', 'parked'];
+
 /** For the teacher's records in the replica that `pulled` is about to change. */
 export async function noticesOfPull(reading: Reading, store: Store, pulled: readonly PulledStudent[]) {
   const held = await store.replica.students(
@@ -72,7 +84,7 @@ export async function noticesOfPull(reading: Reading, store: Store, pulled: read
       for (const { teacherId, ...change } of changesOfDay(profile.id, before)) {
         const key = slotOf(change);
         const inOutbox = store.outbox.find(key);
-        if (teacherId !== store.teacherId || (inOutbox && inOutbox.delivery.state !== 'uncounted')) continue;
+        if (teacherId !== store.teacherId || (inOutbox && !GIVES_WAY.includes(inOutbox.delivery.state))) continue;
         const delivery = await fateOf(reading, store, change, day);
         if (!delivery || (delivery.state === 'uncounted' && isAway(before))) continue;
         const { circleId } = profile;
@@ -86,7 +98,9 @@ export async function noticesOfPull(reading: Reading, store: Store, pulled: read
 
 /** What stays of the delivered entries once a pull is through. The replica now shows what became of each. */
 export async function remainsOf(reading: Reading, store: Store, delivered: readonly Unsent[], clock: Clock) {
-  const held = await store.replica.students(reading, [...new Set(delivered.flatMap(({ student }) => student?.id ?? []))]);
+  const held = await store.replica.students(reading, [
+    ...new Set(delivered.flatMap(({ student }) => student?.id ?? [])),
+  ]);
   // An older day may be summed into its baseline while a restore could still need it.
   const heldSince = addDays(clock.today(), KEPT_FOR_RESTORE_DAYS - LIMITS.recordDays);
   const remains: Unsent[] = [];

@@ -15,7 +15,8 @@ export function restamped(entry: Unsent, clock: Clock, now: number, time = clock
   return { ...entry, change: { ...change, editedAt, date: isPicked ? change.date : stampDay(editedAt) } };
 }
 
-export const awaitsAttendance = (entry: Unsent) => isRefusedAs(entry, 'not_attending') || entry.delivery.state === 'uncounted';
+export const awaitsAttendance = (entry: Unsent) =>
+  isRefusedAs(entry, 'not_attending') || entry.delivery.state === 'uncounted';
 
 /**
  * Once a day is attended, what was refused for the absence goes again, with the promotion that it earned, and what was

@@ -104,7 +104,9 @@ export const SAVES = {
   ),
 
   move: ofStudent((world, file) => adjusting(world, 'move', moveOf(file.tally, file.course, wish(world)))),
-  correct: ofStudent((world) => adjusting(world, 'correction', { pages: world.random.pick([-1, 0.5, 3]), reason: 'Recount' })),
+  correct: ofStudent((world) =>
+    adjusting(world, 'correction', { pages: world.random.pick([-1, 0.5, 3]), reason: 'Recount' }),
+  ),
   weakPage: ofStudent((world) => adjusting(world, 'weak_page', { review: surah(114) })),
   promote: ofStudent(
     (world, file) => adjusting(world, 'promotion', { fromLevelId: file.levelId }),

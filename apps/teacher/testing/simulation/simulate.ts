@@ -62,7 +62,7 @@ const meanwhile = (world, device) => async () => {
   if (waiting.size > 1 || waiting.has(device) || device.failing || !random.chance(0.15)) return;
   waiting.add(device);
   const actor = random.chance(0.6) ? device : random.pick(world.devices);
-  if (actor.account) await act(world, actor, nextAction(world, actor, waiting.has(actor) && { sync: 0 }));
+  if (actor.account) await act(world, actor, nextAction(world, actor, waiting.has(actor) && { sync: 0, handOver: 0 }));
   waiting.delete(device);
 };
 
@@ -98,7 +98,8 @@ async function balanceBooks(world) {
   const { devices, teachers } = world;
   world.calm = true;
   const shared = devices.at(-1);
-  const storedOn = ({ disk }) => disk.raw.all('select owner, entry from outbox').map(({ owner, entry }) => ({ owner, ...JSON.parse(entry) }));
+  const storedOn = ({ disk }) =>
+    disk.raw.all('select owner, entry from outbox').map(({ owner, entry }) => ({ owner, ...JSON.parse(entry) }));
   const isOthers = ({ owner }) => owner !== shared.teacher.id;
   let upToDate = new Set();
   async function sync(device) {
@@ -111,7 +112,10 @@ async function balanceBooks(world) {
 
   if (storedOn(shared).some((entry) => isOthers(entry) && isPending(entry))) {
     await sync(shared);
-    await switchTeacher(world, teachers.find((each) => each !== shared.teacher));
+    await switchTeacher(
+      world,
+      teachers.find((each) => each !== shared.teacher),
+    );
     upToDate.clear();
   }
   // One phone's mark can free another's refused lesson, and one phone's student another's records.

@@ -17,7 +17,11 @@ const CHEAP_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
 /** A facility's settings need the server, and are no part of what is tried here, so they are put straight in. */
 async function foundFacility({ database }, random, levelsFollow) {
   const facilityId = random.uuid();
-  const teachers = [0, 1].map(() => ({ id: random.uuid(), email: `${random.uuid()}@example.test`, password: PASSWORD }));
+  const teachers = [0, 1].map(() => ({
+    id: random.uuid(),
+    email: `${random.uuid()}@example.test`,
+    password: PASSWORD,
+  }));
   const levels = LEVEL_PAGES.map((sizePages) => ({ id: random.uuid(), sizePages }));
   const circles = teachers.map(({ id }) => ({ id: random.uuid(), teacherId: id }));
   await database.query(

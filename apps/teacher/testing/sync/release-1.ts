@@ -64,7 +64,10 @@ async function unpack(root, folder) {
 
 async function load(name) {
   const root = git('rev-parse', '--show-toplevel').toString().trim();
-  const key = createHash('sha256').update(await readFile(join(root, 'apps/teacher/testing/sync/release-1.ts'))).digest('hex').slice(0, 8);
+  const key = createHash('sha256')
+    .update(await readFile(join(root, 'apps/teacher/testing/sync/release-1.ts')))
+    .digest('hex')
+    .slice(0, 8);
   const folder = join(root, `node_modules/.cache/tasmee/${COMMIT}-${key}`);
   if (!existsSync(folder)) await unpack(root, folder);
   return import(pathToFileURL(join(folder, `lib/db/bundles/${name}.mjs`)).href);
