@@ -26,7 +26,7 @@ export const script = stylesBy((size) => ({
 /** The least height of a row, in sizes of the font. */
 export const ROW_EMS = 1.8;
 
-export const dimmedInk = (palette: Palette): string => `${palette.ink}70`;
+export const dimmedInk = (palette: Palette): string => `${palette.ink}9E`;
 
 const rows = StyleSheet.create({ rtl: { flexDirection: 'row' }, ltr: { flexDirection: 'row-reverse' } });
 
