@@ -12,13 +12,17 @@
   </head>
   <body>
     <header>
-      <h1 id="name" dir="auto"></h1>
+      <div>
+        <h1><bdi id="name"></bdi></h1>
+        <p id="place"></p>
+      </div>
       <button id="language" type="button"></button>
-      <nav id="threads" hidden></nav>
+      <nav id="tabs" hidden></nav>
     </header>
     <main>
       <p id="notice" role="status"></p>
-      <div id="scroller" tabindex="0">
+      <div id="progress" tabindex="0" hidden></div>
+      <div id="scroller" tabindex="0" hidden>
         <div>
           <button id="earlier" type="button" hidden></button>
           <p id="vacant" hidden></p>

@@ -1,27 +1,4 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 400;
-  font-display: swap;
-  src: url('../../teacher/assets/fonts/Inter-Regular.ttf');
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 700;
-  font-display: swap;
-  src: url('../../teacher/assets/fonts/Inter-Bold.ttf');
-}
-@font-face {
-  font-family: Naskh;
-  font-weight: 400;
-  font-display: swap;
-  src: url('../../teacher/assets/fonts/NotoNaskhArabic-Regular.ttf');
-}
-@font-face {
-  font-family: Naskh;
-  font-weight: 700;
-  font-display: swap;
-  src: url('../../teacher/assets/fonts/NotoNaskhArabic-Bold.ttf');
-}
+@import './progress.css';
 
 :root {
   --page: #fdfbf7;
@@ -30,6 +7,11 @@
   --border: #ddd6c8;
   --ink: #1a1a1a;
   --quiet: #5a5248;
+  --lead: #c8c0b0;
+  --lead-quiet: #403a32;
+  --good: #25593b;
+  --bad: #9a2b22;
+  --calm: #34506b;
   --warn: #6b4a00;
   --warn-wash: #f5e8c3;
 }
@@ -41,6 +23,11 @@
     --border: #40372f;
     --ink: #f1e9dc;
     --quiet: #c2b9ac;
+    --lead: #3a3028;
+    --lead-quiet: #d3cabc;
+    --good: #a5d4b0;
+    --bad: #f3a79c;
+    --calm: #adc7de;
     --warn: #e9c96f;
     --warn-wash: #372c12;
   }
@@ -64,13 +51,13 @@ body {
   margin: auto;
   background: var(--page);
   color: var(--ink);
+  /* The phone's own fonts: each of the app's is larger than this whole page. */
   font:
-    1rem/1.5 Inter,
-    Naskh,
+    1rem/1.5 system-ui,
     sans-serif;
   overflow-wrap: anywhere;
 }
-body:lang(ar) {
+[dir='rtl'] body {
   line-height: 1.75;
 }
 button,
@@ -111,8 +98,12 @@ header {
   padding: 16px 20px 12px;
 }
 h1 {
-  justify-self: start;
   font-size: 1.5rem;
+  line-height: 1.35;
+}
+#place {
+  color: var(--quiet);
+  font-size: 0.875rem;
 }
 nav {
   display: flex;
@@ -122,7 +113,18 @@ nav {
   background: var(--band);
 }
 nav button {
-  flex: 1;
+  position: relative;
+  flex: auto;
+  padding-inline: 6px;
+}
+.unread::after {
+  content: '';
+  position: absolute;
+  top: 4px;
+  inset-inline-end: 4px;
+  padding: 5px;
+  border-radius: 50%;
+  background: var(--bad);
 }
 main {
   display: flex;
@@ -172,6 +174,9 @@ article {
 }
 article p {
   white-space: pre-wrap;
+}
+article a {
+  color: inherit;
 }
 article b,
 time {

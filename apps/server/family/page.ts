@@ -1,81 +1,76 @@
 import type { LinkHolder } from '@tasmee/contract';
-import { ChatThread } from '@tasmee/contract/chat/thread';
-import { retryWait, socketTransport } from '@tasmee/contract/chat/transport';
-import { controls, drawFrame, drawRevoked, drawThread, say, showLatest, textIn } from './view';
+import { retryWait } from '@tasmee/contract/chat/transport';
+import { localeAfter } from '@tasmee/rules';
+import { element, part } from './dom';
+import { access, readHolder, readProgress, transportAfter } from './link';
+import { drawProgress } from './progress-view';
+import { openThread } from './threads';
+import { controls, drawFrame, drawRevoked, drawTab, say } from './view';
 import { locale, words } from './words';
 
-const serverUrl = new URL('..', location.href).href.slice(0, -1);
-// Messengers add punctuation and direction marks to the end of a pasted link.
-const token = /[\w-]*/.exec(location.hash.slice(1))![0];
+const REFRESH_MS = 30_000;
 
-class Revoked extends Error {}
-
-async function readHolder(): Promise<LinkHolder> {
-  const response = await fetch(`${serverUrl}/me/link`, { headers: { Authorization: `Bearer ${token}` } });
-  if (response.status === 401) throw new Revoked();
-  if (!response.ok) throw new Error(`The server answered ${response.status}`);
-  return response.json();
+function addressWith(name: string, value: string) {
+  const address = new URL(location.href);
+  address.searchParams.set(name, value);
+  return address;
 }
 
-function showThreads(holder: LinkHolder) {
-  let leave = () => {};
+let threads: ReturnType<typeof openThread>[] | undefined;
 
-  async function checkedToken() {
-    const current = await readHolder().catch((error: unknown) => {
-      if (error instanceof Revoked) {
-        leave();
-        onoffline = ononline = null;
-        drawRevoked();
-      }
-      throw error;
-    });
+function followHolder({ conversations }: LinkHolder) {
+  for (const { id, heardAt } of conversations) {
+    const thread = threads?.find((each) => each.id === id);
+    if (thread) thread.markUnread(heardAt);
     // A student who has moved has another group.
-    if (current.conversations.at(-1)?.id !== holder.conversations.at(-1)?.id) location.reload();
-    return token;
+    else location.reload();
   }
-
-  function show(thread: ChatThread, tab: HTMLElement) {
-    leave();
-    for (const other of controls.threads.children) other.setAttribute('aria-pressed', String(other === tab));
-    const unsubscribe = thread.subscribe(() => drawThread(thread.get(), holder));
-    const disconnect = thread.connect(socketTransport({ serverUrl, locale, token: checkedToken }));
-    leave = () => {
-      unsubscribe();
-      disconnect();
-    };
-    onoffline = disconnect;
-    ononline = () => show(thread, tab);
-    controls.earlier.onclick = () => thread.loadEarlier();
-    controls.draft.oninput = () => thread.type(controls.draft.value);
-    controls.composer.onsubmit = (event) => {
-      event.preventDefault();
-      thread.send();
-      controls.draft.focus();
-      showLatest();
-    };
-  }
-
-  const tabs = holder.conversations.map(({ id, kind }) => {
-    const tab = textIn('button', words[kind]);
-    const thread = new ChatThread(id);
-    tab.onclick = () => show(thread, tab);
-    return tab;
-  });
-  controls.threads.append(...tabs);
-  controls.threads.hidden = false;
-  tabs[0]?.click();
 }
 
-function start(failures = 0) {
-  readHolder().then(showThreads, (error: unknown) => {
-    if (error instanceof Revoked) return drawRevoked();
-    say(words.offline);
-    setTimeout(start, retryWait(failures), failures + 1);
-  });
+function openTabs(holder: LinkHolder) {
+  const transport = transportAfter(() => readHolder().then(followHolder));
+  threads = holder.conversations.map((conversation) => openThread(conversation, holder, transport));
+  const views = [{ name: 'progress', tab: element('button', {}, words.progress), show: null }, ...threads];
+  let leave: (() => void) | undefined;
+  for (const { name, tab, show } of views) {
+    tab.onclick = () => {
+      if (tab.getAttribute('aria-pressed') === 'true') return;
+      leave?.();
+      drawTab(tab, !!show);
+      leave = show?.();
+      // A reload, or a change of language, then stays here.
+      history.replaceState(null, '', addressWith('view', name));
+    };
+  }
+  controls.tabs.append(...views.map(({ tab }) => tab));
+  controls.tabs.hidden = false;
+  const asked = new URLSearchParams(location.search).get('view');
+  (views.find(({ name }) => name === asked) ?? views[0]!).tab.click();
+}
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+async function refresh(failures = 0) {
+  clearTimeout(timer);
+  if (threads && document.hidden) return;
+  const replies = await Promise.all([readHolder(), readProgress()]).catch(() => null);
+  if (access.signal.aborted) return;
+  if (replies) {
+    const [holder, progress] = replies;
+    drawProgress(progress);
+    if (!threads) openTabs(holder);
+    followHolder(holder);
+  }
+  // An open thread tells of its own line.
+  if (part('scroller').hidden) say(replies ? '' : words.offline);
+  clearTimeout(timer);
+  timer = setTimeout(() => void refresh(replies ? 0 : failures + 1), replies ? REFRESH_MS : retryWait(failures));
 }
 
 drawFrame();
-controls.language.onclick = () => (location.search = `lang=${locale === 'ar' ? 'en' : 'ar'}`);
+access.signal.addEventListener('abort', drawRevoked);
+controls.language.onclick = () => location.replace(addressWith('lang', localeAfter(locale)));
 // A sibling's link differs only in its fragment.
 onhashchange = () => location.reload();
-start();
+document.onvisibilitychange = () => void refresh();
+void refresh();

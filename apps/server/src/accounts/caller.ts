@@ -17,16 +17,18 @@ export interface Member extends Caller {
 
 export const isMember = (caller: Caller): caller is Member => caller.facility !== null;
 
+/** Selects a `Facility`, invite code included, from `facilities` aliased `f`. */
+export const FACILITY_JSON = `json_build_object('id', f.id, 'name', f.name, 'type', f.type,
+  'inviteCode', f.invite_code, 'gradingMode', f.grading_mode, 'mistakePenalty', f.mistake_hundredths / 100.0,
+  'hesitationPenalty', f.hesitation_hundredths / 100.0, 'studyDays', f.study_days, 'holidays', f.holidays,
+  'hijriOffset', f.hijri_offset, 'levelsFollow', f.levels_follow, 'sameGenderTeaching', f.same_gender_teaching,
+  'juzOrder', f.juz_order, 'reviewGradePages', f.review_grade_pages)`;
+
 const CALLER = `
   select s.id as "signInId",
     json_build_object('id', t.id, 'facilityId', t.facility_id, 'email', t.email, 'name', t.name, 'gender', t.gender,
       'isAdmin', t.is_admin, 'pushToken', s.push_token, 'locale', coalesce(s.locale, t.locale)) as teacher,
-    case when f.id is not null then json_build_object('id', f.id, 'name', f.name, 'type', f.type,
-      'inviteCode', f.invite_code, 'gradingMode', f.grading_mode, 'mistakePenalty', f.mistake_hundredths / 100.0,
-      'hesitationPenalty', f.hesitation_hundredths / 100.0, 'studyDays', f.study_days, 'holidays', f.holidays,
-      'hijriOffset', f.hijri_offset, 'levelsFollow', f.levels_follow, 'sameGenderTeaching', f.same_gender_teaching,
-      'juzOrder', f.juz_order, 'reviewGradePages', f.review_grade_pages)
-    end as facility
+    case when f.id is not null then ${FACILITY_JSON} end as facility
   from sign_ins s
   join teachers t on t.id = s.teacher_id
   left join facilities f on f.id = t.facility_id

@@ -1,18 +1,19 @@
 import { loggable } from '../http/errors';
 import type { Services } from '../services';
-import { CLOSE, type Connection } from './connection';
+import { CLOSE, type Connection, type Host } from './connection';
 import { seatsHeld } from './members';
 import { readMessage, roomOf } from './messages';
 import { Pace } from './pace';
 
 interface Room {
+  conversationId: string;
   connections: Set<Connection>;
   /** Keeps deliveries in the order in which their messages were committed. */
   turn: Promise<void>;
 }
 
 /** This process's sockets. It hears of messages and of changed rights from the database alone, as every process does. */
-export class Hub {
+export class Hub implements Host {
   readonly pace = new Pace();
   stopped = false;
   private readonly facilities = new Map<string | null, Set<Connection>>();
@@ -31,7 +32,7 @@ export class Hub {
 
   enter(connection: Connection, conversationId: string): void {
     const name = roomOf(connection.member.facilityId, conversationId);
-    const room = this.rooms.get(name) ?? { connections: new Set(), turn: Promise.resolve() };
+    const room = this.rooms.get(name) ?? { conversationId, connections: new Set(), turn: Promise.resolve() };
     room.connections.add(connection);
     this.rooms.set(name, room);
   }
@@ -70,13 +71,13 @@ export class Hub {
     );
   }
 
-  private async deliver({ connections }: Room, messageId: string) {
-    const message = this.stopped ? undefined : await readMessage(this.services.database, messageId);
-    if (!message) return;
+  private async deliver({ conversationId, connections }: Room, messageId: string) {
+    if (this.stopped) return;
+    const message = await readMessage(this.services.database, messageId);
     // News of changed rights comes by another channel, and this message may have overtaken it.
     const present = [...connections];
-    await this.closeUnseated(present, () => [message.conversationId]);
-    for (const connection of present) connection.deliver(message);
+    await this.closeUnseated(present, () => [conversationId]);
+    for (const connection of present) connection.deliver(conversationId, messageId, message);
   }
 
   /** The connections are all of one facility. */

@@ -1,7 +1,10 @@
 import type { ChatMessage, FamilyMember } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
-import type { Caller } from '../accounts/caller';
+import type { Request } from 'express';
+import { bearerToken, type Caller } from '../accounts/caller';
 import { digestOf } from '../accounts/secrets';
+import { Refusal } from '../http/refusal';
+import { LIVE_LINKS } from './links';
 
 /** A teacher or a family's link, as the chat knows them. */
 export interface ChatMember {
@@ -20,6 +23,7 @@ export const teacherAsMember = ({ signInId, teacher }: Caller): ChatMember => ({
 });
 
 export interface LinkMember extends ChatMember {
+  facilityId: string;
   role: FamilyMember;
   studentName: string;
   circleId: string;
@@ -33,11 +37,16 @@ export async function openLink(session: Session, token: string | undefined): Pro
     `with opened as (update member_links set opened_at = now() where token_hash = $1 and opened_at is null)
      select l.id as key, l.facility_id as "facilityId", s.id as "senderId", l.member as role,
        s.name as "studentName", c.id as "circleId", c.name as "circleName"
-     from member_links l join students s on s.id = l.student_id join circles c on c.id = s.circle_id
-     where l.token_hash = $1 and s.status = 'active'`,
+     from ${LIVE_LINKS} where l.token_hash = $1`,
     [digestOf(token)],
   );
   return holder ?? null;
+}
+
+export async function holderOf(session: Session, request: Request): Promise<LinkMember> {
+  const holder = await openLink(session, bearerToken(request));
+  if (!holder) throw new Refusal('unauthorized');
+  return holder;
 }
 
 /** A member's place in a conversation or, with none named, in the facility's chat at all. */
@@ -55,8 +64,8 @@ const HELD = `
           (select circle_id from students where id = seat.conversation and facility_id = $1 and status = 'active'),
           seat.conversation)))
     ) or exists (
-      select from member_links l join students s on s.id = l.student_id
-      where l.id = seat.key and s.status = 'active' and (seat.conversation is null or seat.conversation = s.circle_id
+      select from ${LIVE_LINKS}
+      where l.id = seat.key and (seat.conversation is null or seat.conversation = s.circle_id
         or (seat.conversation = s.id and l.member = 'parent'))
     ) as held
   from unnest($2::uuid[], $3::uuid[]) with ordinality as seat (key, conversation, place) order by place`;

@@ -3,18 +3,22 @@ import type { Session } from '@tasmee/db';
 import { randomUUID } from 'node:crypto';
 import type { ChatMember } from './members';
 
-/** Carries `<facility>:<conversation>/<message>`, as ids, to every server process once a message commits. */
+/**
+ * Carries `<facility>:<conversation>/<message>`, as ids, to every server process once a message is stored,
+ * corrected or withdrawn.
+ */
 export const MESSAGE_CHANNEL = 'tasmee_messages';
 
 export const roomOf = (facilityId: string | null, conversationId: string): string => `${facilityId}:${conversationId}`;
 
 const PAGE_SIZE = 50;
+const HERE = 'facility_id = $1 and conversation_id = $2';
 
 const MESSAGES = `
   select m.id, m.conversation_id as "conversationId", m.sender_id as "senderId", m.sender_role as "senderRole",
     coalesce(case when m.sender_role = 'teacher' then (select name from teachers where id = m.sender_id)
       else (select name from students where id = m.sender_id) end, '') as "senderName",
-    m.text, m.sent_at as "sentAt", m.client_id as "clientId"
+    m.text, m.sent_at as "sentAt", m.client_id as "clientId", m.unread
   from messages m where`;
 
 async function selectMessages(session: Session, condition: string, params: unknown[]): Promise<ChatMessage[]> {
@@ -39,14 +43,22 @@ export async function readResent(session: Session, sender: ChatMember, { convers
 
 /** The latest messages, or those just before the message `before`; oldest first. */
 export async function readPage(session: Session, facilityId: string | null, conversationId: string, before?: string) {
-  const here = 'facility_id = $1 and conversation_id = $2';
-  const bound = before ? `and sequence < (select sequence from messages where id = $3 and ${here})` : '';
-  const newest = await selectMessages(session, `${here} ${bound} order by sequence desc limit ${PAGE_SIZE + 1}`, [
+  const bound = before ? `and sequence < (select sequence from messages where id = $3 and ${HERE})` : '';
+  const newest = await selectMessages(session, `${HERE} ${bound} order by sequence desc limit ${PAGE_SIZE + 1}`, [
     facilityId,
     conversationId,
     ...(before ? [before] : []),
   ]);
   return { conversationId, messages: newest.slice(0, PAGE_SIZE).reverse(), more: newest.length > PAGE_SIZE };
+}
+
+/** Marks all up to the message `upTo` as seen by the teacher. */
+export async function markRead(session: Session, facilityId: string | null, conversationId: string, upTo: string) {
+  await session.query(
+    `update messages set unread = false
+     where ${HERE} and unread and sequence <= (select sequence from messages where id = $3 and ${HERE})`,
+    [facilityId, conversationId, upTo],
+  );
 }
 
 /** Stores and announces a message. Gives its id, or null if that id or `clientId` is stored already. */
@@ -55,8 +67,8 @@ export async function postMessage(session: Session, sender: ChatMember, draft: D
   const { facilityId, senderId, role } = sender;
   const stored = await session.query(
     `with stored as (
-       insert into messages (id, facility_id, conversation_id, sender_id, sender_role, text, client_id)
-       values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing returning id)
+       insert into messages (id, facility_id, conversation_id, sender_id, sender_role, text, client_id, unread)
+       values ($1, $2, $3, $4, $5, $6, $7, $5 <> 'teacher') on conflict do nothing returning id)
      select pg_notify('${MESSAGE_CHANNEL}', $8) from stored`,
     [id, facilityId, conversationId, senderId, role, text, clientId, `${roomOf(facilityId, conversationId)}/${id}`],
   );

@@ -1,10 +1,12 @@
-import { facilities, memberLinks, passwordResets, signIns, type Database, type Session } from '@tasmee/db';
+import { facilities, passwordResets, signIns, type Database, type Session } from '@tasmee/db';
 import { restore } from '@tasmee/db/backup';
+import { END_LINKS } from '../chat/links';
 import { replaceInviteCode } from '../facility/invite-codes';
 
 /** Any of these may have been revoked since the backup. */
 async function endAccess(tx: Session): Promise<void> {
-  for (const table of [signIns, passwordResets, memberLinks]) await tx.orm.delete(table);
+  for (const table of [signIns, passwordResets]) await tx.orm.delete(table);
+  await tx.query(END_LINKS);
   for (const { id } of await tx.orm.select({ id: facilities.id }).from(facilities)) await replaceInviteCode(tx, id);
 }
 

@@ -1,4 +1,5 @@
-import { bigint, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, moment } from './columns';
 import { facilityId } from './facility';
 import { students } from './students';
@@ -17,14 +18,19 @@ export const messages = pgTable(
     text: text('text').notNull(),
     clientId: text('client_id'),
     sentAt: moment('sent_at').notNull().defaultNow(),
+    /** A family wrote it, and no teacher has seen it. So the mark passes with the circle. */
+    unread: boolean('unread').notNull().default(false),
   },
   (table) => [
     index('messages_by_conversation').on(table.facilityId, table.conversationId, table.sequence),
+    index('messages_unread')
+      .on(table.facilityId, table.conversationId)
+      .where(sql`${table.unread}`),
     uniqueIndex('messages_by_client_id').on(table.facilityId, table.conversationId, table.senderId, table.clientId),
   ],
 );
 
-/** A parent's or student's private way into the chat. Revoking it deletes the row. */
+/** A parent's or student's private way in. Revoking it on purpose deletes the row. */
 export const memberLinks = pgTable(
   'member_links',
   {
@@ -34,7 +40,10 @@ export const memberLinks = pgTable(
       .notNull()
       .references(() => students.id, { onDelete: 'cascade' }),
     member: text('member').$type<'parent' | 'student'>().notNull(),
-    tokenHash: text('token_hash').notNull().unique(),
+    /** Null once the link has ended by itself, and the family needs a new one. */
+    tokenHash: text('token_hash').unique(),
+    /** They may have kept a copy, so it works only while they teach the student. */
+    makerId: uuid('maker_id'),
     pushToken: text('push_token'),
     openedAt: moment('opened_at'),
     createdAt: createdAt(),
