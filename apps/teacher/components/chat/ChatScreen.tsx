@@ -1,17 +1,22 @@
 import type { Circle, Conversation } from '@tasmee/contract';
+import type { Gender } from '@tasmee/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDirectory } from '@/contexts/SessionContext';
-import { useConversations } from '@/hooks/data/useConversations';
+import { linkStateOf, useConversations, useUnread } from '@/hooks/data/useConversations';
 import { useCircleStudents } from '@/hooks/data/useStudents';
+import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
-import { Column, Icon, Inline, List, Page, Press, Select, Text, Vacancy } from '../kit';
+import { Chip, Column, Icon, Inline, List, Page, Press, Select, Text, Vacancy } from '../kit';
+import { UnreadMark } from './UnreadMark';
 import { useMoments } from './useMoments';
 
-function ConversationRow({ conversation: { id, kind, name, latest, links } }: { conversation: Conversation }) {
+function ConversationRow({ conversation, about }: { conversation: Conversation; about?: Gender }) {
+  const { id, kind, name, latest, unread, endedLinks = [] } = conversation;
   const { t, format } = useText();
   const moments = useMoments();
   const group = kind === 'circle';
-  const unopened = links && links.parent !== 'opened' && t('chat.notConnected');
+  const link = linkStateOf(conversation, 'parent');
+  const unopened = (link === 'none' || link === 'shared') && t('chat.notConnected');
   const detail =
     format.line(unopened, latest?.text.replace(/\s+/g, ' ')) || t(group ? 'chat.groupLine' : 'chat.private');
   return (
@@ -20,14 +25,26 @@ function ConversationRow({ conversation: { id, kind, name, latest, links } }: { 
         <Icon name={group ? 'users' : 'user'} colour="quiet" />
         <Column fills gap={1}>
           <Text variant="strong">{group ? name : t('chat.parentOf', { name })}</Text>
-          <Text variant="detail" colour="quiet" numberOfLines={1}>
+          <Text variant="detail" colour={unread ? 'ink' : 'quiet'} numberOfLines={1}>
             {detail}
           </Text>
+          {endedLinks.length > 0 && (
+            <Inline>
+              <Chip
+                tone="warn"
+                icon="link"
+                label={t(link === 'ended' ? 'chat.ended' : 'chat.studentEnded', { about })}
+              />
+            </Inline>
+          )}
         </Column>
         {latest && (
-          <Text variant="detail" colour="quiet">
-            {moments.brief(latest.sentAt)}
-          </Text>
+          <Column gap={2} style={{ alignItems: 'flex-end' }}>
+            <Text variant="detail" colour="quiet">
+              {moments.brief(latest.sentAt)}
+            </Text>
+            <UnreadMark count={unread} />
+          </Column>
         )}
       </Inline>
     </Press>
@@ -35,17 +52,23 @@ function ConversationRow({ conversation: { id, kind, name, latest, links } }: { 
 }
 
 function Conversations({ circle, circles }: { circle: Circle; circles: Circle[] }) {
-  const { t } = useText();
+  const { t, format } = useText();
+  const labels = useLabels();
+  const unread = useUnread();
   const students = useCircleStudents(circle.id) ?? [];
   // The phone knows who is in the circle, so the list opens before the server answers, and without it.
   const conversations = useConversations(circle.id).data ?? [
-    { id: circle.id, kind: 'circle' as const, name: circle.name, latest: null },
-    ...students.map(({ id, name }) => ({ id, kind: 'parent' as const, name, latest: null })),
+    { id: circle.id, kind: 'circle' as const, name: circle.name, latest: null, unread: 0 },
+    ...students.map(({ id, name }) => ({ id, kind: 'parent' as const, name, latest: null, unread: 0 })),
   ];
+  const optionOf = ({ id }: Circle) => {
+    const count = unread.find(({ circleId }) => circleId === id)?.unread;
+    return { value: id, label: format.line(labels.circle(id), !!count && t('chat.unread', { count })) };
+  };
   const picker = circles.length > 1 && (
     <Select
       label={t('chat.circle')}
-      options={circles.map(({ id, name }) => ({ value: id, label: name }))}
+      options={circles.map(optionOf)}
       value={circle.id}
       onChange={(id) => router.setParams({ circle: id })}
     />
@@ -55,7 +78,9 @@ function Conversations({ circle, circles }: { circle: Circle; circles: Circle[] 
       data={conversations}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={picker || null}
-      renderItem={({ item }) => <ConversationRow conversation={item} />}
+      renderItem={({ item }) => (
+        <ConversationRow conversation={item} about={students.find(({ id }) => id === item.id)?.gender} />
+      )}
     />
   );
 }

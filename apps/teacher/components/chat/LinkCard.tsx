@@ -1,34 +1,30 @@
 import type { FamilyMember } from '@tasmee/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useLinks } from '@/hooks/data/useConversations';
+import { useLinkState } from '@/hooks/data/useConversations';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { Row, RowGroup } from '../kit';
 import { LinkSheet } from './LinkSheet';
 
-/** The family's way into the chat, on a student's page. For the circle's own teacher. */
-export function LinkCard({ student }: { student: StudentFile }) {
+function LinkRow({ student, member, onPress }: { student: StudentFile; member: FamilyMember; onPress: () => void }) {
   const { t, format } = useText();
-  const links = useLinks(student);
+  const state = useLinkState(student, member);
+  const unconnected = member === 'parent' && state !== 'opened' && t('chat.notConnected');
+  const detail = state && format.line(unconnected, t(`chat.${state}`));
+  return <Row icon="link" title={t(`chat.${member}Link`, { about: student.gender })} {...{ detail, onPress }} />;
+}
+
+/** The family's way in, on a student's page. For the circle's own teacher. */
+export function LinkCard({ student }: { student: StudentFile }) {
+  const { t } = useText();
   const [open, setOpen] = useState<FamilyMember | null>(null);
-  const about = student.gender;
-
-  function linkRow(member: FamilyMember) {
-    const state = links?.[member];
-    const unconnected = member === 'parent' && state !== 'opened' && t('chat.notConnected');
-    const detail = state && format.line(unconnected, t(`chat.${state}`));
-    return (
-      <Row icon="link" title={t(`chat.${member}Link`, { about })} detail={detail} onPress={() => setOpen(member)} />
-    );
-  }
-
   return (
     <>
       <RowGroup>
         <Row icon="message-circle" title={t('chat.messageParent')} onPress={() => router.push(`/chat/${student.id}`)} />
-        {linkRow('parent')}
-        {linkRow('student')}
+        <LinkRow student={student} member="parent" onPress={() => setOpen('parent')} />
+        <LinkRow student={student} member="student" onPress={() => setOpen('student')} />
       </RowGroup>
       {open && <LinkSheet student={student} member={open} onClose={() => setOpen(null)} />}
     </>

@@ -1,12 +1,11 @@
 import type { FamilyMember } from '@tasmee/contract';
 import { useState } from 'react';
 import { useAccount } from '@/contexts/SessionContext';
-import { useLinks } from '@/hooks/data/useConversations';
-import { useServerWrite } from '@/hooks/data/useServer';
+import { useCreateLink, useLinkState, useRevokeLink } from '@/hooks/data/useConversations';
 import { useText } from '@/hooks/useText';
 import { reachableLink } from '@/services/chat/links';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Card, confirm, FailureNotice, Inline, Sheet, Text, toast } from '../kit';
+import { Button, Card, confirm, FailureNotice, Inline, Notice, Sheet, Text, toast } from '../kit';
 import { useShare } from '../shell/useShare';
 
 interface Props {
@@ -20,14 +19,16 @@ export function LinkSheet({ student, member, onClose }: Props) {
   const { t } = useText();
   const { serverUrl } = useAccount();
   const { share, copy } = useShare();
-  const state = useLinks(student)?.[member];
+  const state = useLinkState(student, member);
+  // Until the server has told, there may be one.
+  const hasLink = state !== 'none' && state !== 'ended';
   const [url, setUrl] = useState<string | null>(null);
-  const create = useServerWrite((api) => api.createMemberLink(student.id, { member }));
-  const revoke = useServerWrite((api) => api.revokeMemberLink(student.id, { member }));
+  const create = useCreateLink(student.id, member);
+  const revoke = useRevokeLink(student.id, member);
   const { name, gender: about } = student;
 
   async function makeLink() {
-    if (state !== 'none' && !(await confirm(t('chat.newLink'), t('chat.newLinkText'), t('common.continue')))) return;
+    if (hasLink && !(await confirm(t('chat.newLink'), t('chat.newLinkText'), t('common.continue')))) return;
     create.mutate(undefined, { onSuccess: (link) => setUrl(reachableLink(link.url, serverUrl)) });
   }
 
@@ -44,6 +45,7 @@ export function LinkSheet({ student, member, onClose }: Props) {
   return (
     <Sheet title={t(`chat.${member}Link`, { about })} onClose={onClose}>
       <Text colour="quiet">{t(`chat.${member}LinkText`, { about })}</Text>
+      {state === 'ended' && <Notice tone="warn" text={t('chat.endedText')} />}
       {url ? (
         <>
           <Card kind="tinted">
@@ -69,7 +71,7 @@ export function LinkSheet({ student, member, onClose }: Props) {
           onPress={() => void makeLink()}
         />
       )}
-      {state !== 'none' && !create.isPending && (
+      {hasLink && !create.isPending && (
         <Button kind="danger" label={t('chat.revoke')} busy={revoke.isPending} onPress={() => void revokeLink()} />
       )}
       <FailureNotice error={create.error ?? revoke.error} />

@@ -1,21 +1,17 @@
-import type { ChatMessage } from '@tasmee/contract';
 import type { ComponentProps } from 'react';
-import { Platform, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
-import { RADIUS, SIDE } from '@/constants/metrics';
-import { useDirectory } from '@/contexts/SessionContext';
-import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
-import { hasArabic } from '@/services/i18n/bidi';
 import { Button, Text } from '../kit';
+import { Bubble, type Spoken } from './Bubble';
 import { useMoments } from './useMoments';
 
 interface Shown extends IMessage {
-  message: ChatMessage;
+  message: Spoken;
 }
 
 // A parent and their child share the student's id, so the role is part of who is speaking.
-const shown = (message: ChatMessage): Shown => ({
+const shown = (message: Spoken): Shown => ({
   _id: message.id,
   text: message.text,
   createdAt: Date.parse(message.sentAt),
@@ -23,41 +19,12 @@ const shown = (message: ChatMessage): Shown => ({
   message,
 });
 
-/** A message runs in the direction of its own first letter, whatever the app's language. */
-function directionOf(text: string) {
-  const direction = hasArabic(/\p{L}/u.exec(text)?.[0] ?? '') ? 'rtl' : 'ltr';
-  return { style: { writingDirection: direction }, ...(Platform.OS === 'web' && { dir: direction }) } as const;
-}
-
-function Bubble({ message: { senderId, senderRole, senderName, text, sentAt } }: { message: ChatMessage }) {
-  const styles = useStyles();
-  const { t } = useText();
-  const moments = useMoments();
-  const own = useDirectory().teacher.id === senderId;
-  const sender = senderRole === 'parent' ? t('chat.parentOf', { name: senderName }) : senderName;
-  return (
-    <View style={[styles.bubble, own && styles.own]}>
-      {!own && (
-        <Text variant="small" colour="quiet">
-          {sender || t('common.formerTeacher')}
-        </Text>
-      )}
-      <Text selectable colour={own ? 'page' : 'ink'} {...directionOf(text)}>
-        {text}
-      </Text>
-      <Text variant="detail" colour={own ? 'border' : 'quiet'}>
-        {moments.time(sentAt)}
-      </Text>
-    </View>
-  );
-}
-
 type ListRef = ComponentProps<typeof GiftedChat<Shown>>['messagesContainerRef'];
 export type MessageList = NonNullable<ListRef>['current'];
 
 interface Props {
   /** Oldest first. */
-  messages: ChatMessage[];
+  messages: Spoken[];
   more: boolean;
   loadingEarlier: boolean;
   onEarlier: () => void;
@@ -66,7 +33,6 @@ interface Props {
 
 /** gifted-chat's thread, with each part that holds words or colours drawn by our kit. */
 export function Messages({ messages, more, loadingEarlier, onEarlier, listRef }: Props) {
-  const styles = useStyles();
   const { t } = useText();
   const moments = useMoments();
   return (
@@ -74,6 +40,8 @@ export function Messages({ messages, more, loadingEarlier, onEarlier, listRef }:
       messages={messages.map(shown).reverse()}
       messagesContainerRef={listRef}
       isDayAnimationEnabled={false}
+      // The app has one at its root, and a second would fight it over Android's insets.
+      disableKeyboardProvider
       // The page around it makes room for the keyboard, and holds the composer.
       keyboardAvoidingViewProps={{ enabled: false }}
       renderInputToolbar={() => null}
@@ -93,17 +61,4 @@ export function Messages({ messages, more, loadingEarlier, onEarlier, listRef }:
   );
 }
 
-const useStyles = themed((palette) => ({
-  bubble: {
-    alignSelf: 'flex-start',
-    maxWidth: '78%',
-    marginHorizontal: SIDE,
-    marginBottom: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-    borderRadius: RADIUS.dialog,
-    backgroundColor: palette.band,
-  },
-  own: { alignSelf: 'flex-end', backgroundColor: palette.ink },
-  divider: { alignSelf: 'center', marginVertical: 10 },
-}));
+const styles = StyleSheet.create({ divider: { alignSelf: 'center', marginVertical: 10 } });

@@ -1,4 +1,4 @@
-import { echoChat } from '@/services/chat/echo';
+import { echoChat } from '@/testing/echo-chat';
 import { act, fireEvent, openAppAs, press, screen, seedCircle, server, type, waitFor } from '@/testing/screens';
 
 let mockChat;

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { SIDE } from '@/constants/metrics';
-import { usePhone } from '@/contexts/SessionContext';
-import { useLinks } from '@/hooks/data/useConversations';
+import { useDirectory, usePhone } from '@/contexts/SessionContext';
+import { useLinkState } from '@/hooks/data/useConversations';
 import { useCircle } from '@/hooks/data/useStudents';
 import { useThread } from '@/hooks/data/useThread';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Column, Inline, Input, Notice, Page, RoundButton, toast, Vacancy, Waiting } from '../kit';
+import { Button, Column, FailureNotice, Inline, Input, Notice, Page, RoundButton, Vacancy, Waiting } from '../kit';
 import { Deferred } from '../shell/Deferred';
 import { Missing } from '../shell/Missing';
 import { WithStudent } from '../shell/Subjects';
@@ -23,11 +23,17 @@ interface Props {
 }
 
 function Thread({ id, title, subtitle, notice }: Props) {
-  const { t, failure } = useText();
-  const { thread, state } = useThread(id, (error) => toast(failure(error), { failed: true }));
+  const { t } = useText();
+  const { thread, state, keepingFailure } = useThread(id);
+  const { teacher } = useDirectory();
   const { clock } = usePhone();
   const list = useRef<MessageList>(null!);
-  const { status, messages, draft, refusal } = state;
+  const { status, draft, refusal } = state;
+  const own = { senderId: teacher.id, senderRole: 'teacher', senderName: teacher.name, isPending: true } as const;
+  const messages = [
+    ...state.messages,
+    ...state.pending.map(({ clientId, text, writtenAt }) => ({ ...own, id: clientId, text, sentAt: writtenAt })),
+  ];
   const [openedAt] = useState(() => new Date(clock.now()).toISOString());
   const answered = messages.some(({ senderRole, sentAt }) => senderRole !== 'teacher' && sentAt > openedAt);
   if (status === 'barred') return <Missing />;
@@ -42,6 +48,7 @@ function Thread({ id, title, subtitle, notice }: Props) {
     <>
       {status === 'offline' && <Notice tone="warn" icon="wifi-off" text={t('common.offline')} />}
       {refusal && <Notice tone="bad" text={refusal} />}
+      <FailureNotice error={keepingFailure} />
       <Inline>
         <Column fills>
           <Input
@@ -53,12 +60,7 @@ function Thread({ id, title, subtitle, notice }: Props) {
             onChange={(text) => thread.type(text)}
           />
         </Column>
-        <RoundButton
-          icon="send"
-          label={t('chat.send')}
-          disabled={!live || state.sending || !draft.trim()}
-          onPress={send}
-        />
+        <RoundButton icon="send" label={t('chat.send')} disabled={!live || !draft.trim()} onPress={send} />
       </Inline>
     </>
   );
@@ -88,10 +90,10 @@ function Thread({ id, title, subtitle, notice }: Props) {
 
 function ParentThread({ student }: { student: StudentFile }) {
   const { t } = useText();
-  const state = useLinks(student)?.parent;
+  const state = useLinkState(student, 'parent');
   const [sharing, setSharing] = useState(false);
   const notice = state && state !== 'opened' && (
-    <Notice icon="link" text={t('chat.notConnected')}>
+    <Notice icon="link" text={t(state === 'ended' ? 'chat.endedText' : 'chat.notConnected')}>
       <Button compact kind="outline" label={t('chat.parentLink')} onPress={() => setSharing(true)} />
     </Notice>
   );

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccountContext, DirectoryContext, PhoneContext, type FacilityDirectory } from '@/contexts/SessionContext';
 import { followStore, queryClient } from '@/hooks/data/queryClient';
 import { useWatched } from '@/hooks/data/useWatched';
+import { keepSending } from '@/services/chat/threads';
 import { askToKeepStorage } from '@/services/device/storage';
 import { waitingCode } from '@/services/invite';
 import type { Phone } from '@/services/session/phone';
@@ -27,7 +28,7 @@ function SignedInState({ phone, children }: { phone: Phone; children: ReactNode 
   useEffect(() => {
     if (!account) return;
     void askToKeepStorage();
-    const stops = [followStore(account.store), keepInSync(account)];
+    const stops = [followStore(account.store), keepInSync(account), keepSending(account)];
     return () => stops.forEach((stop) => stop());
   }, [account]);
 

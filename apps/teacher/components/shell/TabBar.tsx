@@ -4,9 +4,11 @@ import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/metrics';
+import { useUnread } from '@/hooks/data/useConversations';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { TextKey } from '@/services/i18n/translate';
+import { UnreadMark } from '../chat/UnreadMark';
 import { Box, Icon, Press, Text, type IconName } from '../kit';
 import { Layers } from './Layers';
 
@@ -18,18 +20,20 @@ const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
 
 function TabBar({ shown }: { shown?: string }) {
   const styles = useStyles();
-  const { t } = useText();
+  const { t, format } = useText();
+  const unread = useUnread().reduce((sum, circle) => sum + circle.unread, 0);
   const { bottom } = useSafeAreaInsets();
   return (
     <Box role="tablist" style={[styles.bar, { paddingBottom: bottom + 6 }]}>
       {TABS.map(({ name, href, icon, title }) => {
         const current = shown === name;
         const colour = current ? 'ink' : 'quiet';
+        const count = name === 'chat' ? unread : 0;
         return (
           <Press
             key={name}
             role="tab"
-            label={t(title)}
+            label={format.line(t(title), count > 0 && t('chat.unread', { count }))}
             aria-selected={current}
             onPress={() => router.navigate(href)}
             style={[styles.tab, current && styles.current]}
@@ -38,6 +42,7 @@ function TabBar({ shown }: { shown?: string }) {
             <Text variant="small" colour={colour}>
               {t(title)}
             </Text>
+            <UnreadMark count={count} style={styles.unread} />
           </Press>
         );
       })}
@@ -84,5 +89,6 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: 8,
     borderRadius: RADIUS.dialog + 4,
   },
+  unread: { position: 'absolute', top: 2, end: 12 },
   current: { backgroundColor: palette.veil },
 }));

@@ -1,19 +1,18 @@
-import { ChatThread } from '@tasmee/contract/chat/thread';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { useAccount } from '@/contexts/SessionContext';
-import { transportOf } from '@/services/chat/transport';
-import { useDraft } from '../useDraft';
+import { threadsOf } from '@/services/chat/threads';
+import { useWatched } from './useWatched';
 
-/** Joins a conversation while its screen is open. What is typed there and not sent is kept on the phone. */
-export function useThread(conversationId: string, onDraftFailure: (error: unknown) => void) {
-  const account = useAccount();
-  const kept = useDraft<string>(`message ${conversationId}`, onDraftFailure);
-  const [thread] = useState(() => new ChatThread(conversationId, kept.draft));
+/** Shows a conversation while its screen is open, and marks it read while the teacher can see it. */
+export function useThread(conversationId: string) {
+  const threads = threadsOf(useAccount());
+  const thread = threads.of(conversationId);
   const state = useSyncExternalStore(thread.subscribe, thread.get);
-  const keepDraft = useEffectEvent(() => {
-    if (thread.get().draft !== (kept.draft ?? '')) kept.change(thread.get().draft);
-  });
-  useEffect(() => thread.subscribe(() => keepDraft()), [thread]);
-  useEffect(() => thread.connect(transportOf(account)), [thread, account]);
-  return { thread, state };
+  useEffect(() => thread.show(), [thread]);
+  // Coming back to the app joins afresh, which brings the messages anew.
+  useEffect(() => {
+    if (AppState.currentState !== 'background') thread.markRead();
+  }, [thread, state.messages]);
+  return { thread, state, keepingFailure: useWatched(threads.failure) };
 }

@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { circle } from './circle';
 import { common } from './common';
 import { facility } from './facility';
+import { family } from './family';
 import { home } from './home';
 import { mushaf } from './mushaf';
 import { page } from './page';
@@ -27,6 +28,7 @@ export const text = {
   circle,
   common,
   facility,
+  family,
   home,
   mushaf,
   page,

@@ -8,6 +8,9 @@ export const chat = {
   notConnected: 'Parent not connected',
   message: 'Message',
   send: 'Send',
+  sending: 'Sending…',
+  unread_one: '{count} unread',
+  unread_other: '{count} unread',
   earlier: 'Earlier messages',
   yesterday: 'Yesterday',
   empty: 'No messages yet. Write the first one below.',
@@ -16,12 +19,16 @@ export const chat = {
   parentLink: 'Parent’s link',
   studentLink: 'Student’s link',
   parentLinkText:
-    'It opens your private chat and the circle’s group in a browser. Anyone who has it can read and reply, so send it to the parent alone.',
+    'It opens the student’s progress and homework, your private chat and the circle’s group in a browser. Anyone who has it can read and reply, so send it to the parent alone.',
   studentLinkText:
-    'It opens the circle’s group in a browser. Anyone who has it can read and reply, so send it to the student alone.',
+    'It opens the student’s progress and homework and the circle’s group in a browser. Anyone who has it can read and reply, so send it to the student alone.',
   none: 'No link yet',
   shared: 'Link not opened yet',
+  ended: 'Needs a new link',
   opened: 'Connected',
+  studentEnded: 'The student needs a new link',
+  endedText:
+    'The earlier link has stopped working. A link ends when the student gets another teacher or contact, or is archived.',
   makeLink: 'Create link',
   newLink: 'Create a new link',
   newLinkText: 'The link that you shared before will stop working.',

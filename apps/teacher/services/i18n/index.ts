@@ -12,7 +12,11 @@ export const phoneLocale = (): Locale => localeOf(deviceLanguage());
 const LOADERS = { ar: () => import('@/locales/ar'), en: () => import('@/locales/en') };
 
 /** A language's text is loaded when it is first shown. */
-export async function setLanguage(locale: Locale): Promise<void> {
+export async function loadLanguage(locale: Locale): Promise<void> {
   i18n.addResourceBundle(locale, 'translation', (await LOADERS[locale]()).text);
+}
+
+export async function setLanguage(locale: Locale): Promise<void> {
+  await loadLanguage(locale);
   await i18n.changeLanguage(locale);
 }

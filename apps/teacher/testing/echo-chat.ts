@@ -7,7 +7,7 @@ export function echoChat(sender: Pick<ChatMessage, 'senderId' | 'senderName' | '
   const listeners = new Set<LineListener>();
   let online = true;
 
-  function answer(frame: ClientFrame): ServerFrame {
+  function answer(frame: Exclude<ClientFrame, { type: 'read' }>): ServerFrame {
     const { conversationId } = frame;
     const kept = messages.filter((message) => message.conversationId === conversationId);
     if (frame.type === 'join') return { type: 'history', conversationId, messages: kept, more: false };
@@ -16,7 +16,7 @@ export function echoChat(sender: Pick<ChatMessage, 'senderId' | 'senderName' | '
     const resent = clientId && kept.find((message) => message.clientId === clientId);
     if (resent) return { type: 'message', ...resent };
     const id = String(messages.length + 1);
-    const message = { ...sender, id, conversationId, text, clientId, sentAt: new Date().toISOString() };
+    const message = { ...sender, id, conversationId, text, clientId, sentAt: new Date().toISOString(), unread: false };
     messages.push(message);
     return { type: 'message', ...message };
   }
@@ -27,7 +27,7 @@ export function echoChat(sender: Pick<ChatMessage, 'senderId' | 'senderName' | '
     listeners.add(listener);
     void Promise.resolve(listener).then(tell);
     return {
-      send: (frame) => void (online && Promise.resolve(answer(frame)).then(listener.onFrame)),
+      send: (frame) => void (online && frame.type !== 'read' && Promise.resolve(answer(frame)).then(listener.onFrame)),
       close: () => void listeners.delete(listener),
     };
   };

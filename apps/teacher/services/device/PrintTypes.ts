@@ -1,0 +1,5 @@
+export interface Printable {
+  /** The file's name, without its ending. */
+  name: string;
+  html: string;
+}
