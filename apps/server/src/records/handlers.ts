@@ -9,13 +9,12 @@ import { writeChanges } from './write';
 type WriteCall = Parameters<typeof writeChanges>[0];
 
 async function writeOne(call: WriteCall, change: Change) {
-  const { outcomes, ledger } = await writeChanges(call, [change]);
-  if (outcomes[0] instanceof Refusal) throw outcomes[0];
-  return ledger;
+  const judged = await writeChanges(call, [change]);
+  if (judged.outcomes[0] instanceof Refusal) throw judged.outcomes[0];
+  return judged;
 }
 
-const writeRecord = async (call: WriteCall, change: RecordChange) =>
-  (await writeOne(call, change)).pages.get(change.studentId)!.day(change.date);
+const writeRecord = async (call: WriteCall, change: RecordChange) => (await writeOne(call, change)).dayOf(change);
 
 const keyOf = ({ params }: { params: { id: string; date: string } }) => ({ studentId: params.id, date: params.date });
 
@@ -34,8 +33,8 @@ export const recordHandlers = {
 
   async putCancellation(call) {
     const { id: circleId, date } = call.params;
-    const { circles } = await writeOne(call, { ...call.body, type: 'cancellation', circleId, date });
-    return circles.get(circleId)!.state!.cancellations.find((each) => each.date === date)!;
+    const { ledger } = await writeOne(call, { ...call.body, type: 'cancellation', circleId, date });
+    return ledger.circles.get(circleId)!.state!.cancellations.find((each) => each.date === date)!;
   },
 
   listAttendance: async (call) => (await listDays(call, 'attended')).map(attendanceRecordOf),

@@ -19,7 +19,7 @@ import { curriculumOf, LEVELS_JSON, PROFILE_JSON } from '../students/rows';
 import { BASELINE_DATES, earlierOf } from './baselines';
 import { inReviewWeek, readCircleStates } from './circle-states';
 import { AFTER_ALL_DAYS, DAY_JSON, readStates } from './histories';
-import { Page, UNREAD, type RowFacts } from './page';
+import { StudentWrite, UNREAD, type RowFacts } from './student-write';
 
 export interface LockedCircle extends AccessFacts, CircleFacts {
   id: string;
@@ -33,7 +33,7 @@ export interface LockedCircle extends AccessFacts, CircleFacts {
 /** All that a batch of changes is judged against, read under the locks of its circles. */
 export interface Ledger {
   circles: Map<string, LockedCircle>;
-  pages: Map<string, Page>;
+  students: Map<string, StudentWrite>;
   judging: Judging;
 }
 
@@ -152,9 +152,9 @@ export async function openLedger(
     restoredAt: read.restoredAt ? Date.parse(read.restoredAt) : undefined,
   };
 
-  const students = read.students ?? [];
-  if (students.some(({ profile }) => !circles.has(profile.circleId))) throw new StudentMoved();
-  const spans = students.flatMap(({ profile, proposesLater }) => {
+  const found = read.students ?? [];
+  if (found.some(({ profile }) => !circles.has(profile.circleId))) throw new StudentMoved();
+  const spans = found.flatMap(({ profile, proposesLater }) => {
     const own = byStudent.get(profile.id)!;
     const isNeeded =
       withHistories ||
@@ -166,15 +166,15 @@ export async function openLedger(
   const histories = new Map((await readStates(tx, facility.id, spans)).map((state) => [state.profile.id, state]));
 
   const daysOf = groupBy(read.days ?? []);
-  const pages = new Map<string, Page>();
-  for (const student of students) {
-    const { profile } = student;
+  const students = new Map<string, StudentWrite>();
+  for (const row of found) {
+    const { profile } = row;
     const rows = daysOf.get(profile.id) ?? [];
     const inPart = { profile, baseline: UNREAD, days: rows.map(({ day }) => day), adjustments: [] };
-    const page = new Page(profile.id, histories.get(profile.id) ?? inPart, student);
-    for (const { day, circleId } of rows) page.circleOn.set(day.date, circleId);
-    pages.set(profile.id, page);
+    const student = new StudentWrite(profile.id, histories.get(profile.id) ?? inPart, row);
+    for (const { day, circleId } of rows) student.circleOn.set(day.date, circleId);
+    students.set(profile.id, student);
   }
-  for (const id of ids) if (!pages.has(id)) pages.set(id, new Page(id, null));
-  return { circles, pages, judging };
+  for (const id of ids) if (!students.has(id)) students.set(id, new StudentWrite(id, null));
+  return { circles, students, judging };
 }

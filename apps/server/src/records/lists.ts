@@ -3,7 +3,7 @@ import { reachStudentsCircle } from '../access/reach';
 import type { Member } from '../accounts/caller';
 import type { Services } from '../services';
 import { AFTER_ALL_DAYS, DAY_JSON } from './histories';
-import type { StoredDay } from './page';
+import type { StoredDay } from './student-write';
 
 const HAS_LESSON = `recitation -> 'deleted' = 'false'`;
 const HAS_REVIEW = `reviews @> '[{"deleted": false}]'`;

@@ -11,7 +11,7 @@ import {
   type ReviewKind,
   type StudentDay,
 } from '@tasmee/rules';
-import type { StoredDay } from './page';
+import type { StoredDay } from './student-write';
 
 const ID_LETTERS = { mark: 'a', recitation: 'b', recent: 'd', older: 'e' };
 

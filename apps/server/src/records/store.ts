@@ -8,7 +8,7 @@ import { earlierOf, keepBaselines, laterOf } from './baselines';
 import { storeCircleState } from './circle-states';
 import { idIsTaken } from './guards';
 import type { Ledger } from './ledger';
-import type { Page } from './page';
+import type { StudentWrite } from './student-write';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -18,18 +18,20 @@ interface Stamp {
   now: number;
 }
 
-const steps = ({ profiles }: Page) => profiles.slice(1).map((after, index) => [profiles[index]!, after] as const);
+const steps = ({ profiles }: StudentWrite) =>
+  profiles.slice(1).map((after, index) => [profiles[index]!, after] as const);
 
 /** A phone that holds the circle, or its archive, then needs the student's whole recent history. */
 const entersList = (before: Profile, after: Profile) =>
   before.circleId !== after.circleId || before.status !== after.status;
 
-async function storeProfiles({ orm }: Session, pages: Page[], { facilityId, version, now }: Stamp) {
+async function storeProfiles({ orm }: Session, writes: StudentWrite[], { facilityId, version, now }: Stamp) {
   const columns = getTableColumns(students);
-  const joins = (page: Page) => !page.stored || steps(page).some(([before, after]) => entersList(before, after));
+  const joins = (student: StudentWrite) =>
+    !student.stored || steps(student).some(([before, after]) => entersList(before, after));
   for (const joining of [true, false]) {
-    const rows = pages
-      .filter((page) => joins(page) === joining)
+    const rows = writes
+      .filter((student) => joins(student) === joining)
       .map(({ state }) => {
         const archivedAt = state!.profile.status === 'archived' ? new Date(now) : null;
         return {
@@ -53,18 +55,18 @@ async function storeProfiles({ orm }: Session, pages: Page[], { facilityId, vers
 }
 
 /** A link ends with the enrolment, with the contact that it went to, and with its maker's hold on the student. */
-async function revokeLinks({ orm }: Session, pages: Page[], { circles }: Ledger, facilityId: string) {
+async function revokeLinks({ orm }: Session, writes: StudentWrite[], { circles }: Ledger, facilityId: string) {
   const teacherOf = ({ circleId }: Profile) => circles.get(circleId)!.teacherId;
   const revokes = ([before, after]: readonly [Profile, Profile]) =>
     after.status === 'archived' ||
     (before.parentContact !== '' && before.parentContact !== after.parentContact) ||
     teacherOf(before) !== teacherOf(after);
-  const ids = pages.filter((page) => steps(page).some(revokes)).map(({ id }) => id);
+  const ids = writes.filter((student) => steps(student).some(revokes)).map(({ id }) => id);
   if (ids.length === 0) return;
   await orm.delete(memberLinks).where(and(eq(memberLinks.facilityId, facilityId), inArray(memberLinks.studentId, ids)));
 }
 
-function newAdjustments({ stored, state }: Page) {
+function newAdjustments({ stored, state }: StudentWrite) {
   if (!state || state.adjustments === stored?.adjustments) return [];
   const known = new Set(stored?.adjustments);
   return state.adjustments
@@ -96,11 +98,15 @@ const MOVE = `
 export async function storeLedger(tx: Session, { facility, teacher }: Member, ledger: Ledger): Promise<void> {
   const { now } = ledger.judging;
   const facilityId = facility.id;
-  const written = [...ledger.pages.values()]
-    .map((page) => ({ page, days: page.changedDates().map((date) => page.day(date)), added: newAdjustments(page) }))
+  const written = [...ledger.students.values()]
+    .map((student) => ({
+      student,
+      days: student.changedDates().map((date) => student.day(date)),
+      added: newAdjustments(student),
+    }))
     .map((each) => ({
       ...each,
-      rowChanges: each.added.length > 0 || each.page.state?.profile !== each.page.stored?.profile,
+      rowChanges: each.added.length > 0 || each.student.state?.profile !== each.student.stored?.profile,
     }))
     .filter(({ days, rowChanges }) => rowChanges || days.length > 0);
   const circles = [...ledger.circles.values()];
@@ -109,14 +115,21 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
 
   // Above every circle involved, so that a moved student's old rows never look new in either.
   const version = Math.max(...circles.map((circle) => circle.version)) + 1;
-  const edited = written.filter(({ rowChanges }) => rowChanges).map(({ page }) => page);
+  const edited = written.filter(({ rowChanges }) => rowChanges).map(({ student }) => student);
   await storeProfiles(tx, edited, { facilityId, version, now });
   await revokeLinks(tx, edited, ledger, facilityId);
   for (const { id, stored, state } of changedCircles)
     await storeCircleState(tx, { facilityId, circleId: id }, stored!, state!);
 
-  const entries = written.flatMap(({ page, added }) =>
-    added.map((row) => ({ ...row, id: row.entry.id, date: row.entry.date, facilityId, studentId: page.id, version })),
+  const entries = written.flatMap(({ student, added }) =>
+    added.map((row) => ({
+      ...row,
+      id: row.entry.id,
+      date: row.entry.date,
+      facilityId,
+      studentId: student.id,
+      version,
+    })),
   );
   for (let first = 0; first < entries.length; first += ROWS_AT_ONCE)
     await tx.orm.insert(adjustments).values(entries.slice(first, first + ROWS_AT_ONCE));
@@ -129,12 +142,13 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
     ...reviews,
   ]);
   const authors = [...records, ...entries.map(({ entry }) => entry)].map((record) => record?.teacherId ?? teacher.id);
-  const circlesOf = (pages: Page[]) => pages.flatMap(({ profiles }) => profiles.map(({ circleId }) => circleId));
+  const circlesOf = (writes: StudentWrite[]) =>
+    writes.flatMap(({ profiles }) => profiles.map(({ circleId }) => circleId));
   const moved = edited.filter(({ movedOn }) => movedOn);
   await tx.query(WRITE_DAYS, [
     facilityId,
     version,
-    [...new Set([...circlesOf(written.map(({ page }) => page)), ...changedCircles.map(({ id }) => id)])],
+    [...new Set([...circlesOf(written.map(({ student }) => student)), ...changedCircles.map(({ id }) => id)])],
     [...new Set([teacher.id, ...authors])],
     circlesOf(moved),
     JSON.stringify(days),
@@ -142,12 +156,12 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
   for (const { id, state, movedOn, profiles } of moved)
     await tx.query(MOVE, [facilityId, id, state!.profile.circleId, movedOn, profiles[0]!.circleId, new Date(now)]);
 
-  const dated = written.flatMap(({ page, days, added }) => {
+  const dated = written.flatMap(({ student, days, added }) => {
     const dates = [...days, ...added.map(({ entry }) => entry)].map(({ date }) => date);
-    const { settledBefore, recentBefore, hasRecent } = page.row;
+    const { settledBefore, recentBefore, hasRecent } = student.row;
     return dates.length > 0
       ? {
-          id: page.id,
+          id: student.id,
           settledBefore,
           recentBefore,
           hasRecent,

@@ -2,7 +2,7 @@ import { stampAt } from '@tasmee/rules';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { daysAgo, ok, stampNow, startRestorableServer, startTestServer, today } from '../testing';
-import { ayah, change, lesson, range, recite, told } from '../testing/records';
+import { ayah, change, lesson, range, recite, review, told } from '../testing/records';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -103,6 +103,27 @@ test('what a cover or a former teacher saved in time is accepted, and nothing sa
   const late = change('edit', student, { name: 'No', editedAt: stampAt(Date.now() + 1000, 0) });
   expect(await send(former, inTime, late)).toEqual(['applied', 'not_found']);
   expect((await read(student)).name).toBe('Renamed');
+});
+
+test('a right that has ended moves no student, and shows nothing that was written since', async () => {
+  const former = await colleague();
+  const [lost, kept] = [await addCircle({ teacherId: former.id }), await addCircle({ teacherId: former.id })];
+  const student = await enrol({ circleId: lost.id });
+  const { student: profile } = (await ok(former.get('/changes'))).circles[0].students[0];
+  const editedAt = stampNow();
+  await ok(admin.patch(`/circles/${lost.id}`, { teacherId: admin.id }));
+  const moved = { ...profile, circleId: kept.id, stamps: { circleId: editedAt } };
+  const takings = [
+    change('edit', student, { circleId: kept.id, editedAt }),
+    enrolment(student, { circleId: kept.id, editedAt }),
+    change('reinstate', student, { profile: moved, adjustments: [], editedAt }),
+  ];
+  expect(await send(former, ...takings)).toEqual(['not_found', 'invalid', 'not_found']);
+
+  await ok(review(admin, student, 0, 'older'));
+  expect(await ok(recite(former, student, 0, { editedAt }))).toMatchObject({ teacherId: former.id, reviews: [] });
+  await ok(recite(admin, student, 0, { note: 'Private' }));
+  expect((await recite(former, student, 0, { editedAt })).status).toBe(404);
 });
 
 test("a review week plans no new lesson, and leaves each student's own setting", async () => {

@@ -51,8 +51,6 @@ export async function pushChanges(call: Call<Routes['pushRecords']>): Promise<Sy
     .flatMap((sent) => (sent instanceof Refusal ? [] : sent));
   const judged = isMember(caller) && changes.length > 0 ? await writeChanges({ ...call, caller }, changes) : null;
   const outcomes = new Map(changes.map((change, index) => [change, judged?.outcomes[index]]));
-  const dayOf = ({ studentId, date }: { studentId: string; date: string }) =>
-    judged!.ledger.pages.get(studentId)!.day(date);
 
   const resultsOf = <Sent extends Change, Stored>(list: (Sent | Refusal)[], storedOf: (change: Sent) => Stored) =>
     list.map((sent) => {
@@ -64,9 +62,9 @@ export async function pushChanges(call: Call<Routes['pushRecords']>): Promise<Sy
   return {
     protocol: PROTOCOL,
     serverTime: new Date(call.now()).toISOString(),
-    attendance: resultsOf(attendance, (change) => ({ record: markRecordOf(dayOf(change)) })),
-    recitations: resultsOf(recitations, (change) => ({ record: recitationRecordOf(dayOf(change)) })),
-    reviews: resultsOf(reviews, (change) => ({ record: reviewRecordOf(dayOf(change), change.kind) })),
+    attendance: resultsOf(attendance, (change) => ({ record: markRecordOf(judged!.dayOf(change)) })),
+    recitations: resultsOf(recitations, (change) => ({ record: recitationRecordOf(judged!.dayOf(change)) })),
+    reviews: resultsOf(reviews, (change) => ({ record: reviewRecordOf(judged!.dayOf(change), change.kind) })),
     changes: resultsOf(others, () => ({})),
   };
 }

@@ -4,6 +4,10 @@ import {
   dayIn,
   inJudgingOrder,
   isCircleChange,
+  isRecordChange,
+  recordFor,
+  type RecordChange,
+  type Stamped,
   judgeCircleChange,
   rightNeeded,
   type Change,
@@ -17,9 +21,9 @@ import { keepPraise, pushPraise } from '../chat/praise';
 import { changeFacility } from '../facility/change';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { authorCheck, barredIds, formerCircleFor, rightRefusal } from './guards';
+import { authorCheck, barredIds, formerCircleFor, mayRead, rightRefusal } from './guards';
 import { circleNamed, openLedger, StudentMoved, type Ledger } from './ledger';
-import { HistoryUnread } from './page';
+import { HistoryUnread, type StoredDay } from './student-write';
 import { storeLedger } from './store';
 
 export type Outcome = 'applied' | 'superseded' | Refusal;
@@ -28,6 +32,8 @@ export type Outcome = 'applied' | 'superseded' | Refusal;
 export interface Judged {
   outcomes: Outcome[];
   ledger: Ledger;
+  /** The day of a record that was not refused, as far as its sender may read it. */
+  dayOf: (change: RecordChange) => StoredDay;
 }
 
 const FIELD_AT_FAULT: Partial<Record<RefusalCode, string>> = {
@@ -41,8 +47,8 @@ const FIELD_AT_FAULT: Partial<Record<RefusalCode, string>> = {
 };
 
 /** A refusal that names the student and the circle as the change would have left them. */
-function refusalOf(code: RefusalCode, change: StudentChange, { pages, circles }: Ledger): Refusal {
-  const stored = pages.get(change.studentId)!.state?.profile;
+function refusalOf(code: RefusalCode, change: StudentChange, { students, circles }: Ledger): Refusal {
+  const stored = students.get(change.studentId)!.state?.profile;
   const said =
     change.type === 'reinstate' ? change.profile : change.type === 'enrol' || change.type === 'edit' ? change : {};
   const { name = '', gender, circleId = '' }: Partial<Profile> = { ...stored, ...said };
@@ -51,9 +57,9 @@ function refusalOf(code: RefusalCode, change: StudentChange, { pages, circles }:
 }
 
 function judgeOfStudent(change: StudentChange, ledger: Ledger): Outcome {
-  const page = ledger.pages.get(change.studentId)!;
-  const before = page.state?.profile;
-  const verdict = page.judge(change, ledger.judging, formerCircleFor(change, page, ledger.judging));
+  const student = ledger.students.get(change.studentId)!;
+  const before = student.state?.profile;
+  const verdict = student.judge(change, ledger.judging, formerCircleFor(change, student, ledger.judging));
   if (verdict.outcome === 'refused') return refusalOf(verdict.code, change, ledger);
   const after = verdict.state.profile;
   if (before?.status === 'active') ledger.circles.get(before.circleId)!.studentCount--;
@@ -69,6 +75,13 @@ function judgeOfCircle(change: CircleChange, { circles, judging }: Ledger): Outc
   return verdict.outcome;
 }
 
+/** The record that the answer to a change shows. */
+function storedVersionOf(change: Change, { students, circles }: Ledger): Stamped | null | undefined {
+  if (isRecordChange(change)) return recordFor(students.get(change.studentId)!.day(change.date), change);
+  if (change.type !== 'cancellation') return null;
+  return circles.get(change.circleId)!.state!.cancellations.find(({ date }) => date === change.date);
+}
+
 async function judgeAll(tx: Session, caller: Member, changes: readonly Change[], now: number, withHistories = false) {
   const ledger = await openLedger(tx, caller, changes, { now, withHistories });
   const barred = await barredIds(tx, caller, changes, ledger);
@@ -76,11 +89,18 @@ async function judgeAll(tx: Session, caller: Member, changes: readonly Change[],
   const outcomes: Outcome[] = [];
   for (const [index, sent] of inJudgingOrder([...changes.entries()], ([, change]) => change)) {
     const change = withKnownAuthors(sent);
-    outcomes[index] =
+    const outcome =
       rightRefusal(caller, change, ledger, barred) ??
       (isCircleChange(change) ? judgeOfCircle(change, ledger) : judgeOfStudent(change, ledger));
+    const winner = outcome === 'superseded' && storedVersionOf(change, ledger);
+    outcomes[index] = winner && !mayRead(caller, change, ledger, winner) ? new Refusal('not_found') : outcome;
   }
-  return { outcomes, ledger };
+
+  function dayOf(change: RecordChange) {
+    const day = ledger.students.get(change.studentId)!.day(change.date);
+    return { ...day, reviews: day.reviews.filter((review) => mayRead(caller, change, ledger, review)) };
+  }
+  return { outcomes, ledger, dayOf };
 }
 
 const judge = (tx: Session, caller: Member, changes: readonly Change[], now: number): Promise<Judged> =>
@@ -98,12 +118,12 @@ export async function applyAll(tx: Session, caller: Member, changes: readonly Ch
   return ledger;
 }
 
-const changedDays = ({ pages }: Ledger) =>
-  [...pages.values()].flatMap((page) =>
-    page.changedDates().map((date) => ({
-      studentId: page.id,
-      before: dayIn(page.stored?.days ?? [], date),
-      after: dayIn(page.state!.days, date),
+const changedDays = ({ students }: Ledger) =>
+  [...students.values()].flatMap((student) =>
+    student.changedDates().map((date) => ({
+      studentId: student.id,
+      before: dayIn(student.stored?.days ?? [], date),
+      after: dayIn(student.state!.days, date),
     })),
   );
 

@@ -105,7 +105,12 @@ export const studentHandlers = {
       const { id = randomUUID(), pages, reason, date } = call.body;
       const now = call.now();
       const { key } = new Door(pupil, now, date);
-      const { pages: written } = await applyAll(tx, caller, [{ ...key, type: 'correction', id, pages, reason }], now);
+      const { students: written } = await applyAll(
+        tx,
+        caller,
+        [{ ...key, type: 'correction', id, pages, reason }],
+        now,
+      );
       return written.get(key.studentId)!.state!.adjustments.find((each) => each.id === id)!;
     }),
 

@@ -35,7 +35,7 @@ export interface RowFacts extends BaselineDates {
 }
 
 /** One student's part in a write: how they were stored, and how the changes judged so far leave them. */
-export class Page {
+export class StudentWrite {
   state: StudentState | null;
   /** The circle in which each day was recorded, where it is known. */
   readonly circleOn = new Map<Day, string>();
