@@ -45,6 +45,8 @@ export function createApp(services: Services): Express {
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
   // A first pull is megabytes of very repetitive text.
   app.use('/changes', compression({ level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } }));
+  // A parent may open the page on a slow, metered line.
+  app.use([FAMILY_PATH, '/me/progress'], compression());
   app.use(apiRouter(services, handlers));
 
   let description: object | undefined;

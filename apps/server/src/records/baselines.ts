@@ -1,6 +1,5 @@
 import type { Session } from '@tasmee/db';
 import {
-  addDays,
   baselineBefore,
   BEFORE_ALL_DAYS,
   dayFromNumber,
@@ -14,11 +13,12 @@ import { readStates } from './histories';
 // A student keeps two baselines. The recent one spares reads and writes all but a week of history. The settled one
 // goes to phones, and leaves out every day that can still be recorded. Its date never moves back, as phones hold no more.
 
-const roundDown = (day: Day, step: number) => dayFromNumber(Math.floor(dayNumber(day) / step) * step);
+const roundDown = (day: Day, daysBack: number, step: number) =>
+  dayFromNumber(Math.floor((dayNumber(day) - daysBack) / step) * step);
 
 /** Two days' grace, so that yesterday's record, in any time zone, leaves the recent baseline alone. */
-const recentDateFor = (day: Day) => roundDown(addDays(day, -2), 7);
-export const settledDateFor = (day: Day): Day => roundDown(addDays(day, -2 - LIMITS.recordDays), 14);
+const recentDateFor = (day: Day) => roundDown(day, 2, 7);
+export const settledDateFor = (day: Day): Day => roundDown(day, 2 + LIMITS.recordDays, 14);
 
 export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
@@ -41,8 +41,9 @@ export const NO_BASELINES: BaselineDates = {
 };
 
 /** The first and last date among the days and adjustments that were written for a student. */
-export interface Written extends BaselineDates {
+export interface Written {
   id: string;
+  kept: BaselineDates;
   first: Day;
   last: Day;
 }
@@ -52,13 +53,13 @@ const holdsAnything = ({ baseline, days, adjustments }: History, before: Day) =>
 
 /** Each baseline moves on from the nearest one that still holds, so the two months between them are not read. */
 async function rebuild(tx: Session, facilityId: string, stale: (Written & { day: Day })[], version: number) {
-  const spans = stale.flatMap(({ id, first, day, settledBefore, recentBefore }) => {
+  const spans = stale.flatMap(({ id, first, day, kept: { settledBefore, recentBefore } }) => {
     const settled = laterOf(settledBefore, settledDateFor(day));
     const recent = [settled, recentBefore, recentDateFor(day)].reduce(laterOf);
     return [settled, recent].map((before) => ({ id, before, since: earlierOf(first, before) }));
   });
   const histories = await readStates(tx, facilityId, spans);
-  const rows = stale.map(({ id, first, settledBefore }, index) => {
+  const rows = stale.map(({ id, first, kept: { settledBefore } }, index) => {
     const [settled, recent] = [2 * index, 2 * index + 1].map((at) => baselineBefore(histories[at]!, spans[at]!.before));
     const moves = first < settledBefore || holdsAnything(histories[2 * index]!, settled!.before);
     return { id, settled: moves ? settled : null, recent };
@@ -82,13 +83,14 @@ export async function keepBaselines(
   const stale: (Written & { day: Day })[] = [];
   const dropped: string[] = [];
   for (const student of written) {
+    const { hasRecent, recentBefore, settledBefore } = student.kept;
     const day = earlierOf(student.last, today);
     const due = recentDateFor(day);
-    const holds = student.hasRecent && student.first >= student.recentBefore;
+    const holds = hasRecent && student.first >= recentBefore;
     // An earlier day only drops the recent baseline. The next current one brings it back.
-    const isDue = holds ? due > student.recentBefore : due >= student.recentBefore;
-    if (isDue || student.first < student.settledBefore) stale.push({ ...student, day });
-    else if (student.hasRecent && !holds) dropped.push(student.id);
+    const isDue = holds ? due > recentBefore : due >= recentBefore;
+    if (isDue || student.first < settledBefore) stale.push({ ...student, day });
+    else if (hasRecent && !holds) dropped.push(student.id);
   }
   if (dropped.length > 0) await tx.query('update students set recent = null where id = any($1::uuid[])', [dropped]);
   if (stale.length > 0) await rebuild(tx, facilityId, stale, version);

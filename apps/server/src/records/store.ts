@@ -1,70 +1,14 @@
 // Stores what a ledger's changes left different. Nothing here judges.
-import { adjustments, memberLinks, students, type Session } from '@tasmee/db';
-import { utcDay, type Profile } from '@tasmee/rules';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { adjustments, type Session } from '@tasmee/db';
+import { utcDay } from '@tasmee/rules';
 import type { Member } from '../accounts/caller';
-import { rowOfProfile } from '../students/rows';
-import { earlierOf, keepBaselines, laterOf } from './baselines';
+import { earlierOf, keepBaselines, laterOf, type Written } from './baselines';
 import { storeCircleState } from './circle-states';
-import { idIsTaken } from './guards';
 import type { Ledger } from './ledger';
+import { revokeLinks, storeProfiles, type Writing } from './store-profiles';
 import type { StudentWrite } from './student-write';
 
 const ROWS_AT_ONCE = 1000;
-
-interface Stamp {
-  facilityId: string;
-  version: number;
-  now: number;
-}
-
-const steps = ({ profiles }: StudentWrite) =>
-  profiles.slice(1).map((after, index) => [profiles[index]!, after] as const);
-
-/** A phone that holds the circle, or its archive, then needs the student's whole recent history. */
-const entersList = (before: Profile, after: Profile) =>
-  before.circleId !== after.circleId || before.status !== after.status;
-
-async function storeProfiles({ orm }: Session, writes: StudentWrite[], { facilityId, version, now }: Stamp) {
-  const columns = getTableColumns(students);
-  const joins = (student: StudentWrite) =>
-    !student.stored || steps(student).some(([before, after]) => entersList(before, after));
-  for (const joining of [true, false]) {
-    const rows = writes
-      .filter((student) => joins(student) === joining)
-      .map(({ state }) => {
-        const archivedAt = state!.profile.status === 'archived' ? new Date(now) : null;
-        return {
-          ...rowOfProfile(state!.profile),
-          facilityId,
-          version,
-          ...(joining && { joinedVersion: version, archivedAt }),
-        };
-      });
-    if (!rows[0]) continue;
-    const keys = Object.keys(rows[0]) as (keyof typeof columns)[];
-    const set = Object.fromEntries(keys.map((key) => [key, sql`excluded.${sql.identifier(columns[key].name)}`]));
-    const stored = await orm
-      .insert(students)
-      .values(rows)
-      .onConflictDoUpdate({ target: students.id, set, setWhere: eq(students.facilityId, facilityId) })
-      .returning({ id: students.id });
-    // Another facility took one of the ids at the same moment.
-    if (stored.length < rows.length) throw idIsTaken();
-  }
-}
-
-/** A link ends with the enrolment, with the contact that it went to, and with its maker's hold on the student. */
-async function revokeLinks({ orm }: Session, writes: StudentWrite[], { circles }: Ledger, facilityId: string) {
-  const teacherOf = ({ circleId }: Profile) => circles.get(circleId)!.teacherId;
-  const revokes = ([before, after]: readonly [Profile, Profile]) =>
-    after.status === 'archived' ||
-    (before.parentContact !== '' && before.parentContact !== after.parentContact) ||
-    teacherOf(before) !== teacherOf(after);
-  const ids = writes.filter((student) => steps(student).some(revokes)).map(({ id }) => id);
-  if (ids.length === 0) return;
-  await orm.delete(memberLinks).where(and(eq(memberLinks.facilityId, facilityId), inArray(memberLinks.studentId, ids)));
-}
 
 function newAdjustments({ stored, state }: StudentWrite) {
   if (!state || state.adjustments === stored?.adjustments) return [];
@@ -73,6 +17,39 @@ function newAdjustments({ stored, state }: StudentWrite) {
     .filter((each) => !known.has(each))
     .map((entry, index) => ({ entry, place: known.size + index }));
 }
+
+function differenceOf(student: StudentWrite) {
+  const added = newAdjustments(student);
+  const days = student.changedDates().map((date) => student.day(date));
+  return { student, added, days, rowChanges: added.length > 0 || student.state?.profile !== student.stored?.profile };
+}
+type Difference = ReturnType<typeof differenceOf>;
+
+async function storeAdjustments({ orm }: Session, differences: Difference[], { facilityId, version }: Writing) {
+  const rows = differences.flatMap(({ student: { id: studentId }, added }) =>
+    added.map(({ entry, place }) => ({ facilityId, studentId, id: entry.id, date: entry.date, place, entry, version })),
+  );
+  for (let first = 0; first < rows.length; first += ROWS_AT_ONCE)
+    await orm.insert(adjustments).values(rows.slice(first, first + ROWS_AT_ONCE));
+}
+
+function authorsIn(differences: Difference[], callerId: string): string[] {
+  const authors = new Set([callerId]);
+  for (const { days, added } of differences) {
+    for (const { entry } of added) authors.add(entry.teacherId);
+    for (const { mark, clearedMark, recitation, reviews } of days)
+      for (const record of [mark, clearedMark, recitation, ...reviews]) if (record) authors.add(record.teacherId);
+  }
+  return [...authors];
+}
+
+function datesWritten({ student: { id, row }, days, added }: Difference): Written[] {
+  const dates = [...days.map(({ date }) => date), ...added.map(({ entry }) => entry.date)];
+  return dates.length > 0 ? [{ id, kept: row, first: dates.reduce(earlierOf), last: dates.reduce(laterOf) }] : [];
+}
+
+const circlesOf = (students: StudentWrite[]) =>
+  students.flatMap(({ profiles }) => profiles.map(({ circleId }) => circleId));
 
 // The circles of a student who moves share their authors, whom the new circle's phones must be able to name.
 const WRITE_DAYS = `
@@ -96,79 +73,33 @@ const MOVE = `
   update students set left_circle_id = $5, left_at = $6 where id = $2`;
 
 export async function storeLedger(tx: Session, { facility, teacher }: Member, ledger: Ledger): Promise<void> {
-  const { now } = ledger.judging;
-  const facilityId = facility.id;
-  const written = [...ledger.students.values()]
-    .map((student) => ({
-      student,
-      days: student.changedDates().map((date) => student.day(date)),
-      added: newAdjustments(student),
-    }))
-    .map((each) => ({
-      ...each,
-      rowChanges: each.added.length > 0 || each.student.state?.profile !== each.student.stored?.profile,
-    }))
+  const differences = [...ledger.students.values()]
+    .map(differenceOf)
     .filter(({ days, rowChanges }) => rowChanges || days.length > 0);
   const circles = [...ledger.circles.values()];
   const changedCircles = circles.filter(({ stored, state }) => stored !== state);
-  if (written.length + changedCircles.length === 0) return;
+  if (differences.length + changedCircles.length === 0) return;
 
+  const [facilityId, now] = [facility.id, ledger.judging.now];
   // Above every circle involved, so that a moved student's old rows never look new in either.
   const version = Math.max(...circles.map((circle) => circle.version)) + 1;
-  const edited = written.filter(({ rowChanges }) => rowChanges).map(({ student }) => student);
+  const edited = differences.filter(({ rowChanges }) => rowChanges).map(({ student }) => student);
   await storeProfiles(tx, edited, { facilityId, version, now });
   await revokeLinks(tx, edited, ledger, facilityId);
+  await storeAdjustments(tx, differences, { facilityId, version, now });
   for (const { id, stored, state } of changedCircles)
     await storeCircleState(tx, { facilityId, circleId: id }, stored!, state!);
 
-  const entries = written.flatMap(({ student, added }) =>
-    added.map((row) => ({
-      ...row,
-      id: row.entry.id,
-      date: row.entry.date,
-      facilityId,
-      studentId: student.id,
-      version,
-    })),
-  );
-  for (let first = 0; first < entries.length; first += ROWS_AT_ONCE)
-    await tx.orm.insert(adjustments).values(entries.slice(first, first + ROWS_AT_ONCE));
-
-  const days = written.flatMap((each) => each.days);
-  const records = days.flatMap(({ mark, clearedMark, recitation, reviews }) => [
-    mark,
-    clearedMark,
-    recitation,
-    ...reviews,
-  ]);
-  const authors = [...records, ...entries.map(({ entry }) => entry)].map((record) => record?.teacherId ?? teacher.id);
-  const circlesOf = (writes: StudentWrite[]) =>
-    writes.flatMap(({ profiles }) => profiles.map(({ circleId }) => circleId));
   const moved = edited.filter(({ movedOn }) => movedOn);
   await tx.query(WRITE_DAYS, [
     facilityId,
     version,
-    [...new Set([...circlesOf(written.map(({ student }) => student)), ...changedCircles.map(({ id }) => id)])],
-    [...new Set([teacher.id, ...authors])],
+    [...new Set([...circlesOf(differences.map(({ student }) => student)), ...changedCircles.map(({ id }) => id)])],
+    authorsIn(differences, teacher.id),
     circlesOf(moved),
-    JSON.stringify(days),
+    JSON.stringify(differences.flatMap(({ days }) => days)),
   ]);
   for (const { id, state, movedOn, profiles } of moved)
     await tx.query(MOVE, [facilityId, id, state!.profile.circleId, movedOn, profiles[0]!.circleId, new Date(now)]);
-
-  const dated = written.flatMap(({ student, days, added }) => {
-    const dates = [...days, ...added.map(({ entry }) => entry)].map(({ date }) => date);
-    const { settledBefore, recentBefore, hasRecent } = student.row;
-    return dates.length > 0
-      ? {
-          id: student.id,
-          settledBefore,
-          recentBefore,
-          hasRecent,
-          first: dates.reduce(earlierOf),
-          last: dates.reduce(laterOf),
-        }
-      : [];
-  });
-  await keepBaselines(tx, facilityId, dated, { today: utcDay(now), version });
+  await keepBaselines(tx, facilityId, differences.flatMap(datesWritten), { today: utcDay(now), version });
 }

@@ -90,7 +90,10 @@ export class StudentWrite {
   /** For a student who exists. */
   day(date: Day): StoredDay {
     const { days, profile } = this.state!;
-    return { ...dayIn(days, date), studentId: this.id, circleId: this.circleOn.get(date) ?? profile.circleId };
+    // Spelt out, as a spread here costs a twentieth of a sync.
+    const { mark, clearedMark, recitation, reviews } = dayIn(days, date);
+    const circleId = this.circleOn.get(date) ?? profile.circleId;
+    return { date, mark, clearedMark, recitation, reviews, studentId: this.id, circleId };
   }
 
   changedDates(): Day[] {

@@ -98,7 +98,8 @@ async function judgeAll(tx: Session, caller: Member, changes: readonly Change[],
 
   function dayOf(change: RecordChange) {
     const day = ledger.students.get(change.studentId)!.day(change.date);
-    return { ...day, reviews: day.reviews.filter((review) => mayRead(caller, change, ledger, review)) };
+    day.reviews = day.reviews.filter((review) => mayRead(caller, change, ledger, review));
+    return day;
   }
   return { outcomes, ledger, dayOf };
 }
