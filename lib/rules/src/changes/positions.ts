@@ -1,4 +1,5 @@
 import { roundPages, toPages, toUnits } from '../amounts';
+import { rungsFrom } from '../course';
 import { addDays } from '../days';
 import type { LevelFacts } from '../levels';
 import { correctionOf } from '../placement';
@@ -62,10 +63,15 @@ export function judgePosition(state: StudentState, change: PositionChange, judgi
     }
 
     case 'promotion': {
-      // It names the level that it leaves, so a double tap or a second phone promotes once.
-      if (profile.levelId !== change.fromLevelId) return applied(state);
-      if (profile.status === 'archived') return refused('is_archived');
       const tally = tallyOf(state);
+      // It names the level that it leaves, so a double tap or a second phone promotes once.
+      if (profile.levelId !== change.fromLevelId) {
+        const hasLeft = adjustments.some(({ fromLevelId }) => fromLevelId === change.fromLevelId);
+        const liesAhead = rungsFrom(course, tally.bookmark).some(({ level }) => level.id === change.fromLevelId);
+        // A level that was never reached: the promotion before this one was refused.
+        return liesAhead && !hasLeft ? refused('level_unfinished') : applied(state);
+      }
+      if (profile.status === 'archived') return refused('is_archived');
       const { rung, next, position } = climb(tally, course);
       if (position < rung.units) return refused('level_unfinished');
       if (!next) return refused('last_level');

@@ -6,6 +6,7 @@ import { stampTime, type Stamp } from '../stamps';
 import {
   DETAIL_FIELDS,
   inOrderOfEffect,
+  type Adjustment,
   type DetailField,
   type Details,
   type Profile,
@@ -104,6 +105,12 @@ export function judgeEnrolment(
   return withProfile({ ...state, baseline: openingBaseline(placement) }, { ...profile, ...placement }, judging);
 }
 
+/** The levels left by those promotions among `own` that `others` lacks. */
+function levelsLeft(own: readonly Adjustment[], others: readonly Adjustment[]) {
+  const shared = new Set(others.map(({ id }) => id));
+  return new Set(own.filter(({ id, kind }) => kind === 'promotion' && !shared.has(id)).map((each) => each.fromLevelId));
+}
+
 export function judgeReinstatement(
   state: StudentState | null,
   change: ReinstateChange,
@@ -112,7 +119,11 @@ export function judgeReinstatement(
   const sent = { ...change.profile, id: change.studentId };
   if (Object.values(sent.stamps).some((stamp) => isAhead(stamp, judging))) return refused('clock_ahead');
   let profile = state ? mergeDetails(state.profile, sent, (field) => sent.stamps[field]).merged : sent;
-  if (state && isLater(sent.stamps.level, profile.stamps.level)) {
+  // After a restore, another phone may have promoted from the same level, or from the next one too.
+  const leftHere = levelsLeft(state?.adjustments ?? [], change.adjustments);
+  const leftThere = levelsLeft(change.adjustments, state?.adjustments ?? []);
+  const isFurther = leftThere.has(profile.levelId) && !leftHere.has(sent.levelId);
+  if (state && (isFurther || (isLater(sent.stamps.level, profile.stamps.level) && !leftHere.has(sent.levelId)))) {
     const { levelId, levelStartedAt, stamps } = sent;
     const { level, placement } = stamps;
     profile = { ...profile, levelId, levelStartedAt, stamps: { ...profile.stamps, level, placement } };
@@ -122,7 +133,7 @@ export function judgeReinstatement(
 
   const known = new Set(verdict.state.adjustments.map(({ id }) => id));
   const missing = [...new Map(change.adjustments.map((each) => [each.id, each])).values()]
-    .filter(({ id }) => !known.has(id))
+    .filter(({ id, kind, fromLevelId }) => !known.has(id) && !(kind === 'promotion' && leftHere.has(fromLevelId)))
     .map((each) => (predatesRestore(each.createdAt, judging) ? each : { ...each, teacherId: judging.teacherId }));
   if (missing.length === 0) return verdict;
   return applied({ ...verdict.state, adjustments: inOrderOfEffect([...verdict.state.adjustments, ...missing]) });

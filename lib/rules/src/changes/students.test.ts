@@ -114,6 +114,18 @@ test('a student sent back after a restore is whole again, and undoes no later ed
   expect(server.take(reinstate).state).toEqual(phone.state);
 });
 
+test('a promotion from a level that was never reached is refused', () => {
+  expect(new Pupil({}, ownLevels(20, 30, 40)).judge({ type: 'promotion', fromLevelId: 'L2' }).code).toBe(
+    'level_unfinished',
+  );
+});
+
+test('a promotion that comes back after a restore is not added to one made since', () => {
+  const promoted = (id) => new Pupil({ positionPages: 21 }).take({ type: 'promotion', id, fromLevelId: 'L1' });
+  const { profile, adjustments } = promoted('before').state;
+  expect(promoted('since').take({ type: 'reinstate', profile, adjustments }).standing.positionPages).toBe(1);
+});
+
 test('a record names another author only when it was made before a restore', () => {
   const authorWith = (judging) =>
     new Pupil().take(lesson({ teacherId: 'colleague' }), judging).day(TODAY).recitation.teacherId;
