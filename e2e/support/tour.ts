@@ -28,6 +28,12 @@ const NAMES = {
   },
 };
 
+const MARKED = {
+  from: { surah: 72, ayah: 1 },
+  to: { surah: 72, ayah: 6 },
+  marks: [{ surah: 72, ayah: 2, word: 3, kind: 'mistake' }],
+};
+
 /** A facility with something on every screen. In Arabic its teacher and students are women. */
 async function seedTour(server: { url: string }, language: Language, longName?: string) {
   const names = NAMES[language];
@@ -49,16 +55,19 @@ async function seedTour(server: { url: string }, language: Language, longName?: 
   const students = [];
   for (const [index, name] of names.students.entries()) {
     const plan = { planType: 'pages', dailyAmount: 0.5, start: { surah: [72, 114, 100, 77, 92, 66][index], ayah: 1 } };
+    const extras = index === 0 && { reviewPlan: { recentPages: 2, olderPages: 5 }, parentContact: '+966 50 000 0001' };
     const student = await api('POST', '/students', {
       circleId: circle.id,
       name: (index === 0 && longName) || name,
       gender: teacher.gender,
       ...plan,
+      ...extras,
     });
     for (let offset = -13; offset < 0; offset++) {
       const status = ['absent', 'late', 'excused'][(index * 3 - offset) % 11];
       if (status) await seedMark(api, student, offset, status);
       const lesson = { achievedPages: 0.5, mistakes: (index - offset) % 3, repeat: index === 2 && offset > -3 };
+      if (index === 0 && offset === -13) Object.assign(lesson, MARKED);
       if (status !== 'absent' && status !== 'excused') await seedRecitation(api, student, offset, lesson);
     }
     students.push(student);
@@ -67,6 +76,8 @@ async function seedTour(server: { url: string }, language: Language, longName?: 
   await seedMark(api, students[3], 0, 'absent');
   await seedMark(api, students[4], 0, 'late');
   await api('POST', `/students/${students[5].id}/archive`);
+  const leave = { status: 'excused', editedAt: new Date().toISOString() };
+  for (const offset of [2, 3]) await api('PUT', `/students/${students[0].id}/attendance/${day(offset)}`, leave);
   return { ...seeded, students };
 }
 
@@ -95,6 +106,16 @@ export async function tour(
   const open = (screen: string, name: string) => press(name).then(() => stop(screen));
   const peek = (screen: string, name: string) => open(screen, name).then(() => press(words.common.close));
 
+  const turnTo = (screen: string, name: string) =>
+    page
+      .getByRole('radio', { name })
+      .last()
+      .click()
+      .then(() => stop(screen));
+  /** The words before a text's first value or gendered form. */
+  const opening = (text: string) => text.split(/[{<[]/)[0].trim();
+
+  await visit('invite', '/invite?code=ABCDEF');
   await visit('sign-in', '/sign-in');
   await open('create-account', words.auth.createAccount);
   await open('create-account-errors', words.auth.createAccount);
@@ -114,19 +135,38 @@ export async function tour(
   await signIn(page, teacher);
   await stop('home');
   await visit('circle', `/circle/${circle.id}`);
-  await peek('circle-menu', words.circle.more);
-  await open('attendance', words.circle.takeAttendance);
+  await open('circle-menu', words.circle.more);
+  await open('circle-review-plan', opening(words.circle.reviewPlan));
+  await page.reload();
+  await press(words.circle.more);
+  await open('cancel-lesson', words.circle.cancelLesson);
+  await visit('attendance', `/circle/${circle.id}/attendance`);
   await visit('recitation', `/student/${students[0].id}/recite`);
   await open('ayah-picker', words.recitation.lastAyah);
   await peek('surah-picker', words.mushaf.changeSurah);
-  await open('review', words.recitation.recent);
+  await page.getByRole('tab', { name: words.recitation.older }).click();
+  await stop('review');
+  await open('on-the-page', words.recitation.openPage);
+  await peek('about-the-page', words.page.about);
+  await press(words.recitation.useCounters);
   await visit('recitation-saved', `/student/${students[1].id}/recite`);
   await visit('recitation-absent', `/student/${students[3].id}/recite`);
+
   await visit('student', `/student/${students[0].id}`);
+  await peek('leave', words.student.onLeave);
+  await peek('review-plan', words.student.reviewPlan);
   await peek('next-portion', words.student.setNextPortion);
   await peek('correction', words.student.correct);
-  await peek('excuse', words.student.excuse);
+  await peek('parent-link', opening(words.chat.parentLink));
   await open('edit-student', words.student.editPlan);
+  await open('paths', words.mushaf.path);
+  await turnTo('listed-path', words.mushaf.otherPath);
+  await visit('map', `/student/${students[0].id}/map`);
+  await open('memorised-juz', words.student.editMemorised);
+  await turnTo('memorised-surahs', words.mushaf.by_surah);
+  await turnTo('memorised-range', words.mushaf.by_range);
+  await visit('marked-page', `/student/${students[0].id}/page/572`);
+
   for (const screen of ['add-student', 'edit', 'register', 'statistics'])
     await visit(`circle-${screen}`, `/circle/${circle.id}/${screen}`);
   await visit('add-many', `/circle/${circle.id}/add-many`);
@@ -136,18 +176,24 @@ export async function tour(
   await visit('levels', '/levels');
   await peek('level', words.admin.addLevel);
   await peek('grading', words.facility.gradingMode);
-  for (const screen of [
-    'settings',
-    'facility',
-    'branches',
-    'holidays',
-    'teachers',
-    'today',
-    'archive',
-    'unsynced',
-    'chat',
-  ])
+  await visit('settings', '/settings');
+  await peek('profile', teacher.email);
+  await peek('delete-account', words.settings.deleteAccount);
+  await peek('credits', words.settings.credits);
+  for (const [screen, button] of [
+    ['branches', words.admin.addBranch],
+    ['holidays', words.admin.addHoliday],
+    ['teachers', teacher.name],
+    ['archive', students[5].name],
+  ]) {
     await visit(screen, `/${screen}`);
+    await open(`${screen}-sheet`, button);
+  }
+  for (const screen of ['facility', 'today', 'overview', 'unsynced', 'chat', 'search'])
+    await visit(screen, `/${screen}`);
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill(students[1].name);
+  await page.getByRole('button', { name: students[1].name }).waitFor();
+  await stop('search-found');
   await visit('thread', `/chat/${students[1].id}`);
   await visit('not-found', '/nowhere');
   await page.goto((await api('POST', `/students/${students[1].id}/parent-link`)).url as string);

@@ -7,8 +7,6 @@ export const mushaf = {
   changeSurah: 'سورة أخرى',
   ayah: 'الآية {ayah}',
   edition: 'مصحف المدينة، حفص، 604 صفحات',
-  forward: 'من الفاتحة إلى الناس',
-  backward: 'من الناس إلى البقرة',
   path: 'ترتيب الحفظ',
   listedPath: 'الجزء {list}، ثم الباقي',
   otherPath: 'ترتيب آخر',

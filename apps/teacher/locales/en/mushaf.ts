@@ -7,8 +7,6 @@ export const mushaf = {
   changeSurah: 'Another surah',
   ayah: 'Ayah {ayah}',
   edition: 'By the 604-page Madinah mushaf (Hafs)',
-  forward: 'From Al-Fatihah to An-Nas',
-  backward: 'From An-Nas to Al-Baqarah',
   path: 'Order of learning',
   listedPath: 'Juz {list}, then the rest',
   otherPath: 'Another order',
