@@ -12,6 +12,8 @@ const LONGEST_NAME = {
 const findSpilling = () =>
   [...document.querySelectorAll('[role=button], [role=radio], div:not(:empty, :has(*))')]
     .filter((element) => {
+      // A table scrolls sideways within its frame.
+      if (element.closest('[role=table]')) return false;
       const { left, right } = element.getBoundingClientRect();
       return left < -1 || right > innerWidth + 1;
     })
@@ -46,12 +48,18 @@ for (const language of ['en', 'ar'] as const) {
       const faults: string[] = [];
       async function look(screen: string) {
         if (process.env.SCREENSHOTS) await page.screenshot({ path: info.outputPath(`${screen}.png`) });
+        // What a sheet covers was checked when it was in front.
+        const front = (await page.locator('[role=dialog]').count()) > 0 ? '[role=dialog]' : 'html';
         const { violations } = await new AxeBuilder({ page })
+          .include(front)
           .setLegacyMode()
           .options({ resultTypes: ['violations'] })
           .analyze();
         for (const { id, nodes } of violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')) {
-          faults.push(`${screen}: ${id} at ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
+          // An ayah's ornament is a picture, and no label.
+          const node = nodes.find(({ html }) => id !== 'label-content-name-mismatch' || !html.includes('۝'));
+          if (node)
+            faults.push(`${screen}: ${id} at ${node.html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
         }
         const spilling = async (when) =>
           faults.push(

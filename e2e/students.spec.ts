@@ -75,7 +75,12 @@ const STORIES = {
 
 /** Text whose digits may be in either script. */
 const worded = (text) =>
-  new RegExp((text.source ?? text).replace(/\d/g, (digit) => `[${digit}${'٠١٢٣٤٥٦٧٨٩'[digit]}]`).replace('^', ''));
+  new RegExp(
+    (text.source ?? text)
+      .replace(/\d/g, (digit) => `[${digit}${'٠١٢٣٤٥٦٧٨٩'[digit]}]`)
+      .replace('^', '')
+      .replaceAll(' ', '\\s'),
+  );
 
 for (const [locale, story] of Object.entries(STORIES)) {
   test(`three children are placed and taught with no signal, in ${locale}`, async ({ server, newDevice }) => {

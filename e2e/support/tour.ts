@@ -67,7 +67,7 @@ async function seedTour(server: { url: string }, language: Language, longName?: 
       const status = ['absent', 'late', 'excused'][(index * 3 - offset) % 11];
       if (status) await seedMark(api, student, offset, status);
       const lesson = { achievedPages: 0.5, mistakes: (index - offset) % 3, repeat: index === 2 && offset > -3 };
-      if (index === 0 && offset === -13) Object.assign(lesson, MARKED);
+      if (index === 0 && offset === -12) Object.assign(lesson, MARKED);
       if (status !== 'absent' && status !== 'excused') await seedRecitation(api, student, offset, lesson);
     }
     students.push(student);

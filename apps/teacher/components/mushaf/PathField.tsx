@@ -49,10 +49,12 @@ function PathSheet({ value, onChange, onClose }: Props & { onClose: () => void }
   if (listed) {
     const footer = (
       <>
-        <Text variant="strong" centred>
-          {say.path(listed)}
-        </Text>
-        <Button label={t('mushaf.done')} onPress={() => onChange(listed)} />
+        {listed.juzOrder.length > 0 && (
+          <Text variant="strong" centred>
+            {say.path(listed)}
+          </Text>
+        )}
+        <Button label={t('mushaf.done')} disabled={listed.juzOrder.length === 0} onPress={() => onChange(listed)} />
       </>
     );
     return (

@@ -36,8 +36,7 @@ function StudentEditor({ circle, student }: { circle: Circle; student: StudentFi
   const archive = useStudentAction(id);
   const [initial] = useState(() => valuesOfStudent(student));
 
-  // A level that was not touched is not sent, as another phone may have promoted the student meanwhile.
-  const newLevel = ({ levelId }: StudentValues) => (levelId === initial.levelId ? null : levelId);
+  const newLevel = ({ levelId }: StudentValues) => (levelId === student.levelId ? null : levelId);
   const asksPages = (values: StudentValues) =>
     newLevel(values) !== null && countsPages(values.levelId, student.course.curriculum);
   const asked = (values: StudentValues) => wishOf({ ...values, levelId: newLevel(values) }, asksPages(values));

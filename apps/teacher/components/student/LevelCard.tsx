@@ -72,7 +72,11 @@ export function LevelCard({ student, outlook, mayPromote }: Props & { mayPromote
   return (
     <Card kind="lead">
       <Inline wraps gap={6}>
-        <Chip icon="layers" label={level.name} />
+        {standing.hafiz ? (
+          <Chip icon="award" label={t('student.hafiz', { about })} />
+        ) : (
+          <Chip icon="layers" label={level.name} />
+        )}
         {standing.plannedPages > 0 && (
           <Chip label={t('units.perDay', { amount: format.amount(planType, dailyAmount) })} />
         )}

@@ -1,43 +1,18 @@
 import type { Circle } from '@tasmee/contract';
-import { managesStudents, pageMap, pageOf, type WeakPlace } from '@tasmee/rules';
-import { router } from 'expo-router';
+import { managesStudents, pageMap } from '@tasmee/rules';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useToday } from '@/hooks/data/useToday';
-import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import { placeAgain, type Ticks } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Card, Column, Icon, Inline, List, Page, Press, Section, Text, Vacancy } from '../kit';
+import { Button, Card, Column, List, Page, Section, Text, Vacancy } from '../kit';
 import { useMushafText } from '../mushaf/useMushafText';
-import { JuzMap, WeakWords } from '../page';
+import { JuzMap } from '../page';
 import { WithStudent } from '../shell/Subjects';
 import { MemorisedSheet } from './MemorisedSheet';
 import { usePlaceText } from './usePlaceText';
 import { useStudentAction, useTrial } from './useStudentSave';
-
-function WeakRow({ place, onOpen }: { place: WeakPlace; onOpen: (page: number) => void }) {
-  const { t, format } = useText();
-  const words = useRecordText();
-  const page = pageOf(place);
-  return (
-    <Press role="button" label={null} onPress={() => onOpen(page)} style={styles.row}>
-      <Inline>
-        <Column fills gap={1}>
-          <Text variant="strong">{words.ayah(place)}</Text>
-          <Text variant="detail" colour="quiet">
-            {format.line(
-              t('page.number', { page }),
-              t('student.markedOn', { date: format.dayAndMonth(place.lastMarkedOn) }),
-            )}
-          </Text>
-        </Column>
-        <Icon name="chevron-right" colour="quiet" />
-      </Inline>
-      <WeakWords place={place} />
-    </Press>
-  );
-}
+import { openPage, WeakRow } from './WeakPlaces';
 
 function EditMemorised({ student }: { student: StudentFile }) {
   const { t } = useText();
@@ -74,7 +49,6 @@ function Memorised({ student, circle }: { student: StudentFile; circle: Circle }
   const today = useToday();
   const { id, tally } = student;
   const pages = useMemo(() => pageMap(tally, today), [tally, today]);
-  const open = (page: number) => router.push(`/student/${id}/page/${page}`);
   const header = (
     <Column gap={20}>
       <Card kind="lead">
@@ -84,7 +58,7 @@ function Memorised({ student, circle }: { student: StudentFile; circle: Circle }
         </Column>
         {managesStudents(circle.access) && <EditMemorised student={student} />}
       </Card>
-      <JuzMap pages={pages} onOpenPage={open} />
+      <JuzMap pages={pages} onOpenPage={(page) => openPage(id, page)} />
       <Section title={t('student.weakPlaces')} />
     </Column>
   );
@@ -95,12 +69,10 @@ function Memorised({ student, circle }: { student: StudentFile; circle: Circle }
         keyExtractor={({ surah, ayah }) => `${surah}:${ayah}`}
         ListHeaderComponent={header}
         ListEmptyComponent={<Vacancy icon="check" text={t('student.noWeakPlaces')} />}
-        renderItem={({ item }) => <WeakRow place={item} onOpen={open} />}
+        renderItem={({ item }) => <WeakRow studentId={id} place={item} />}
       />
     </Page>
   );
 }
 
 export const MapScreen = () => <WithStudent screen={Memorised} />;
-
-const styles = StyleSheet.create({ row: { paddingVertical: 10 } });

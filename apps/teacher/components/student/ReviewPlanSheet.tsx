@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Column, Field, FormSheet, Inline, Notice, Segmented, Segments } from '../kit';
+import { Button, Column, Field, FormSheet, Inline, Notice, Segmented, Segments, Text } from '../kit';
 import { amountOf, pagesOfAmount, REVIEW_UNITS, type ReviewAmount } from './reviewAmounts';
 
 interface AmountProps {
@@ -31,7 +31,6 @@ function AmountField({ kind, value, onChange, error }: AmountProps) {
       <Field
         kind="decimal"
         label={name}
-        hint={t(`student.${kind}Line`)}
         error={error}
         value={value.typed}
         onChange={(typed) => onChange({ ...value, typed })}
@@ -45,6 +44,9 @@ function AmountField({ kind, value, onChange, error }: AmountProps) {
         value={value.unit}
         onChange={(unit) => onChange({ ...value, unit })}
       />
+      <Text variant="detail" colour="quiet">
+        {t(`student.${kind}Line`)}
+      </Text>
     </Column>
   );
 }

@@ -34,6 +34,7 @@ import { reviewPlanText } from './reviewAmounts';
 import { ReviewPlanSheet } from './ReviewPlanSheet';
 import { useDayReport } from './useDayReport';
 import { useOutlook, type Outlook } from './useOutlook';
+import { LatestWeakPlaces } from './WeakPlaces';
 
 type OpenSheet = { sheet: 'portion' | 'correction' | 'review' | 'leave'; leave?: readonly Day[] };
 
@@ -53,7 +54,7 @@ function Overview({ student, circle, outlook, onOpen }: PartProps) {
   const { share } = useShare();
   const { id, tally } = student;
   const weak = tally.weakPlaces.length;
-  const spanOf = (leave: Day[]) => [...new Set([leave[0]!, leave.at(-1)!])].map(format.dayName).join(' – ');
+  const spanOf = (leave: Day[]) => [...new Set([leave[0]!, leave.at(-1)!])].map(format.dayAndMonth).join(' – ');
 
   return (
     <>
@@ -107,6 +108,7 @@ function Further({ student, circle, outlook, onOpen }: PartProps) {
   const manages = managesStudents(circle.access);
   return (
     <>
+      <LatestWeakPlaces student={student} />
       <Section title={t('student.last30')}>
         <AttendanceCalendar student={student} today={today} finish={outlook.onPlan} />
       </Section>

@@ -27,9 +27,9 @@ import type { StudentFile } from '@/services/records/students';
 export interface StudentValues extends Omit<Details, 'status' | 'gender' | 'dailyAmount'> {
   gender: Gender | null;
   dailyAmount: string;
-  levelId: string | null;
   positionPages: string;
-  /** These two are null until the teacher picks them, and meanwhile follow from the rest. */
+  /** These three follow from the rest while they are null. */
+  levelId: string | null;
   start: Ayah | null;
   path: Path | null;
   ticks: Ticks;
@@ -71,7 +71,7 @@ export function valuesOfDetails(details: Partial<Details> | EditChange): Partial
 }
 
 export const valuesOfStudent = (student: StudentFile) =>
-  ({ ...valuesOfDetails(student), levelId: student.levelId, positionPages: '', ...UNPLACED }) as StudentValues;
+  ({ ...valuesOfDetails(student), levelId: null, positionPages: '', ...UNPLACED }) as StudentValues;
 
 /** An enrolment that was refused, to be put right. */
 export function valuesOfEnrolment(enrolment: EnrolChange, curriculum: Curriculum): Partial<StudentValues> {

@@ -31,11 +31,12 @@ export function usePlaceText() {
     },
 
     /** "12 of 20 pages", with what lies beyond the level told apart. A primer has the page that is next. */
-    position({ level, standing: { positionPages, levelPages, pagesLeft, canPromote } }: Prospect) {
+    position({ level, standing: { positionPages, levelPages, pagesLeft, canPromote, hafiz } }: Prospect) {
       if (level.primer && pagesLeft > 0) return words.primerPages(positionPages, 0, levelPages);
       const size = spokenAmount('pages', levelPages);
       const done = pagesLeft > 0 ? Math.min(spokenAmount('pages', positionPages), size - 0.1) : size;
-      const beyond = canPromote && positionPages > levelPages && words.reviewPages(positionPages - levelPages);
+      const beyond =
+        canPromote && !hafiz && positionPages > levelPages && words.reviewPages(positionPages - levelPages);
       return format.line(
         t('student.position', { done: Number(done.toFixed(2)), size: format.amount('pages', size) }),
         beyond && t('student.carriesOver', { amount: beyond }),
