@@ -8,21 +8,9 @@ import { useAfterOpening } from '@/hooks/useAfterOpening';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { LinkCard } from '../chat/LinkCard';
-import {
-  Button,
-  Column,
-  FailureNotice,
-  Inline,
-  List,
-  Page,
-  RoundButton,
-  Row,
-  RowGroup,
-  Section,
-  Vacancy,
-} from '../kit';
+import { FamilyCard } from '../family/FamilyCard';
+import { Button, Column, FailureNotice, List, Page, RoundButton, Row, RowGroup, Section, Vacancy } from '../kit';
 import { WithStudent } from '../shell/Subjects';
-import { useShare } from '../shell/useShare';
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { HistoryRow } from './HistoryRow';
 import { Homework } from './Homework';
@@ -32,7 +20,6 @@ import { CorrectionSheet, NextPortionSheet } from './PositionSheets';
 import { ProgressChart } from './ProgressChart';
 import { reviewPlanText } from './reviewAmounts';
 import { ReviewPlanSheet } from './ReviewPlanSheet';
-import { useDayReport } from './useDayReport';
 import { useOutlook, type Outlook } from './useOutlook';
 import { LatestWeakPlaces } from './WeakPlaces';
 
@@ -50,8 +37,6 @@ interface PartProps extends Props {
 
 function Overview({ student, circle, outlook, onOpen }: PartProps) {
   const { t, format } = useText();
-  const report = useDayReport(student, useToday());
-  const { share } = useShare();
   const { id, tally } = student;
   const weak = tally.weakPlaces.length;
   const spanOf = (leave: Day[]) => [...new Set([leave[0]!, leave.at(-1)!])].map(format.dayAndMonth).join(' – ');
@@ -59,24 +44,13 @@ function Overview({ student, circle, outlook, onOpen }: PartProps) {
   return (
     <>
       <LevelCard student={student} outlook={outlook} mayPromote={managesStudents(circle.access)} />
-      <Inline wraps>
-        <Button
-          compact
-          fills
-          kind="soft"
-          icon="mic"
-          label={t('student.recite')}
-          onPress={() => router.push(`/student/${id}/recite`)}
-        />
-        <Button
-          compact
-          fills
-          kind="soft"
-          icon="share-2"
-          label={t('student.shareDay')}
-          onPress={() => share(report())}
-        />
-      </Inline>
+      <Button
+        compact
+        kind="soft"
+        icon="mic"
+        label={t('student.recite')}
+        onPress={() => router.push(`/student/${id}/recite`)}
+      />
       <Homework student={student} />
       <RowGroup>
         {outlook.leaves.map((leave) => (
@@ -102,9 +76,9 @@ function Overview({ student, circle, outlook, onOpen }: PartProps) {
 /** What lies below the screen's edge when it opens. */
 function Further({ student, circle, outlook, onOpen }: PartProps) {
   const text = useText();
-  const { t, format } = text;
+  const { t } = text;
   const today = useToday();
-  const { id, level, standing, parentName, parentContact } = student;
+  const { id, level, standing } = student;
   const manages = managesStudents(circle.access);
   return (
     <>
@@ -131,11 +105,7 @@ function Further({ student, circle, outlook, onOpen }: PartProps) {
         {manages && <Row icon="edit-2" title={t('student.correct')} onPress={() => onOpen({ sheet: 'correction' })} />}
         <Row icon="calendar" title={t('student.excuse')} onPress={() => onOpen({ sheet: 'leave' })} />
       </RowGroup>
-      {!!(parentName || parentContact) && (
-        <RowGroup>
-          <Row icon="phone" title={t('student.parent')} detail={format.line(parentName, parentContact)} />
-        </RowGroup>
-      )}
+      <FamilyCard student={student} />
       {circle.access === 'teacher' && <LinkCard student={student} />}
       <Section title={t('student.history')} />
     </>
