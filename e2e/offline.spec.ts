@@ -206,7 +206,7 @@ test('a whole afternoon with no signal and a restart reaches a second phone', as
   await row(page, 'Zayd').click();
   await tap(page, /^Mistakes: add one/);
   await tap(page, 'Save');
-  await expect(row(page, 'Zayd')).toContainText('Grade 9');
+  await expect(row(page, 'Zayd')).toContainText('9/10');
   await page.close();
 
   const phone = await context.newPage();
@@ -216,8 +216,9 @@ test('a whole afternoon with no signal and a restart reaches a second phone', as
   await input(phone, 'Daily amount').fill('2');
   await tap(phone, 'Save');
   await tap(phone, 'Promote to L2');
+  await sees(phone, '15 days left');
   await tap(phone, 'Excuse in advance');
-  await phone.getByLabel('To', { exact: true }).fill(day(3));
+  await phone.getByLabel('Last day', { exact: true }).fill(day(3));
   await tap(phone, 'Save');
   await sees(phone, 'Leave saved');
   await tap(phone, 'Back');
