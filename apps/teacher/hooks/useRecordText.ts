@@ -11,6 +11,7 @@ import {
   reviewsOn,
   showsQuality,
   showsQuantity,
+  spokenAmount,
   surahName,
   type Ayah,
   type Direction,
@@ -26,7 +27,6 @@ import { DirectoryContext } from '@/contexts/SessionContext';
 import { percent } from '@/services/i18n/format';
 import { gradeOf, isReview, pagesIn, type Part, type PartRecord } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
-import { spokenAmount } from '@/services/turn/amounts';
 import { useText, type Wording } from './useText';
 
 interface Learner {

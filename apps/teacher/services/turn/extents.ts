@@ -13,6 +13,7 @@ import {
   portionOfRange,
   reviewPortionOf,
   roundPages,
+  spokenAmount,
   startingAt,
   tallyOn,
   type Ayah,
@@ -25,7 +26,6 @@ import {
 } from '@tasmee/rules';
 import { plainNumber } from '../i18n/format';
 import { isReview, pagesIn } from '../records/lesson';
-import { spokenAmount } from './amounts';
 import type { Extent } from './drafts';
 import { portionIn, type Task } from './task';
 
