@@ -227,7 +227,7 @@ test('earlier days, advance excuses, holidays and corrections', async ({ page, s
   await sees(page, 'Correction: added 17 pages');
   const finishes = (offset) =>
     `Finishes ${new Date(day(offset)).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' })}`;
-  await sees(page, finishes(1));
+  await sees(page, finishes(4));
 
   await page.goto('/app/holidays');
   await tap(page, 'Add holiday');

@@ -71,6 +71,12 @@ export function CircleMenu({ circle: { id, name, access }, students, date, about
           detail={t('roster.registerLine')}
           onPress={open(`/circle/${id}/register`)}
         />
+        <Row
+          icon="printer"
+          title={t('family.reports')}
+          detail={t('family.reportsLine')}
+          onPress={open(`/circle/${id}/report`)}
+        />
         <Row icon="archive" title={t('admin.archive')} onPress={open(`/archive?circle=${id}`)} />
       </RowGroup>
       {sheet === 'cancel' && cancelling}

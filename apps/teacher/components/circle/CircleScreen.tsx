@@ -4,16 +4,18 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIDE } from '@/constants/metrics';
-import { useDirectory } from '@/contexts/SessionContext';
+import { useAccount, useDirectory } from '@/contexts/SessionContext';
 import { useCircleState } from '@/hooks/data/useStudents';
 import { useSyncOnFocus } from '@/hooks/data/useSync';
 import { useToday } from '@/hooks/data/useToday';
+import { useWatched } from '@/hooks/data/useWatched';
 import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
 import type { StudentFile } from '@/services/records/students';
 import { CancelledNotice, useCancellation } from '../attendance/CancelledNotice';
 import { DayBar } from '../attendance/DayBar';
 import { useRoll } from '../attendance/useRoll';
+import { Absentees } from '../family/Absentees';
 import { Box, Button, Column, Inline, List, Page, RoundButton, useIsWide } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { CircleMenu } from './CircleMenu';
@@ -36,6 +38,9 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
   const cancellation = useCancellation(circle.id, date);
   const isCancelled = !!cancellation;
   const inReviewWeek = useCircleState(circle.id).reviewWeek?.on;
+  // The server's count knows nothing of who was archived or moved with no signal.
+  const isHeld = circle.id in useWatched(useAccount().store.circleStates) && circle.access !== 'totals';
+  const size = students.length || (isHeld ? 0 : circle.studentCount);
   const isWide = useIsWide() && students.length > 0;
 
   const actions = students.length > 0 && (
@@ -43,6 +48,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
       <DayBar value={date} onChange={(day) => setChosenDay(day === today ? null : day)} />
       {cancellation && <CancelledNotice circleId={circle.id} cancellation={cancellation} />}
       {!cancellation && roll.length > 0 && <NextSteps circleId={circle.id} {...{ roll, date, about }} />}
+      {!cancellation && <Absentees roll={roll} date={date} />}
       <Inline wraps gap={6}>
         {managesStudents(circle.access) && (
           <Button
@@ -60,7 +66,6 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
     </Column>
   );
   const openMenu = () => (seesStudents(circle.access) ? setMenuOpen(true) : router.push(`/circle/${circle.id}/edit`));
-  const size = students.length || circle.studentCount;
   return (
     <Page
       isList
@@ -77,7 +82,9 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
             data={roll}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={(!isWide && actions) || null}
-            ListEmptyComponent={students.length > 0 ? null : <NoStudents circle={circle} about={about} />}
+            ListEmptyComponent={
+              students.length > 0 ? null : <NoStudents circle={circle} about={about} areComing={size > 0} />
+            }
             ListFooterComponent={showLater}
             renderItem={({ item }) => <StudentRow student={item} {...{ date, isCancelled, isWide }} />}
           />

@@ -68,7 +68,7 @@ export function NextSteps({ circleId, roll, date, about }: Props) {
           <Notice tone="good" text={t('circle.everyoneHeard', { about })} />
         )}
       </Box>
-      <Press role="button" label={t('circle.takeAttendance')} onPress={takeAttendance} style={styles.tile}>
+      <Box style={styles.tile}>
         <Icon name="check-square" />
         <Text variant="small" centred>
           {t('attendance.title')}
@@ -76,7 +76,14 @@ export function NextSteps({ circleId, roll, date, about }: Props) {
         <Text variant="detail" colour="quiet" centred>
           {t('attendance.marked', { marked, students: roll.length })}
         </Text>
-      </Press>
+        <Press
+          covers
+          role="button"
+          label={t('circle.takeAttendance')}
+          onPress={takeAttendance}
+          style={styles.corners}
+        />
+      </Box>
     </Inline>
   );
 }
@@ -95,10 +102,12 @@ const useStyles = themed((palette) => ({
     borderRadius: RADIUS.dialog,
     backgroundColor: palette.lead,
   },
+  corners: { borderRadius: RADIUS.dialog },
   leading: { backgroundColor: palette.ink },
   tile: {
     minWidth: 84,
     maxWidth: '40%',
+    justifyContent: 'center',
     alignItems: 'center',
     padding: 6,
     borderRadius: RADIUS.dialog,

@@ -8,7 +8,14 @@ import { LevelsNeeded } from '../home/FirstSteps';
 import { Button, Vacancy, Waiting } from '../kit';
 import { FollowUp } from './FollowUp';
 
-export function NoStudents({ circle, about }: { circle: Circle; about: Gender }) {
+interface Props {
+  circle: Circle;
+  about: Gender;
+  /** The server has students that this phone has yet to pull. */
+  areComing: boolean;
+}
+
+export function NoStudents({ circle, about, areComing }: Props) {
   const { t } = useText();
   const { levels } = useDirectory();
   const { syncer } = useAccount();
@@ -19,7 +26,7 @@ export function NoStudents({ circle, about }: { circle: Circle; about: Gender })
         <FollowUp circle={circle} />
       </Vacancy>
     );
-  if (circle.studentCount > 0) {
+  if (areComing) {
     if (!failure) return <Waiting />;
     return (
       <Vacancy icon="cloud-off" text={t('circle.notHeld')}>

@@ -1,6 +1,6 @@
 import { showsQuality, type Day } from '@tasmee/rules';
 import { memo } from 'react';
-import { RADIUS } from '@/constants/metrics';
+import { RADIUS, TOUCH } from '@/constants/metrics';
 import { useDirectory } from '@/contexts/SessionContext';
 import { themed } from '@/hooks/useLook';
 import { useRecordText } from '@/hooks/useRecordText';
@@ -10,7 +10,7 @@ import type { StudentFile } from '@/services/records/students';
 import type { Extent } from '@/services/turn/drafts';
 import { extentHolds, sizeOf } from '@/services/turn/extents';
 import { taskOf } from '@/services/turn/task';
-import { Icon, Inline, Press, Text } from '../kit';
+import { Box, Icon, Inline, Press, Text } from '../kit';
 import { OUTCOME_LOOKS, PART_ICONS } from './partLooks';
 
 interface Props {
@@ -45,48 +45,53 @@ export const PartTab = memo(function PartTab({ student, date, part, extent, isOp
   const ink = isOpen ? 'page' : (look?.tone ?? 'ink');
 
   return (
-    <Press
-      role="tab"
-      label={format.line(words.partName(part), ayahs, state, grade !== null && `${grade}/10`)}
-      aria-selected={isOpen}
-      onPress={() => onOpen(part)}
-      style={[styles.tab, look && styles[look.tone], isOpen && styles.open]}
-    >
-      <Inline gap={3}>
-        <Icon name={isEntered ? 'edit-2' : (look?.icon ?? PART_ICONS[part])} size={13} colour={ink} />
-        <Text variant="small" colour={ink} numberOfLines={1} fills>
-          {t(`recitation.short_${part}`)}
-        </Text>
-        {grade !== null && (
-          <Text variant="small" colour={ink}>
-            {grade}
+    <Box style={[styles.tab, look && styles[look.tone], isOpen && styles.open]}>
+      <Box aria-hidden>
+        <Inline gap={3}>
+          <Icon name={isEntered ? 'edit-2' : (look?.icon ?? PART_ICONS[part])} size={13} colour={ink} />
+          <Text variant="small" colour={ink} numberOfLines={1} fills>
+            {t(`recitation.short_${part}`)}
           </Text>
-        )}
-      </Inline>
-      {lines.map((line, index) => (
-        <Text
-          key={index}
-          variant="detail"
-          colour={isOpen ? 'page' : (look?.tone ?? 'quiet')}
-          numberOfLines={1}
-          style={styles.ayahs}
-        >
-          {line}
-        </Text>
-      ))}
-    </Press>
+          {grade !== null && (
+            <Text variant="small" colour={ink}>
+              {grade}
+            </Text>
+          )}
+        </Inline>
+        {lines.map((line, index) => (
+          <Text
+            key={index}
+            variant="detail"
+            colour={isOpen ? 'page' : (look?.tone ?? 'quiet')}
+            numberOfLines={1}
+            style={styles.ayahs}
+          >
+            {line}
+          </Text>
+        ))}
+      </Box>
+      <Press
+        covers
+        role="tab"
+        label={format.line(words.partName(part), ayahs, state, grade !== null && `${grade}/10`)}
+        aria-selected={isOpen}
+        onPress={() => onOpen(part)}
+        style={styles.corners}
+      />
+    </Box>
   );
 });
 
 const useStyles = themed((palette) => ({
   tab: {
     flex: 1,
-    justifyContent: 'flex-start',
+    minHeight: TOUCH,
     paddingHorizontal: 7,
     paddingVertical: 6,
     borderRadius: RADIUS.control,
     backgroundColor: palette.page,
   },
+  corners: { borderRadius: RADIUS.control },
   good: { backgroundColor: palette.goodWash },
   warn: { backgroundColor: palette.warnWash },
   open: { backgroundColor: palette.ink },
