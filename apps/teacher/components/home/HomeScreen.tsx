@@ -91,7 +91,6 @@ export function HomeScreen() {
   );
   const footer = (
     <Column>
-      {' '}
       <Button
         kind={circles.length > 0 ? 'soft' : 'main'}
         icon="plus"
