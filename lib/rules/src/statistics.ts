@@ -2,6 +2,7 @@ import { toPages, toUnits } from './amounts';
 import { addDays, daysFromTo, type Day } from './days';
 import { expectedPages } from './outlook';
 import {
+  anyHearingOn,
   attendanceOn,
   creditedPages,
   heardOn,
@@ -102,4 +103,34 @@ export function figuresOf(days: readonly StudentDay[], { from, to }: Period) {
     ...totalsOf(days),
     daily: daysFromTo(from, to).map((date) => ({ date, ...quantitiesOf(days.filter((day) => day.date === date)) })),
   };
+}
+
+/** The server stores these beside each day, in this order, so that the database can sum a whole facility's days. */
+export const DAY_FIGURES = [
+  'attended',
+  'absent',
+  'heard',
+  'planned',
+  'achieved',
+  'reviewed',
+  'graded',
+  'halves',
+] as const;
+export type DayFigure = (typeof DAY_FIGURES)[number];
+
+/** Whole numbers: 1 or 0 for what happened, pages in units, and the lesson's grade in halves. */
+export function dayFigures(day: StudentDay): number[] {
+  const attended = !isAway(day) && attendanceOn(day) !== null;
+  const grade = gradeOn(day);
+  const figures: Record<DayFigure, number> = {
+    attended: Number(attended),
+    absent: Number(day.mark?.status === 'absent'),
+    heard: Number(attended && anyHearingOn(day) !== null),
+    planned: toUnits(expectedPages(day)),
+    achieved: toUnits(creditedPages(day)),
+    reviewed: total(passedReviews(day).map(({ pages }) => toUnits(pages))),
+    graded: Number(grade !== null),
+    halves: 2 * (grade ?? 0),
+  };
+  return DAY_FIGURES.map((name) => figures[name]);
 }

@@ -15,20 +15,22 @@ const penaltiesIn = (typed: Record<'mistakePenalty' | 'hesitationPenalty', strin
 function GradingSheet({ onClose }: { onClose: () => void }) {
   const { t } = useText();
   const { facility } = useDirectory();
+  const initial = {
+    gradingMode: facility.gradingMode,
+    mistakePenalty: String(facility.mistakePenalty),
+    hesitationPenalty: String(facility.hesitationPenalty),
+    reviewGradePages: String(facility.reviewGradePages),
+  };
   const form = useForm({
-    initial: {
-      gradingMode: facility.gradingMode,
-      mistakePenalty: String(facility.mistakePenalty),
-      hesitationPenalty: String(facility.hesitationPenalty),
-      reviewGradePages: String(facility.reviewGradePages),
+    initial,
+    toBody(values) {
+      const typed = showsQuality(values.gradingMode) ? values : initial;
+      return {
+        gradingMode: values.gradingMode,
+        ...penaltiesIn(typed),
+        reviewGradePages: parseNumber(typed.reviewGradePages),
+      };
     },
-    toBody: (values) => ({
-      gradingMode: values.gradingMode,
-      ...(showsQuality(values.gradingMode) && {
-        ...penaltiesIn(values),
-        reviewGradePages: parseNumber(values.reviewGradePages),
-      }),
-    }),
     schema: ({ updateFacilityBody }) => updateFacilityBody,
     update: useUpdateFacility().mutateAsync,
     onDone: onClose,
