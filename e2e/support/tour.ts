@@ -167,7 +167,7 @@ export async function tour(
   await turnTo('memorised-range', words.mushaf.by_range);
   await visit('marked-page', `/student/${students[0].id}/page/572`);
 
-  for (const screen of ['add-student', 'edit', 'register', 'statistics'])
+  for (const screen of ['add-student', 'edit', 'register', 'statistics', 'report'])
     await visit(`circle-${screen}`, `/circle/${circle.id}/${screen}`);
   await visit('add-many', `/circle/${circle.id}/add-many`);
   await page.getByRole('textbox').fill([students[1].name, ...NAMES[language].newcomers].join('\n'));

@@ -1,8 +1,8 @@
+import { spokenAmount } from '@tasmee/rules';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import { percent } from '@/services/i18n/format';
 import type { StudentFile } from '@/services/records/students';
-import { spokenAmount } from '@/services/turn/amounts';
 import { Button, Card, Chip, Column, Icon, Inline, Rail, Text, toast, type IconName } from '../kit';
 import { useMushafText } from '../mushaf/useMushafText';
 import type { Outlook } from './useOutlook';

@@ -2,10 +2,10 @@ import { PAGES_PER_HIZB, PAGES_PER_JUZ, parseNumber, type ReviewPlan } from '@ta
 import type { Wording } from '@/hooks/useText';
 import { plainNumber } from '@/services/i18n/format';
 
-const PAGES_PER = { pages: 1, hizb: PAGES_PER_HIZB, juz: PAGES_PER_JUZ };
+export const REVIEW_UNITS = ['pages', 'hizb', 'juz'] as const;
+type ReviewUnit = (typeof REVIEW_UNITS)[number];
 
-export type ReviewUnit = keyof typeof PAGES_PER;
-export const REVIEW_UNITS = Object.keys(PAGES_PER) as ReviewUnit[];
+const PAGES_PER: Record<ReviewUnit, number> = { pages: 1, hizb: PAGES_PER_HIZB, juz: PAGES_PER_JUZ };
 
 export interface ReviewAmount {
   typed: string;

@@ -1,8 +1,8 @@
+import { spokenAmount } from '@tasmee/rules';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
 import { percent } from '@/services/i18n/format';
 import type { Prospect } from '@/services/records/placing';
-import { spokenAmount } from '@/services/turn/amounts';
 import { useMushafText } from '../mushaf/useMushafText';
 
 /** Where a student stands, in words. */
