@@ -17,6 +17,7 @@ UPDATE "students" s SET "version" = c."version", "joined_version" = c."version",
 FROM "circles" c WHERE c."id" = s."circle_id";--> statement-breakpoint
 ALTER TABLE "students" DROP COLUMN "baselines";--> statement-breakpoint
 ALTER TABLE "student_days" ADD COLUMN "cleared_mark" jsonb, ADD COLUMN "reviews" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	ADD COLUMN "figures" integer[] DEFAULT '{}' NOT NULL,
 	ADD COLUMN "proposed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 CREATE INDEX "student_days_proposed" ON "student_days" USING btree ("student_id","date") WHERE proposed;--> statement-breakpoint
 ALTER TABLE "adjustments" ADD COLUMN "place" integer, ADD COLUMN "entry" jsonb;--> statement-breakpoint

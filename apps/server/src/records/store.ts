@@ -1,6 +1,6 @@
 // Stores what a ledger's changes left different. Nothing here judges.
 import { adjustments, type Session } from '@tasmee/db';
-import { utcDay } from '@tasmee/rules';
+import { dayFigures, utcDay } from '@tasmee/rules';
 import type { Member } from '../accounts/caller';
 import { earlierOf, keepBaselines, laterOf, type Written } from './baselines';
 import { storeCircleState } from './circle-states';
@@ -58,14 +58,14 @@ const WRITE_DAYS = `
       select unnest(author_ids || $4::uuid[]) union select unnest(author_ids) from circles where id = any($5::uuid[]))
     where id = any($3::uuid[]))
   insert into student_days
-    (facility_id, student_id, date, circle_id, mark, cleared_mark, recitation, reviews, proposed, version)
-  select $1, "studentId", date, "circleId", mark, "clearedMark", recitation, reviews,
+    (facility_id, student_id, date, circle_id, mark, cleared_mark, recitation, reviews, figures, proposed, version)
+  select $1, "studentId", date, "circleId", mark, "clearedMark", recitation, reviews, figures,
     coalesce(recitation -> 'proposed' = 'true', false), $2
   from jsonb_to_recordset($6::text::jsonb) as day ("studentId" uuid, date date, "circleId" uuid, mark jsonb,
-    "clearedMark" jsonb, recitation jsonb, reviews jsonb)
+    "clearedMark" jsonb, recitation jsonb, reviews jsonb, figures int[])
   on conflict (facility_id, student_id, date) do update set mark = excluded.mark, cleared_mark = excluded.cleared_mark,
-    recitation = excluded.recitation, reviews = excluded.reviews, proposed = excluded.proposed,
-    version = excluded.version`;
+    recitation = excluded.recitation, reviews = excluded.reviews, figures = excluded.figures,
+    proposed = excluded.proposed, version = excluded.version`;
 
 /** Leave that was given ahead goes along with a student who moves. */
 const MOVE = `
@@ -97,7 +97,7 @@ export async function storeLedger(tx: Session, { facility, teacher }: Member, le
     [...new Set([...circlesOf(differences.map(({ student }) => student)), ...changedCircles.map(({ id }) => id)])],
     authorsIn(differences, teacher.id),
     circlesOf(moved),
-    JSON.stringify(differences.flatMap(({ days }) => days)),
+    JSON.stringify(differences.flatMap(({ days }) => days.map((day) => ({ ...day, figures: dayFigures(day) })))),
   ]);
   for (const { id, state, movedOn, profiles } of moved)
     await tx.query(MOVE, [facilityId, id, state!.profile.circleId, movedOn, profiles[0]!.circleId, new Date(now)]);

@@ -1,6 +1,7 @@
-/** The lesson or, failing one, a review of `student_days` aliased `d`, as the rules' `anyHearingOn` gives it. */
-export const ANY_HEARING = `case when d.recitation->'deleted' = 'false' then d.recitation
-  when d.reviews->0->'deleted' = 'false' then d.reviews->0 when d.reviews->1->'deleted' = 'false' then d.reviews->1 end`;
+import { DAY_FIGURES, type DayFigure } from '@tasmee/rules';
+
+/** Selects one of the figures stored with a row of `student_days`. */
+export const figure = (name: DayFigure): string => `figures[${DAY_FIGURES.indexOf(name) + 1}]`;
 
 /** Whether a circle, one of `$2`, has cancelled its lesson of a date. */
 export const isCancelled = (circleId: string, date: string): string =>

@@ -1,17 +1,27 @@
 import type { Circle, Facility, Overview, OverviewFigures, Routes } from '@tasmee/contract';
 import type { Session } from '@tasmee/db';
-import { ladderOf, meetsOn, scheduleOf, toPages, utcDay, type Curriculum, type Day, type Period } from '@tasmee/rules';
+import {
+  ladderOf,
+  meetsOn,
+  scheduleOf,
+  toPages,
+  utcDay,
+  type Curriculum,
+  type Day,
+  type Path,
+  type Period,
+} from '@tasmee/rules';
 import { circlesHeaded } from '../access/heads';
 import { readBranches } from '../facility/lists';
 import type { Call } from '../http/handlers';
 import { describeStudents } from '../students/read';
 import { readCurriculum } from '../students/rows';
-import { readBlankDays, readSums, type CircleSums, type Sums } from './sums';
+import { readBlankDays, readSums, type Sums } from './sums';
 
 type Tally = Sums & Pick<OverviewFigures, 'students' | 'studentsBehind' | 'lessonsNotRecorded'> & { circle: Circle };
 
 /** Short queries let other requests through, and a few at once use more than one of PostgreSQL's cores. */
-const [CIRCLES_A_QUERY, QUERIES_AT_ONCE] = [20, 3];
+const [CIRCLES_A_QUERY, QUERIES_AT_ONCE] = [10, 3];
 
 const NO_RECORDS = { attended: 0, absent: 0, grades: 0, graded: 0, planned: 0, achieved: 0, reviewed: 0, short: [] };
 
@@ -22,8 +32,15 @@ interface Scope {
   today: Day;
 }
 
+const PATHS = `
+  select s.id, s.level_id as "levelId", to_json(array(
+    select entry->'restart' from adjustments where facility_id = $1 and student_id = s.id and entry->'restart' <> 'null'
+    union all select jsonb_build_object('direction', s.direction, 'juzOrder', s.juz_order))) as paths
+  from students s where s.id = any($2::uuid[])`;
+
 /** Only a student on their path's last level can have completed, so no other history is read. */
-async function readCompleted(session: Session, short: CircleSums['short'], { facility, curriculum }: Scope) {
+async function readCompleted(session: Session, ids: string[], { facility, curriculum }: Scope) {
+  const short = await session.query<{ id: string; levelId: string; paths: Path[] }>(PATHS, [facility.id, ids]);
   const last = short.filter(({ levelId, paths }) =>
     paths.some((path) => ladderOf(curriculum, path).at(-1)?.level.id === levelId),
   );
@@ -45,7 +62,7 @@ async function tallyCircles(session: Session, circles: Circle[], scope: Scope): 
     const { short, ...summed } = sums.find(({ circleId }) => circleId === circle.id) ?? NO_RECORDS;
     const schedule = scheduleOf(circle, facility, []);
     const missed = blankDays.get(circle.id)?.filter((day) => day < today && meetsOn(schedule, day));
-    const studentsBehind = short.filter(({ id }) => !completed.has(id)).length;
+    const studentsBehind = short.filter((id) => !completed.has(id)).length;
     return {
       ...summed,
       circle,

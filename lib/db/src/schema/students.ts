@@ -98,6 +98,8 @@ export const studentDays = pgTable(
     reviews: jsonb('reviews').$type<Review[]>().notNull().default([]),
     /** The recitation's own, for its index: an earlier lesson asks whether any such follows it. */
     proposed: boolean('proposed').notNull().default(false),
+    /** The rules' `dayFigures`, which the database can sum without reading the records. */
+    figures: integer('figures').array().notNull().default([]),
     version: version(),
   },
   (table) => [

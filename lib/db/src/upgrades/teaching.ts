@@ -2,6 +2,7 @@
 import {
   baselineBefore,
   BEFORE_ALL_DAYS,
+  dayFigures,
   toUnits,
   upgradeStudent,
   type Curriculum,
@@ -34,8 +35,9 @@ const READ = `
 
 const WRITE = `
   with days as (
-    update student_days d set mark = n.mark, recitation = n.recitation, reviews = n.reviews
-    from json_to_recordset($3::text::json) as n ("studentId" uuid, date date, mark jsonb, recitation jsonb, reviews jsonb)
+    update student_days d set mark = n.mark, recitation = n.recitation, reviews = n.reviews, figures = n.figures
+    from json_to_recordset($3::text::json)
+      as n ("studentId" uuid, date date, mark jsonb, recitation jsonb, reviews jsonb, figures int[])
     where d.facility_id = $1 and d.student_id = n."studentId" and d.date = n.date),
   adjusted as (
     insert into adjustments (facility_id, student_id, id, date, place, entry, version)
@@ -59,7 +61,7 @@ function upgradeRow({ units, settledBefore, recentBefore, ...old }: FirstRow, cu
   const recent = recentBefore && baselineBefore({ ...state, baseline: settled ?? state.baseline }, recentBefore);
   return {
     students: [{ ...profile, openingUnits: toUnits(profile.openingPages), settled, recent }],
-    days: days.map((day) => ({ ...day, studentId: profile.id })),
+    days: days.map((day) => ({ ...day, studentId: profile.id, figures: dayFigures(day) })),
     adjustments: adjustments.map((entry, place) => ({ studentId: profile.id, place, entry })),
   };
 }
