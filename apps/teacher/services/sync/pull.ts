@@ -105,7 +105,7 @@ async function tidyOutbox({ store, clock }: SyncParts) {
 /** Brings the phone's copy up to date, a page at a time. */
 export async function pull(parts: SyncParts): Promise<void> {
   const { store, clock, send } = parts;
-  const { database, values } = store;
+  const { database, values, outbox } = store;
 
   async function fetchPage(cursor: string | undefined, also: string) {
     const page = await clock.setBy(() => api.pullChanges({ cursor, scope: 'own', also: also || undefined }, send));
@@ -114,6 +114,10 @@ export async function pull(parts: SyncParts): Promise<void> {
     await noteProtocol(store, page);
     return page;
   }
+
+  // With no cursor the server cannot say that it was restored, so what it took earlier is sent once more.
+  const unconfirmed = () => outbox.entries.get().filter(isDelivered).map(pendingAgain);
+  if (!values.get('cursor') && unconfirmed().length > 0) await database.write((tx) => outbox.change(tx, unconfirmed()));
 
   for (let more = true; more;) {
     const cursor = values.get<string>('cursor');

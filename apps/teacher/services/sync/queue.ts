@@ -3,9 +3,10 @@ import { firstServerKeeps, waitsForLesson } from '../format-1/server';
 import type { Store } from '../store';
 import { isPending, isRefused, subjectOf, type Unsent } from '../store/unsent';
 
-/** The protocol that this app speaks. A server that names none speaks the first. */
+/** The protocol that this app speaks. The contract's constant would load its schemas at start. */
 export const PROTOCOL = 2;
 
+/** A server that names none speaks the first. */
 export const protocolOf = (reply: { protocol?: number }): number => reply.protocol ?? 1;
 
 /** As of its last answer. Undefined before the first. */

@@ -18,8 +18,7 @@ it.each([false, true])(
   async (journalLost) => {
     const { admin, phone, theirs, circle, levels, student } = await world.twoTeachers();
     const yesterday = addDays(phone.today, -1);
-    await phone.mark(student, 'absent', yesterday);
-    await phone.sync();
+    await theirs.mark(student, 'absent', yesterday);
     await theirs.sync();
     const backup = await world.server.backUp();
 
@@ -31,7 +30,7 @@ it.each([false, true])(
     await theirs.change(student, 'mark', { date: yesterday, deleted: true });
     await theirs.recite(student, { achievedPages: 3 });
     await theirs.change(student, 'edit', { status: 'archived' });
-    await theirs.changeCircle(circle, 'cancellation', { date: addDays(phone.today, 1) });
+    await phone.changeCircle(circle, 'cancellation', { date: addDays(phone.today, 1) });
     await theirs.sync();
     await phone.sync();
     await phone.change(child, 'correction', { pages: 2, reason: 'Recount' });

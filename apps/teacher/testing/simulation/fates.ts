@@ -73,10 +73,14 @@ function fateOfEdit({ change, stamps }, { profile }, lost) {
   return stand.every(Boolean) ? 'stored' : 'replaced';
 }
 
-function fateOfAdjustment({ change, wasTold }, { adjustments }, lost) {
+function fateOfAdjustment({ change, wasTold }, { adjustments }, lost, levels) {
   if (adjustments.some(({ id }) => id === change.id)) return 'stored';
   if (wasTold) return 'replaced, and its teacher told';
-  const hasLeftLevel = adjustments.some(({ fromLevelId }) => fromLevelId === change.fromLevelId);
+  // An earlier promotion passes over a level that is whole by the time it arrives.
+  const name = `L${levels.findIndex(({ id }) => id === change.fromLevelId) + 1}`;
+  const hasLeftLevel = adjustments.some(
+    ({ fromLevelId, toLevelName }) => fromLevelId === change.fromLevelId || toLevelName > name,
+  );
   assert(change.type === 'promotion' && hasLeftLevel, lost('no such adjustment'));
   return 'made on another phone too';
 }
@@ -106,6 +110,6 @@ export function fatesOf(world, held) {
     if (save.onFirstApp && world.restoredAt > save.at && !isVersion(save, stored)) return 'left to the first release';
     if (!id && !['enrol', 'edit'].includes(type)) return fateOfRecord(world, save, rivalsIn(save.slot), stored, lost);
     assert(student, lost('no such student'));
-    return type === 'enrol' ? 'stored' : (id ? fateOfAdjustment : fateOfEdit)(save, student, lost);
+    return type === 'enrol' ? 'stored' : (id ? fateOfAdjustment : fateOfEdit)(save, student, lost, world.levels);
   });
 }

@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, symlink } from 'node:fs/promises';
@@ -8,7 +8,7 @@ import { pathToFileURL } from 'node:url';
 
 // The first release's own code, taken from the repository's history and bundled into a cache.
 
-const COMMIT = 'f351c60';
+const COMMIT = 'f351c6087868b9d2d1c54434e975fa3af73c70c1';
 const SOURCES = ['apps/teacher/services', 'apps/server/src', 'lib'];
 
 const ENTRIES = {
@@ -34,6 +34,9 @@ const withoutDropped = {
 const git = (...args) => execFileSync('git', args, { maxBuffer: 2 ** 28 });
 
 async function unpack(root, folder) {
+  if (spawnSync('git', ['-C', root, 'cat-file', '-e', COMMIT]).status !== 0) {
+    throw new Error(`These tests need the first release, which this clone lacks. Run: git fetch origin ${COMMIT}`);
+  }
   await mkdir(dirname(folder), { recursive: true });
   const draft = await mkdtemp(`${folder}-`);
   execFileSync('tar', ['-x', '-C', draft], { input: git('-C', root, 'archive', COMMIT, ...SOURCES) });
