@@ -1,22 +1,14 @@
 // A circle's teacher, cover and assistants are replaced here and nowhere else.
 import type { Circle } from '@tasmee/contract';
-import { assistants, circles, endedRights, memberLinks, students, supervisors, type Session } from '@tasmee/db';
+import { assistants, circles, endedRights, supervisors, type Session } from '@tasmee/db';
 import type { CircleAccess } from '@tasmee/rules';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { endCirclesLinks } from '../chat/links';
 import { lockCircles } from './rows';
 
 export type Staff = Pick<Circle, 'teacherId' | 'cover' | 'assistantIds'>;
 
 const NO_COVER = { coverTeacherId: null, coverUntil: null, coverEndsAt: null };
-
-/** Only a circle's teacher makes links, and one who loses the circle may have kept a copy of them. */
-function revokeLinks({ orm }: Session, { id, facilityId }: Pick<Circle, 'id' | 'facilityId'>) {
-  const enrolled = and(eq(students.facilityId, facilityId), eq(students.circleId, id));
-  const studentIds = orm.select({ id: students.id }).from(students).where(enrolled);
-  return orm
-    .delete(memberLinks)
-    .where(and(eq(memberLinks.facilityId, facilityId), inArray(memberLinks.studentId, studentIds)));
-}
 
 async function rememberEnd({ orm }: Session, circle: Circle, teacherId: string, access: CircleAccess, time: number) {
   await orm
@@ -42,7 +34,7 @@ export async function restaff(tx: Session, circle: Circle, staff: Staff, now: nu
 
   if (circle.teacherId && circle.teacherId !== teacherId) {
     await rememberEnd(tx, circle, circle.teacherId, 'teacher', now);
-    await revokeLinks(tx, circle);
+    await endCirclesLinks(tx, circle);
   }
   if (circle.cover && circle.cover !== cover)
     await rememberEnd(tx, circle, circle.cover.teacherId, 'cover', Math.min(now, Date.parse(circle.cover.endsAt)));
@@ -55,7 +47,7 @@ export async function dismiss(tx: Session, facilityId: string, id: string): Prom
   const [taught, covered] = [eq(circles.teacherId, id), eq(circles.coverTeacherId, id)];
   await lockCircles(tx, and(here, or(taught, covered)));
   const lost = await tx.orm.update(circles).set({ teacherId: null }).where(and(here, taught)).returning();
-  for (const circle of lost) await revokeLinks(tx, circle);
+  for (const circle of lost) await endCirclesLinks(tx, circle);
   await tx.orm.update(circles).set(NO_COVER).where(and(here, covered));
   for (const table of [assistants, supervisors, endedRights]) await tx.orm.delete(table).where(eq(table.teacherId, id));
 }

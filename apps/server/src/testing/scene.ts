@@ -46,7 +46,7 @@ export async function buildScene(server) {
 
   const byTeacher = { listConversations: teacher, createMemberLink: teacher, revokeMemberLink: teacher };
   const link = await ok(teacher.post(`/students/${ids.student}/parent-link`));
-  const byParent = { openMemberLink: { accessToken: link.token } };
+  const byParent = { openMemberLink: { accessToken: link.token }, readProgress: { accessToken: link.token } };
   const departing = { leaveFacility: teacher, deleteAccount: teacher };
   const starting = { createFacility: newcomer, joinFacility: newcomer, createJuzLevels: founder };
   return {
