@@ -57,6 +57,16 @@ test('a half-marked sheet outlasts a kill, All present asks first, and a mark ca
   await marksOf(students[0]).toEqual([]);
 });
 
+test('a circle whose last student is archived with no signal reads as empty', async ({ page, server }) => {
+  await signIn(page, (await seedCircle(server, { students: ['Ahmad'] })).teacher);
+  await openCircle(page);
+  await goOffline(page);
+  for (const step of ['Details of Ahmad', 'Edit student', 'Delete student', 'Delete and archive'])
+    await tap(page, step);
+  await sees(page, 'No students yet');
+  await sees(page, '0 students');
+});
+
 test('seven rows fit, and each tells how the day went', async ({ page, server }) => {
   const names = ['Ahmad', 'Bilal', 'Dawud', 'Hamza', 'Idris', 'Khalid', 'Zaid'];
   const { teacher, api, students } = await seedCircle(server, { students: names });

@@ -57,8 +57,15 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
   const statuses = new Map(rows.map(({ student, status }) => [student.id, status]));
   const changes = rows.filter(({ day, mark }) => mark !== (day.mark?.status ?? null));
 
+  /** Only what differs from the saved marks is kept, or an old draft could undo a mark made since. */
+  function pick(marks: SheetDraft) {
+    const saved = new Map(rows.map(({ student, day }) => [student.id, day.mark?.status ?? null]));
+    const differing = Object.entries({ ...picked, ...marks }).filter(([id, mark]) => mark !== saved.get(id));
+    kept.change(differing.length > 0 ? Object.fromEntries(differing) : undefined);
+  }
+
   const toggle = useSteady(([id, status]: [string, AttendanceStatus]) =>
-    kept.change({ ...picked, [id]: statuses.get(id) === status ? null : status }),
+    pick({ [id]: statuses.get(id) === status ? null : status }),
   );
 
   async function markAllPresent() {
@@ -75,7 +82,7 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
       }));
     if (answer === null) return;
     const chosen = answer === 0 ? rows.filter(({ status }) => !status) : rows;
-    kept.change({ ...picked, ...Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])) });
+    pick(Object.fromEntries(chosen.map(({ student }) => [student.id, 'present' as const])));
   }
 
   const discard = useSteady(() => kept.draft && kept.change(undefined));
