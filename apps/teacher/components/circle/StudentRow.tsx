@@ -8,7 +8,7 @@ import { percent } from '@/services/i18n/format';
 import { partsOn, partsOwed } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import { STATUS_LOOKS } from '../attendance/statuses';
-import { Chip, Icon, Inline, Press, Rail, RoundButton, Text, type IconName } from '../kit';
+import { Icon, Inline, Press, Rail, RoundButton, Text, type IconName } from '../kit';
 import { DayChip, PartDiscs } from './DayResult';
 import { useOwedText } from './useOwedText';
 
@@ -26,18 +26,6 @@ function useFlags({ history, standing, gender: about }: StudentFile): Flag[] {
     standing.canPromote && { tone: 'good', icon: 'award', label: t('circle.promotable', { about }) },
   ];
   return flags.filter((flag) => !!flag);
-}
-
-export function AttentionChips({ student }: { student: StudentFile }) {
-  const flags = useFlags(student);
-  if (flags.length === 0) return null;
-  return (
-    <Inline wraps gap={6}>
-      {flags.map((flag) => (
-        <Chip key={flag.label} {...flag} />
-      ))}
-    </Inline>
-  );
 }
 
 function useProgressLine({ level, standing, course, gender: about }: StudentFile): string {
