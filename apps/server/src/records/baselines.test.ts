@@ -87,6 +87,21 @@ test('an earlier day drops the recent baseline, and the next current one brings 
   expect(await baselinesOf(student)).toMatchObject({ settled, recent: { units: recent.units - 300 } });
 });
 
+test('a history that is sent newest first gets its ranges in date order', async () => {
+  const { admin, enrol } = await server.centre();
+  const [forward, reversed] = [await enrol({ start }), await enrol({ start })];
+  await teach(admin, forward, 200, 1);
+  const days = Array.from({ length: 200 }, (_, step) => step + 1);
+  await ok(
+    admin.post('/sync', {
+      recitations: days.map((ago) => lesson(ago, { studentId: reversed.id, date: daysAgo(ago) })),
+    }),
+  );
+  const ranges = async ({ id }) =>
+    (await ok(admin.get(`/students/${id}/recitations`))).map(({ from, to }) => [from, to]);
+  expect(await ranges(reversed)).toEqual(await ranges(forward));
+});
+
 test('a baseline is no larger after 500 lessons than after 150', async () => {
   const { admin, enrol } = await server.centre();
   const sizeAfter = async (lessons) => {

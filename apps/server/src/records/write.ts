@@ -5,15 +5,15 @@ import {
   inJudgingOrder,
   isCircleChange,
   isRecordChange,
-  recordFor,
-  type RecordChange,
-  type Stamped,
   judgeCircleChange,
+  recordFor,
   rightNeeded,
   type Change,
   type CircleChange,
   type Profile,
+  type RecordChange,
   type RefusalCode,
+  type Stamped,
   type StudentChange,
 } from '@tasmee/rules';
 import type { Member } from '../accounts/caller';
@@ -82,12 +82,24 @@ function storedVersionOf(change: Change, { students, circles }: Ledger): Stamped
   return circles.get(change.circleId)!.state!.cancellations.find(({ date }) => date === change.date);
 }
 
+/**
+ * Each change with its place as sent. Lessons go by date, or a history sent newest first would move every later lesson
+ * for each earlier one. Proposed ones keep their order, as that is how the sender's own copies were moved.
+ */
+function inTurn(changes: readonly Change[]): [number, Change][] {
+  const sent = [...changes.entries()];
+  const lessonDate = (change: Change) => (change.type === 'recitation' ? change.date : '');
+  if (!changes.some((change) => change.type === 'recitation' && change.proposed))
+    sent.sort(([, a], [, b]) => Number(lessonDate(a) > lessonDate(b)) - Number(lessonDate(a) < lessonDate(b)));
+  return inJudgingOrder(sent, ([, change]) => change);
+}
+
 async function judgeAll(tx: Session, caller: Member, changes: readonly Change[], now: number, withHistories = false) {
   const ledger = await openLedger(tx, caller, changes, { now, withHistories });
   const barred = await barredIds(tx, caller, changes, ledger);
   const withKnownAuthors = await authorCheck(tx, caller, changes, ledger);
   const outcomes: Outcome[] = [];
-  for (const [index, sent] of inJudgingOrder([...changes.entries()], ([, change]) => change)) {
+  for (const [index, sent] of inTurn(changes)) {
     const change = withKnownAuthors(sent);
     const outcome =
       rightRefusal(caller, change, ledger, barred) ??
