@@ -8,10 +8,15 @@ function onPath(...names) {
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
 }
 
-export const findChromium = () => process.env.CHROMIUM_PATH || onPath('chromium', 'chromium-browser', 'google-chrome');
+/** The headless shell comes first, as it draws no window and toolbar around each page. */
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH || onPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome');
+
+export const findFirefox = () => process.env.FIREFOX_PATH || onPath('firefox-esr', 'firefox');
 
 const programs = {
-  chromium: { find: findChromium, advice: 'Chromium (on PATH, or named by CHROMIUM_PATH)' },
+  'chromium-headless-shell': { find: findChromium, advice: 'Chromium (on PATH, or named by CHROMIUM_PATH)' },
+  'firefox-esr': { find: findFirefox, advice: 'Firefox (on PATH, or named by FIREFOX_PATH)' },
   postgresql: { find: findPostgres, advice: 'PostgreSQL 15 or later (with initdb on PATH)' },
 };
 
