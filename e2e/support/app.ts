@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 /** Opens the app and signs in through its form, in whichever language it shows. */
 export async function signIn(
@@ -14,9 +14,27 @@ export async function signIn(
   await expect(field(/^(Password|كلمة المرور)$/)).toBeHidden();
 }
 
-/** The app stores itself within seconds of a first visit. */
+const STORE_APP = 'test:store-app';
+
+/** Storing the whole app is a fifth of a short test's work, so a first visit does it only when `appIsStored` asks. */
+export const holdStoring = (context: BrowserContext) =>
+  context.addInitScript((event) => {
+    const { serviceWorker } = navigator;
+    if (!serviceWorker || serviceWorker.controller) return;
+    const register = serviceWorker.register.bind(serviceWorker);
+    const asked = new Promise((resolve) => addEventListener(event, resolve));
+    serviceWorker.register = (...call) => asked.then(() => register(...call));
+  }, STORE_APP);
+
 export const appIsStored = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  page.waitForFunction(
+    (event) => {
+      dispatchEvent(new Event(event));
+      return navigator.serviceWorker.controller?.state === 'activated';
+    },
+    STORE_APP,
+    { polling: 100 },
+  );
 
 export async function goOffline(page: Page): Promise<void> {
   await appIsStored(page);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { test as base, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { launchServer, type ServerProcess } from '../../apps/server/src/testing/process';
+import { holdStoring } from './app';
 
 export { expect } from '@playwright/test';
 export * from './app';
@@ -36,11 +37,16 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     await server.start();
     await provide(server.url);
   },
+  context: async ({ context }, provide) => {
+    await holdStoring(context);
+    await provide(context);
+  },
   newDevice: async ({ browser }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      await holdStoring(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
