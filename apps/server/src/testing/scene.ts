@@ -60,26 +60,36 @@ export async function buildScene(server) {
 /** Remembers the database as it is now, so that each request can meet the same state. */
 export async function freeze(database) {
   const listed = await database.query(`select tablename from pg_tables where schemaname = 'public' order by 1`);
-  const tables = listed.map(({ tablename }) => tablename);
-  const forEachTable = (statement) => database.query(`do $$ begin ${tables.map(statement).join(' ')} end $$`);
+  const all = listed.map(({ tablename }) => tablename);
+  const forEach = (tables, statement) => database.query(`do $$ begin ${tables.map(statement).join(' ')} end $$`);
   await database.query('create schema frozen');
-  await forEachTable((table) => `create table frozen.${table} as table ${table};`);
+  await forEach(all, (table) => `create table frozen.${table} as table ${table};`);
+
+  // Comparing every table costs several times what a request does, so each statement notes the table that it writes to.
+  await database.query('create table frozen.written (name text)');
+  await database.query(`create function frozen.note() returns trigger language plpgsql
+    as $$ begin insert into frozen.written values (tg_table_name); return null; end $$`);
+  await forEach(
+    all,
+    (table) =>
+      `create trigger note after insert or update or delete or truncate on ${table} execute function frozen.note();`,
+  );
 
   const difference = (table, from, to) =>
     `select '${table}' as table, ${from === 'frozen'} as old, to_jsonb(t) as row
       from (table ${from}.${table} except table ${to}.${table}) t`;
-  const changes = tables.flatMap((table) => [
-    difference(table, 'public', 'frozen'),
-    difference(table, 'frozen', 'public'),
-  ]);
+  const changesIn = (table) => [difference(table, 'public', 'frozen'), difference(table, 'frozen', 'public')];
+  const refill = (table) => `set local session_replication_role = replica;
+    delete from ${table}; insert into ${table} table frozen.${table};`;
 
   /** Puts everything back, and gives the old and new form of each row that had changed. */
   return async function rewind() {
-    const changed = await database.query(changes.join(' union all '), []);
-    const touched = new Set(changed.map(({ table }) => table));
-    const refill = (table) => `set local session_replication_role = replica;
-      delete from ${table}; insert into ${table} table frozen.${table};`;
-    if (touched.size > 0) await forEachTable((table) => (touched.has(table) ? refill(table) : ''));
+    const notes = await database.query('delete from frozen.written returning name');
+    const written = all.filter((table) => notes.some(({ name }) => name === table));
+    if (written.length === 0) return [];
+    const changed = await database.query(written.flatMap(changesIn).join(' union all '), []);
+    const touched = written.filter((name) => changed.some(({ table }) => table === name));
+    if (touched.length > 0) await forEach(touched, refill);
     return changed;
   };
 }
