@@ -6,8 +6,11 @@ const serverTests = ['apps/server/src/**/*.test.ts', 'lib/db/src/**/*.test.ts'];
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    // A worker loads the server and compiles the embedded engine once.
+    isolate: false,
+    setupFiles: 'scripts/lib/restore-globals.js',
     projects: [
       { extends: true, test: { name: 'rules', include: ['lib/{rules,contract}/**/*.test.ts'] } },
       {

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
-import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { backUp, holdsData, restore } from '.';
 import { openDatabase, openJournal } from '..';
 import { dropOutdatedTriggers } from '../journal/triggers';
@@ -13,7 +13,12 @@ import { tableNames } from './rows';
 import { withSlices } from './slices';
 
 // Lets a test add a migration, as a later release would.
-const laterMigrations = vi.hoisted(() => []);
+// Other files share this worker: the modules are loaded anew with the mock, and again without it.
+const laterMigrations = vi.hoisted(() => (vi.resetModules(), []));
+afterAll(() => {
+  vi.doUnmock('drizzle-orm/migrator');
+  vi.resetModules();
+});
 vi.mock('drizzle-orm/migrator', async (original) => {
   const { readMigrationFiles } = await original();
   return { readMigrationFiles: (config) => [...readMigrationFiles(config), ...laterMigrations] };
