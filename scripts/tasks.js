@@ -2,22 +2,32 @@
 import { join } from 'node:path';
 import { servePhone } from './lib/phone.js';
 import { build, buildServer, install } from './lib/prepare.js';
-import { app, root, run, runStages, TaskError } from './lib/run.js';
+import { app, root, run, TaskError } from './lib/run.js';
+import { runStages } from './lib/side-by-side.js';
 import { requirePrograms } from './lib/system.js';
 
 const cache = (name) => `node_modules/.cache/${name}`;
-const vitest = (...projects) => ['vitest', 'run', '--maxWorkers=2', ...projects.map((name) => `--project=${name}`)];
+const vitest = (project) => (exec, workers) =>
+  exec(['vitest', 'run', `--maxWorkers=${workers}`, `--project=${project}`]);
 
 // The longest come first, so that the rest fill in beside them.
 const tests = {
   browser: (exec) => build(exec).then(() => exec(['playwright', 'test', '--config=e2e'])),
-  screens: (exec) => exec(['npm', 'test', '--', '--maxWorkers=2'], { cwd: app }),
-  embedded: (exec) => exec(vitest('embedded')),
-  postgres: (exec) => exec(vitest('postgres')),
-  sync: (exec) => exec(vitest('sync')),
-  native: (exec) =>
-    exec(['node', '--test', 'scripts/native.test.js']).then(() => exec(['npm', 'run', 'export:native'], { cwd: app })),
-  rules: (exec) => exec(vitest('rules')),
+  screens: (exec, workers) => exec(['npm', 'test', '--', `--maxWorkers=${workers}`], { cwd: app }),
+  async native(exec, workers) {
+    await exec(['node', '--test', 'scripts/native.test.js']);
+    await exec(['npm', 'run', 'export:native', '--', `--max-workers=${workers}`], { cwd: app });
+  },
+  embedded: vitest('embedded'),
+  sync: vitest('sync'),
+  postgres: vitest('postgres'),
+  rules: vitest('rules'),
+};
+
+const PROGRAMS_OF = {
+  browser: ['chromium-headless-shell', 'firefox-esr'],
+  sync: ['postgresql'],
+  postgres: ['postgresql'],
 };
 
 const linters = {
@@ -52,15 +62,15 @@ const tasks = {
   lint: (names) => runStages(linters, names),
   typecheck: (names) => runStages(typeChecks, names),
   async test(names) {
-    const runs = (stage) => names.length === 0 || names.includes(stage);
-    await requirePrograms([runs('browser') && 'chromium', runs('postgres') && 'postgresql'].filter(Boolean));
+    const chosen = names.length > 0 ? names : Object.keys(tests);
+    await requirePrograms([...new Set(chosen.flatMap((name) => PROGRAMS_OF[name] ?? []))]);
     // Tests that start the server many times use the bundle, which starts in half the time.
     await buildServer();
     process.env.TASMEE_TEST_COMMAND = join(root, 'dist/server/tasmee.js');
     await runStages(tests, names);
   },
   async e2e(args) {
-    await requirePrograms(['chromium']);
+    await requirePrograms(PROGRAMS_OF.browser);
     await build();
     await run(['playwright', 'test', '--config=e2e', '--workers=1', ...args]);
   },
