@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { day, expect, goOffline, goOnline, seedCircle, seedTeacher, signIn, test } from './support';
+import { day, expect, goOffline, goOnline, seedCircle, seedRecitation, seedTeacher, signIn, test } from './support';
 import { button, input, openCircle, row, sees, tap, text } from './support/screens';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -40,6 +40,7 @@ test('a teacher shares a link, talks with the parent in Arabic, and revokes it',
   parent.on('console', (line) => line.type() === 'error' && complaints.push(line.text()));
   await parent.goto(url);
   await expect(parent.locator('html')).toHaveAttribute('dir', 'rtl');
+  await tap(parent, 'محادثة خاصة، رسائل جديدة');
   await sees(parent, 'السلام عليكم ورحمة الله');
   await say(parent, 'وعليكم السلام، جزاكم الله خيرًا', ['الرسالة', 'إرسال']);
   await sees(page, 'وعليكم السلام، جزاكم الله خيرًا');
@@ -52,6 +53,9 @@ test('a teacher shares a link, talks with the parent in Arabic, and revokes it',
     await sees(reader, markup);
     await expect(reader.locator('img[onerror]')).toHaveCount(0);
   }
+  await say(page, 'الدرس هنا: https://example.org/67، بإذن الله');
+  for (const reader of [page, parent])
+    await expect(reader.getByRole('link', { name: 'https://example.org/67' })).toHaveAttribute('href', 'https://example.org/67');
   await tap(parent, 'مجموعة الحلقة');
   await sees(parent, 'لا رسائل بعد');
   expect(complaints).toEqual([]);
@@ -91,6 +95,90 @@ test('the composer is disabled while offline and keeps its draft, also over a re
   await tap(page, 'Send');
   await expect(composer).toHaveValue('');
   await expect(page.getByText('No lesson on Thursday')).toHaveCount(1);
+});
+
+/** Lets a test stall a device's sockets: frames that it sends are lost, or else those that it should hear. */
+async function stallable(page: Page) {
+  const line = { loses: null as 'sent' | 'heard' | null };
+  await page.routeWebSocket(/\/chat\?/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => line.loses !== 'sent' && server.send(frame));
+    server.onMessage((frame) => line.loses !== 'heard' && socket.send(frame));
+  });
+  return line;
+}
+
+const bubbles = (page: Page, words: string) => page.getByText(words, { exact: true }).filter({ visible: true });
+
+test('on a stalled line a message is pending, outlasts a reload or going back, and arrives once', async ({ page, server, newDevice }) => {
+  const { teacher, api, students } = await seedCircle(server, { students: ['Ahmad'] });
+  const { url } = await api<{ url: string }>('POST', `/students/${students[0].id}/parent-link`);
+  const parent = await newDevice();
+  const [teachers, parents] = [await stallable(page), await stallable(parent)];
+  await signIn(page, teacher);
+  await openTab(page, 'Chat');
+  await tap(page, /^Parent of Ahmad/);
+  await parent.goto(url);
+  await tap(parent, 'Teacher');
+
+  for (const [who, writer, line] of [['Parent', parent, parents], ['Teacher', page, teachers]] as const) {
+    for (const loses of ['sent', 'heard'] as const) {
+      const message = `${who}: frames ${loses} are lost`;
+      await expect(input(writer, 'Message')).toBeEnabled();
+      line.loses = loses;
+      await say(writer, message);
+      await sees(writer, 'Sending…');
+      // The phone's database takes a moment over the write.
+      await writer.waitForTimeout(300);
+      await writer.reload();
+      await sees(writer, 'Sending…');
+      line.loses = null;
+      await writer.reload();
+      await expect(input(writer, 'Message')).toBeEnabled();
+      await expect(text(writer, 'Sending…')).toBeHidden();
+      for (const reader of [page, parent]) await expect(bubbles(reader, message)).toHaveCount(1);
+      await expect(input(writer, 'Message')).toHaveValue('');
+    }
+  }
+
+  teachers.loses = 'sent';
+  await say(page, 'Sent after leaving');
+  await sees(page, 'Sending…');
+  await tap(page, 'Back');
+  teachers.loses = null;
+  await expect(bubbles(parent, 'Sent after leaving')).toHaveCount(1, { timeout: 30_000 });
+
+  await input(parent, 'Message').fill('Half written');
+  await tap(parent, 'العربية');
+  await expect(input(parent, 'الرسالة')).toHaveValue('Half written');
+  await expect(parent.getByRole('article')).toHaveCount(5);
+});
+
+test('a question stays unread behind praise, and praise follows its record in open threads', async ({ page, server, newDevice }) => {
+  const { teacher, api, students } = await seedCircle(server, { students: [{ name: 'Ahmad', start: { surah: 67, ayah: 1 } }] });
+  const { url } = await api<{ url: string }>('POST', `/students/${students[0].id}/parent-link`);
+  const hear = (ayah: number, more = {}) => {
+    const range = { from: { surah: 67, ayah: 1 }, to: { surah: 67, ayah } };
+    const editedAt = `${new Date(Date.now() + 3 * 3_600_000).toISOString().slice(0, -1)}+03:00`;
+    return seedRecitation(api, students[0], 0, { praise: true, editedAt, ...range, ...more });
+  };
+  const parent = await newDevice();
+  await parent.goto(url);
+  await tap(parent, 'Teacher');
+  await say(parent, 'Is there a lesson tomorrow?');
+  await expect(text(parent, 'Sending…')).toBeHidden();
+  await hear(12);
+
+  await signIn(page, teacher);
+  await openTab(page, 'Chat · 1 unread');
+  await tap(page, /^Parent of Ahmad Is there a lesson tomorrow\?.*1 unread/);
+  for (const reader of [page, parent]) await sees(reader, 'Al-Mulk 1–12!');
+  await hear(5);
+  for (const reader of [page, parent]) await sees(reader, 'Al-Mulk 1–5!');
+  await hear(5, { deleted: true });
+  for (const reader of [page, parent]) await expect(text(reader, 'Well done')).toBeHidden();
+  await tap(page, 'Back');
+  await expect(page.getByRole('img', { name: '1 unread' })).toHaveCount(0);
 });
 
 test('earlier messages load on request', async ({ page, server }) => {
