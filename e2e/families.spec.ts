@@ -1,6 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { choose, day, expect, mark, openCircle, seedCircle, seedMark, seedRecitation, seedTeacher, sees, signIn, tap, test, text } from './support';
+import {
+  choose,
+  day,
+  expect,
+  mark,
+  openCircle,
+  seedCircle,
+  seedMark,
+  seedRecitation,
+  seedTeacher,
+  sees,
+  signIn,
+  tap,
+  test,
+  text,
+} from './support';
 
 type Seeded = Awaited<ReturnType<typeof seedCircle>>;
 
@@ -8,16 +23,25 @@ type Seeded = Awaited<ReturnType<typeof seedCircle>>;
 async function fillDays({ api, students }: Seeded, offsets: number[]) {
   const across = { from: { surah: 83, ayah: 1 }, to: { surah: 84, ayah: 25 } };
   const reviews = ['recent', 'older'].map((kind) => ({ kind, pages: 3, mistakes: 1, hesitations: 1, ...across }));
-  for (const offset of offsets) await seedRecitation(api, students[0], offset, { mistakes: 1, note: 'Private note', reviews });
+  for (const offset of offsets)
+    await seedRecitation(api, students[0], offset, { mistakes: 1, note: 'Private note', reviews });
 }
 
-const maryam = { name: 'مريم بنت عبد الرحمن', gender: 'female', start: { surah: 67, ayah: 1 }, reviewPlan: { recentPages: 2, olderPages: 5 } };
+const maryam = {
+  name: 'مريم بنت عبد الرحمن',
+  gender: 'female',
+  start: { surah: 67, ayah: 1 },
+  reviewPlan: { recentPages: 2, olderPages: 5 },
+};
 const levels = [{ name: 'L1', sizePages: 100 }];
 
 test('a link leads with the child in under 60 KB, at 320 wide and in both languages', async ({ server, newDevice }) => {
   const seeded = await seedCircle(server, { levels, students: [maryam, 'Bilal'] });
   const { api, students } = seeded;
-  await fillDays(seeded, Array.from({ length: 27 }, (_, index) => index - 29));
+  await fillDays(
+    seeded,
+    Array.from({ length: 27 }, (_, index) => index - 29),
+  );
   await seedMark(api, students[0], -2, 'absent');
   await seedMark(api, students[0], -1, 'late');
   const { nextPortion } = await api<{ nextPortion: { from: object } }>('GET', `/students/${students[0].id}`);
@@ -35,16 +59,24 @@ test('a link leads with the child in under 60 KB, at 320 wide and in both langua
     await parent.goto(url, { waitUntil: 'networkidle' });
     await expect(parent.getByRole('heading', { name: maryam.name })).toBeInViewport();
     for (const words of ['Fajr Circle', 'Al-Noor Centre', ...shown]) await sees(parent, words);
-    const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size.responseBodySize + size.responseHeadersSize, 0);
+    const bytes = (await Promise.all(sizes)).reduce(
+      (sum, size) => sum + size.responseBodySize + size.responseHeadersSize,
+      0,
+    );
     expect(bytes).toBeLessThan(60_000);
     expect(await parent.content()).not.toMatch(/Private note|Bilal/);
-    expect(await parent.locator('body, #progress').evaluateAll((parts) => parts.map((part) => part.scrollWidth))).toEqual([320, 320]);
+    expect(
+      await parent.locator('body, #progress').evaluateAll((parts) => parts.map((part) => part.scrollWidth)),
+    ).toEqual([320, 320]);
     expect((await new AxeBuilder({ page: parent }).analyze()).violations).toEqual([]);
-    console.log('BYTES', bytes); await parent.setViewportSize({width:320,height:1250}); await parent.screenshot({ path: `/tmp/family-shots/page-${locale}.png` }); // SHOT
   }
 });
 
-test('after a handover the old link is dead, and the new teacher sees who needs one', async ({ page, server, newDevice }) => {
+test('after a handover the old link is dead, and the new teacher sees who needs one', async ({
+  page,
+  server,
+  newDevice,
+}) => {
   const { teacher, api, facility, circle, students } = await seedCircle(server);
   const former = await seedTeacher(server);
   await former.api('POST', '/facilities/join', { inviteCode: facility.inviteCode });
@@ -61,10 +93,9 @@ test('after a handover the old link is dead, and the new teacher sees who needs 
   await signIn(page, teacher);
   await page.getByRole('tab', { name: 'Chat' }).click();
   await expect(page.getByText('Needs a new link')).toHaveCount(1);
-  await page.screenshot({ path: `/tmp/family-shots/list.png` }); // SHOT
   await tap(page, /^Parent of Bilal.*Needs a new link/);
   await tap(page, 'Parent’s link');
-  await tap(page, 'Create link');
+  await tap(page, 'Create a new link');
   await copy.goto(await text(page, /\/family\/#/).innerText());
   await sees(copy, 'Bilal');
 });
@@ -81,10 +112,8 @@ test('the absent are listed after attendance, to call or to tell', async ({ page
   await tap(page, 'All present');
   for (const name of ['Ahmad', 'Bilal']) await mark(page, name, 'Absent');
   await tap(page, 'Save');
-  await page.waitForTimeout(500); await page.screenshot({ path: `/tmp/family-shots/circle.png` }); // SHOT
   await tap(page, 'Follow up absences (2)');
   await expect(page.getByRole('button', { name: /^Call the parent/ })).toHaveCount(1);
-  await page.screenshot({ path: `/tmp/family-shots/absent.png` }); // SHOT
   await tap(page, 'Message the parent of Ahmad');
   await expect.poll(() => page.evaluate('window.shared')).toMatch(/^Ahmad · Absent\n.* AH\nHomework: Al-Mulk 1–12$/);
 
@@ -102,9 +131,7 @@ async function printed(page: Page, paper: Page, holding: string) {
   await tap(page, 'Print or save as PDF');
   await expect(page.locator('iframe')).toHaveAttribute('srcdoc', new RegExp(holding));
   await paper.setContent((await page.locator('iframe').getAttribute('srcdoc'))!);
-  const pdf = await paper.pdf({ preferCSSPageSize: true
-, path: `/tmp/family-shots/report-${holding.length}.pdf` // SHOT
-});
+  const pdf = await paper.pdf({ preferCSSPageSize: true });
   return pdf.toString('latin1').match(/\/Type \/Page\b/g)!.length;
 }
 
@@ -113,23 +140,26 @@ test("a month's report is a page for each student, in either language", async ({
   const seeded = await seedCircle(server, { levels, students: [maryam, markup] });
   // Older than what a phone holds.
   const month = day(-100).slice(0, 7);
-  const offsets = Array.from({ length: 140 }, (_, index) => index - 140).filter((offset) => day(offset).startsWith(month));
+  const offsets = Array.from({ length: 140 }, (_, index) => index - 140).filter((offset) =>
+    day(offset).startsWith(month),
+  );
   await fillDays(seeded, [...offsets, 0]);
   await signIn(page, seeded.teacher);
   await openCircle(page);
-  await tap(page, `Details of ${maryam.name}`.replace(/of (.*)/, 'of \u2068$1\u2069'));
-  await page.waitForTimeout(500); await page.getByText('Month’s report').scrollIntoViewIfNeeded(); await page.screenshot({ path: `/tmp/family-shots/student.png` }); // SHOT
+  await tap(page, `Details of \u2068${maryam.name}\u2069`);
   await tap(page, 'Month’s report');
   const paper = await newDevice();
   expect(await printed(page, paper, 'Report for')).toBe(1);
   await expect(paper.getByRole('row')).toHaveCount(2);
-  await page.screenshot({ path: `/tmp/family-shots/report.png` }); // SHOT
 
   await tap(page, /^Report for/);
   await choose(page, 'The whole circle');
   const monthsBack = (Number(day().slice(5, 7)) - Number(month.slice(5)) + 12) % 12;
   for (let step = 0; step < monthsBack; step++) await tap(page, 'Previous month');
-  for (const [language, holding] of [['English', 'Nothing was recorded'], ['العربية', 'dir="rtl"']] as const) {
+  for (const [language, holding] of [
+    ['English', 'Nothing was recorded'],
+    ['العربية', 'dir="rtl"'],
+  ] as const) {
     await choose(page, language);
     expect(await printed(page, paper, holding)).toBe(2);
     await expect(paper.getByRole('row')).toHaveCount(offsets.length + 1);
@@ -137,4 +167,7 @@ test("a month's report is a page for each student, in either language", async ({
     expect(await paper.content()).not.toContain('Private note');
   }
   await sees(paper, `حاضرة ${offsets.length}`);
+  await choose(page, 'Hijri');
+  await printed(page, paper, 'تقرير [^<]+ 14');
+  await expect(paper.getByRole('cell').first()).toHaveText(/محرم|صفر|ربيع|جمادى|رجب|شعبان|رمضان|شوال|ذو/);
 });

@@ -98,7 +98,7 @@ header {
   padding: 16px 20px 12px;
 }
 h1 {
-  font-size: 1.5rem;
+  font-size: 1.375rem;
   line-height: 1.35;
 }
 #place {

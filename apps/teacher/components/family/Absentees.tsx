@@ -6,18 +6,16 @@ import { Button, Inline, RoundButton, Row, RowGroup, Sheet, Text } from '../kit'
 import { useParentActions } from './useParentActions';
 
 function Absentee({ student, date }: { student: StudentFile; date: Day }) {
-  const { t, format } = useText();
-  const { call, shareDay } = useParentActions(student, date);
-  const { name, parentName, parentContact } = student;
+  const { t } = useText();
+  const { parent, call, shareDay } = useParentActions(student, date);
+  const { name } = student;
   const actions = (
     <Inline gap={6}>
       {call && <RoundButton icon="phone" label={t('family.callParentOf', { name })} onPress={call} />}
       <RoundButton icon="share-2" label={t('family.tellParentOf', { name })} onPress={shareDay} />
     </Inline>
   );
-  return (
-    <Row title={name} detail={format.line(parentName, parentContact || t('family.noContact'))} trailing={actions} />
-  );
+  return <Row title={name} detail={parent || t('family.noContact')} trailing={actions} />;
 }
 
 /** Once attendance is saved: the way to the parents of whoever is absent. It takes one line, as hearing comes first. */

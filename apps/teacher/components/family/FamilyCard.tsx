@@ -7,16 +7,16 @@ import { useParentActions } from './useParentActions';
 
 /** On a student's page: the parent, and what the teacher can pass on to them. */
 export function FamilyCard({ student }: { student: StudentFile }) {
-  const { t, format } = useText();
-  const { call, shareDay } = useParentActions(student, useToday());
-  const { id, name, circleId, parentName, parentContact } = student;
+  const { t } = useText();
+  const { parent, call, shareDay } = useParentActions(student, useToday());
+  const { id, name, circleId } = student;
   return (
     <RowGroup>
-      {!!(parentName || parentContact) && (
+      {!!parent && (
         <Row
           icon="user"
           title={t('family.parent')}
-          detail={format.line(parentName, parentContact)}
+          detail={parent}
           trailing={
             call && (
               <Button

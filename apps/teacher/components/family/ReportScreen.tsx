@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Circle } from '@tasmee/contract';
-import { LANGUAGES, LOCALES, toHijri, type Locale } from '@tasmee/rules';
+import { LANGUAGES, LOCALES, type Locale } from '@tasmee/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
@@ -14,6 +14,7 @@ import type { StudentFile } from '@/services/records/students';
 import { Button, FailureNotice, Notice, Page, Segmented, Select } from '../kit';
 import { monthHolding, MonthStepper, type Calendar } from '../roster/MonthStepper';
 import { WithCircle } from '../shell/Subjects';
+import { monthNames } from './monthNames';
 import { reportDocument } from './reportPage';
 
 const CALENDARS = ['gregorian', 'hijri'] as const;
@@ -36,21 +37,12 @@ function Report({ circle, students }: { circle: Circle; students: StudentFile[] 
   async function compose() {
     await loadLanguage(locale);
     const wording = textFor(locale, teacher.gender);
-    const { format } = wording;
-    const hijri = toHijri(day, hijriOffset);
-    const [month, dateOf] =
-      calendar === 'hijri'
-        ? [`${format.hijriMonth(hijri.month)} ${hijri.year}`, format.date]
-        : [
-            `${format.month(Number(day.slice(5, 7)))} ${day.slice(0, 4)}`,
-            (date: string) => format.hijri(date, hijriOffset),
-          ];
-    const span = wording.t('roster.span', { from: dateOf(period.from), to: dateOf(period.to) });
-    const name = `${whose === EVERYONE ? circle.name : chosen[0]!.name} ${month}`;
+    const names = monthNames(wording, period, calendar, hijriOffset);
+    const name = `${whose === EVERYONE ? circle.name : chosen[0]!.name} ${names.month}`;
     const months = await readMonth.mutateAsync({ students: chosen, ...period });
     return {
       name,
-      html: reportDocument(name, months, { wording, facility, circleName: circle.name, month, span, today }),
+      html: reportDocument(name, months, { wording, facility, circleName: circle.name, today, ...names }),
     };
   }
 

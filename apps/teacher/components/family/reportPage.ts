@@ -19,19 +19,17 @@ import { html } from '@/services/family/markup';
 import { percent } from '@/services/i18n/format';
 import { gradeOf, PARTS, recordOf, type Part } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
+import type { MonthNames } from './monthNames';
 import { REPORT_STYLE } from './reportStyle';
 
-/** More days than this are set smaller. */
+/** More days than this are set smaller, where reviews beside the lesson may wrap each row. */
 const ROOMY_DAYS = 16;
 
-export interface ReportSetting {
+interface ReportSetting extends MonthNames {
   /** In the report's language, which need not be the app's. */
   wording: Wording;
   facility: Facility;
   circleName: string;
-  month: string;
-  /** The month's first and last days, in the other calendar. */
-  span: string;
   today: Day;
 }
 
@@ -94,7 +92,7 @@ function standingFigures(student: StudentFile, { wording, facility, today }: Rep
   ];
 }
 
-function dayTable({ student, days }: MonthRecords, { wording, facility: { gradingMode } }: ReportSetting) {
+function dayTable({ student, days }: MonthRecords, { wording, dayOf, facility: { gradingMode } }: ReportSetting) {
   const { t, format } = wording;
   if (days.length === 0) return html`<p>${t('family.nothingRecorded')}</p>`;
   const words = recordTextFor(wording, gradingMode);
@@ -120,11 +118,11 @@ function dayTable({ student, days }: MonthRecords, { wording, facility: { gradin
 
   const row = (day: StudentDay) =>
     html`<tr>
-      <td>${format.shortWeekday(weekdayOf(day.date))} ${format.dayAndMonth(day.date)}</td>
+      <td>${format.shortWeekday(weekdayOf(day.date))} ${dayOf(day.date)}</td>
       <td>${t(`attendance.${attendanceOn(day)!.status}`, { about: student.gender })}</td>
       ${parts.map((part) => cells(day, part))}
     </tr>`;
-  return html`<table class="${days.length > ROOMY_DAYS && 'full'}">
+  return html`<table class="${days.length > ROOMY_DAYS && parts.length > 1 && 'full'}">
     <tr>
       <th>${t('calendar.day')}</th>
       <th>${t('attendance.title')}</th>

@@ -45,6 +45,8 @@ export function useParentActions(student: StudentFile, date: Day) {
 
   const cannotCall = () => toast(t('family.cannotCall'), { failed: true });
   return {
+    /** The name and the contact, a line each, so that a number is not broken. */
+    parent: [student.parentName, student.parentContact].filter(Boolean).join('\n'),
     /** Null without a number. */
     call: number ? () => void Linking.openURL(`tel:${number}`).catch(cannotCall) : null,
     shareDay: () => share(dayInWords()),

@@ -4,7 +4,7 @@ export const family = {
   callParentOf: 'اتصال بولي أمر {name}',
   tellParentOf: 'مراسلة ولي أمر {name}',
   cannotCall: 'هذا الجهاز لا يُجري المكالمات.',
-  noContact: 'لا وسيلة تواصل',
+  noContact: 'لم تُسجَّل وسيلة التواصل',
   shareDay: 'مشاركة نتيجة اليوم',
   lesson: 'الحفظ الجديد: {result}',
   toReview: 'الواجب ({part}): {portion}',
