@@ -135,6 +135,7 @@ export async function tour(
   await signIn(page, teacher);
   await stop('home');
   await visit('circle', `/circle/${circle.id}`);
+  await peek('absentees', opening(words.family.followAbsent));
   await open('circle-menu', words.circle.more);
   await open('circle-review-plan', opening(words.circle.reviewPlan));
   await page.reload();
