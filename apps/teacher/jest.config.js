@@ -6,7 +6,7 @@ function project(platform) {
   const { watchPlugins: _, maxWorkers: __, passWithNoTests: ___, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
-  const [babel, options] = preset.transform[SOURCE];
+  const [, options] = preset.transform[SOURCE];
   return {
     ...preset,
     testMatch: ['**/*.test.ts?(x)'],
@@ -16,10 +16,7 @@ function project(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     // The build that axios gives a phone needs XMLHttpRequest, which Node lacks.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
-    transform: {
-      ...preset.transform,
-      [SOURCE]: [babel, { ...options, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] }],
-    },
+    transform: { ...preset.transform, [SOURCE]: ['<rootDir>/testing/screens/transform.js', options] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@shopify|')),
     // `renderRouter` turns fake timers on, under which every timeout would beat the real server's answer.
     fakeTimers: { doNotFake: [...TIMERS, ...CLOCKS] },
