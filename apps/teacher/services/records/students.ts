@@ -66,10 +66,20 @@ function fileOf(store: Store, directory: Directory, id: string, stored: StudentS
   const { profile } = state;
   const reviewWeek = isReviewWeek(store, profile.circleId);
   const course = courseOf(profile, curriculumOf(directory, profile.levelId), reviewWeek);
-  const tally = last?.file.state === state ? last.file.tally : tallyOf(state);
   const unsent = entries.filter(isListed);
-  const standing = standingOf(tally, course);
-  const file = { ...profile, state, history: state, level: course.level, course, tally, standing, unsent };
+  let tally: Tally | undefined;
+  let standing: Standing | undefined;
+  const file: StudentFile = {
+    ...profile,
+    ...{ state, history: state, level: course.level, course, unsent },
+    // Worked out when first read: the sheet needs neither, and a list only those of the rows that show.
+    get tally() {
+      return (tally ??= tallyOf(state));
+    },
+    get standing() {
+      return (standing ??= standingOf(this.tally, course));
+    },
+  };
   known.set(id, { stored, entries, directory, reviewWeek, file });
   return [file];
 }

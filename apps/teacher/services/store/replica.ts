@@ -1,4 +1,4 @@
-import { mergeDays, type Day, type Profile, type StudentDay, type StudentState } from '@tasmee/rules';
+import { BEFORE_ALL_DAYS, mergeDays, type Day, type Profile, type StudentDay, type StudentState } from '@tasmee/rules';
 import { watched } from '../watched';
 import type { LocalDatabase, Reading, Transaction } from './database';
 import { KEPT_FOR_RESTORE_MS } from './unsent';
@@ -181,6 +181,7 @@ export async function insertStudents(tx: Transaction, owner: string, students: r
     owner,
     byId(({ days }) => days),
   );
+  if (students.every(({ baseline }) => baseline.before === BEFORE_ALL_DAYS)) return;
   await tx.run(
     `delete from days where rowid in (select d.rowid from json_each(?2) s cross join days d
       on d.owner = ?1 and d.student_id = s.key and d.date < s.value)`,
