@@ -49,11 +49,11 @@ export const PartTab = memo(function PartTab({ student, date, part, extent, isOp
       <Box aria-hidden>
         <Inline gap={3}>
           <Icon name={isEntered ? 'edit-2' : (look?.icon ?? PART_ICONS[part])} size={13} colour={ink} />
-          <Text variant="small" colour={ink} numberOfLines={1} fills>
+          <Text variant="small" colour={ink} maxFontSizeMultiplier={1.4} numberOfLines={1} fills>
             {t(`recitation.short_${part}`)}
           </Text>
           {grade !== null && (
-            <Text variant="small" colour={ink}>
+            <Text variant="small" colour={ink} maxFontSizeMultiplier={1.4}>
               {grade}
             </Text>
           )}
