@@ -173,20 +173,51 @@ function replayDay(tally: Tally, heard: HeardPages[], day: StudentDay, adjustmen
   for (const { take } of steps.sort((a, b) => a.time - b.time)) take();
 }
 
+/** Where a replay stood before its last day, and what it had taken to get there. */
+interface Checkpoint {
+  days: readonly StudentDay[];
+  adjustments: readonly Adjustment[];
+  tally: Tally;
+}
+
+/** A lesson changes only the last day of a history, whose parts are immutable, so the next replay resumes from here. */
+const checkpoints = new WeakMap<Baseline, Checkpoint>();
+
+const startsWith = <Item>(items: readonly Item[], first: readonly Item[]) =>
+  first.every((item, place) => item === items[place]);
+
+function checkpointFor(
+  baseline: Baseline,
+  days: readonly StudentDay[],
+  adjustments: readonly Adjustment[],
+): Checkpoint {
+  const kept = checkpoints.get(baseline);
+  if (kept && startsWith(days, kept.days) && startsWith(adjustments, kept.adjustments)) {
+    const next = adjustments[kept.adjustments.length];
+    if (!next || next.date > kept.days.at(-1)!.date) return kept;
+  }
+  const { before, ...tally } = baseline;
+  return { days: [], adjustments: [], tally };
+}
+
 /** The one replay behind every figure: the days before `before`, and the adjustments that `takes` accepts. */
-function replay({ baseline, days, adjustments }: History, before: Day, takes: (date: Day) => boolean): Tally {
-  const { before: since, ...opening } = baseline;
-  const heard = [...opening.heard];
-  const tally: Tally = { ...opening, heard };
-  const waiting = adjustments.filter(({ date }) => date >= since && takes(date));
-  let taken = 0;
+function replay({ baseline, ...history }: History, before: Day, takes: (date: Day) => boolean): Tally {
+  const days = history.days.filter(({ date }) => date >= baseline.before && date < before);
+  const waiting = history.adjustments.filter(({ date }) => date >= baseline.before && takes(date));
+  const start = checkpointFor(baseline, days, waiting);
+  const heard = [...start.tally.heard];
+  const tally: Tally = { ...start.tally, heard };
+  let taken = start.adjustments.length;
   const takeWhile = (due: (date: Day) => boolean) => {
     const first = taken;
     while (taken < waiting.length && due(waiting[taken]!.date)) taken++;
     return waiting.slice(first, taken);
   };
-  for (const day of days) {
-    if (day.date < since || day.date >= before) continue;
+  for (const day of days.slice(start.days.length)) {
+    if (day === days.at(-1) && days.length > start.days.length + 1) {
+      const reached = { ...tally, heard: [...heard] };
+      checkpoints.set(baseline, { days: days.slice(0, -1), adjustments: waiting.slice(0, taken), tally: reached });
+    }
     for (const adjustment of takeWhile((date) => date < day.date)) adjust(tally, adjustment);
     replayDay(
       tally,

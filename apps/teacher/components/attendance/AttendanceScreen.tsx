@@ -130,6 +130,7 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
       <LeaveGuard dirty={changes.length > 0} leaving={leaving} onDiscard={discard} />
       <SheetContext value={{ statuses, onlyExcuse: isFuture, onToggle: toggle }}>
         <List
+          heights={{ row: 92, rest: 240 }}
           data={cancellation ? NOBODY : roll}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={header}

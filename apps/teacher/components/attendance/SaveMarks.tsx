@@ -2,6 +2,7 @@ import { anyHearingOn, isAttending, isAway, type AttendanceStatus, type Day, typ
 import { useRef, useState } from 'react';
 import { useSaver } from '@/hooks/data/useSaves';
 import type { KeptDraft } from '@/hooks/useDraft';
+import { usePreview } from '@/hooks/useScreens';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import type { SheetDraft } from '@/services/turn/drafts';
@@ -19,6 +20,7 @@ interface Props {
 export function SaveMarks({ changes, date, kept, onSaved }: Props) {
   const { t } = useText();
   const save = useSaver();
+  const preview = usePreview();
   const saving = useRef(false);
   const [error, setError] = useState<unknown>();
 
@@ -32,6 +34,7 @@ export function SaveMarks({ changes, date, kept, onSaved }: Props) {
       ...({ type: 'mark', studentId: student.id, date } as const),
       ...(mark ? { status: mark } : { deleted: true }),
     }));
+    await preview('below');
     kept.handOver();
     await save(marks, { clears: kept.key });
     if (marks.length > 0) toast(t('attendance.saved'));
@@ -39,6 +42,7 @@ export function SaveMarks({ changes, date, kept, onSaved }: Props) {
   }
 
   function fail(cause: unknown) {
+    void preview(null);
     kept.change(kept.draft);
     setError(cause);
   }

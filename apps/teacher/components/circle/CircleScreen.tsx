@@ -79,6 +79,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
         <Column fills>
           <List
             undivided
+            heights={{ row: 66, rest: isWide ? 60 : 250 }}
             data={roll}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={(!isWide && actions) || null}

@@ -1,6 +1,6 @@
 import { attendanceOn, dayIn, type Day, type Gender } from '@tasmee/rules';
-import { router } from 'expo-router';
 import { RADIUS } from '@/constants/metrics';
+import { useDrawnAhead } from '@/hooks/useScreens';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import { firstPart, isAttendanceTaken, nextToRecite } from '@/services/records/lesson';
@@ -12,14 +12,10 @@ function NextCard({ student, date, leads }: { student: StudentFile; date: Day; l
   const styles = useStyles();
   const { t } = useText();
   const owed = useOwedText()(student, date, firstPart(student, date));
+  const hear = useDrawnAhead(`/student/${student.id}/recite?date=${date}`);
   const [ink, quiet] = leads ? (['page', 'band'] as const) : (['ink', 'leadQuiet'] as const);
   return (
-    <Press
-      role="button"
-      label={null}
-      onPress={() => router.push(`/student/${student.id}/recite?date=${date}`)}
-      style={[styles.card, leads && styles.leading]}
-    >
+    <Press role="button" label={null} onPress={hear} style={[styles.card, leads && styles.leading]}>
       <Column fills gap={0}>
         <Text variant="small" colour={quiet}>
           {t('circle.nextToRecite', { about: student.gender })}
@@ -48,7 +44,7 @@ export function NextSteps({ circleId, roll, date, about }: Props) {
   const styles = useStyles();
   const { t } = useText();
   const next = nextToRecite(roll, date);
-  const takeAttendance = () => router.push(`/circle/${circleId}/attendance?date=${date}`);
+  const takeAttendance = useDrawnAhead(`/circle/${circleId}/attendance?date=${date}`);
 
   if (!isAttendanceTaken(roll, date)) {
     return (

@@ -1,9 +1,10 @@
 import type { Circle } from '@tasmee/contract';
 import { cancelledDays, holidayOn, meetsOn, scheduleOf, type Day } from '@tasmee/rules';
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { RADIUS } from '@/constants/metrics';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useCircleState, useCircleStudents } from '@/hooks/data/useStudents';
+import { useDrawnAhead } from '@/hooks/useScreens';
 import { useText } from '@/hooks/useText';
 import { isAttendanceTaken, nextToRecite } from '@/services/records/lesson';
 import { circleGender } from '@/services/records/people';
@@ -33,6 +34,8 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
     return [t(heard > 0 ? 'home.continueRecitation' : 'home.startRecitation'), `/student/${next.id}/recite`];
   }
   const [step, href] = nextStep();
+  const openCircle = useDrawnAhead(page);
+  const takeStep = useDrawnAhead(href === page ? undefined : href);
 
   return (
     <Section title={t(meets ? 'home.todaysCircle' : 'home.yourCircle')}>
@@ -72,10 +75,10 @@ export function LeadCircle({ circle, counts, today }: { circle: Circle; counts?:
           covers
           role="button"
           label={t('home.open', { name: circle.name })}
-          onPress={() => router.push(page)}
+          onPress={openCircle}
           style={{ borderRadius: RADIUS.lead }}
         />
-        <Button label={step} onPress={() => router.push(href)} />
+        <Button label={step} onPress={href === page ? openCircle : takeStep} />
         <MeetingButton circle={circle} />
       </Card>
     </Section>

@@ -3,6 +3,7 @@ import { useDeferredValue, useImperativeHandle, useRef, useState, type ReactNode
 import { useText, type Wording } from '@/hooks/useText';
 import { Button } from './Button';
 import { confirm } from './Dialogs';
+import { useCountedGuard } from './guards';
 import { Notice } from './Notice';
 import { goBack } from './Page';
 import { Sheet } from './Sheet';
@@ -58,6 +59,7 @@ export function LeaveGuard({ dirty, leaving, onDiscard }: GuardProps) {
   const [lowered, setLowered] = useState(false);
   // Raising the guard redraws every navigator, so the change that raises it is shown first.
   const guarded = useDeferredValue(dirty) && dirty && !lowered;
+  useCountedGuard(dirty && !lowered);
   const allow = usePreventRemove(guarded, ({ repeat }) => {
     void mayDiscard(t).then((discard) => {
       if (!discard) return;

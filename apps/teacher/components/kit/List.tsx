@@ -1,25 +1,21 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useAfterOpening } from '@/hooks/useAfterOpening';
+import { FlashList } from '@shopify/flash-list';
 import { Hairline } from './Card';
-import { useListPadding } from './Page';
+import type { ListProps } from './ListProps';
+import { useListStyles } from './Page';
 
-// The default draws two rows at a time, and measures the page after each pair.
-const WHOLE_SCREEN = { initialDrawBatchSize: 12 };
 // By default a row that arrives at the top scrolls the page's header away.
 const STAYS_PUT = { disabled: true };
-const BELOW_HEADER = { paddingBottom: 8 };
 
-/** A page's scrolling rows, divided by hairlines unless `undivided`. It opens with only the rows that show. */
-export function List<Item>({ undivided, ...list }: FlashListProps<Item> & { undivided?: boolean }) {
+/** A page's scrolling rows. */
+export function List<Item>({ undivided, heights, ...list }: ListProps<Item>) {
+  const styles = useListStyles();
   return (
     <FlashList
-      contentContainerStyle={useListPadding()}
+      contentContainerStyle={styles.padding}
       ItemSeparatorComponent={undivided ? undefined : Hairline}
-      ListHeaderComponentStyle={BELOW_HEADER}
+      ListHeaderComponentStyle={styles.listHeader}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAYS_PUT}
-      drawDistance={useAfterOpening() ? 250 : 0}
-      overrideProps={WHOLE_SCREEN}
       {...list}
     />
   );

@@ -4,9 +4,11 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SECTION_GAP, SIDE, TOUCH, WIDE_COLUMN_WIDTH, WIDE_FROM } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
+import { usePreview } from '@/hooks/useScreens';
 import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
 import { useNewSubject } from './doubleTap';
+import { mayBeAskedToStay } from './guards';
 import { AboveKeyboard, Scrolling } from './keyboard';
 import { Column, Inline } from './Layout';
 import { Box } from './plain';
@@ -37,7 +39,7 @@ export interface FrameProps {
 /** Whether a `wide` page has more room than a phone gives. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
 
-export const useListPadding = () => useStyles().padding;
+export const useListStyles = () => useStyles();
 
 const clearOfSides = stylesBy((inset) => ({ paddingHorizontal: inset }));
 
@@ -89,8 +91,10 @@ export type PageProps = FrameProps & { kind?: 'inner' | 'tab' | 'first' };
 /** An `inner` page has a back arrow. A `tab` sits above the tab bar, and a `first` one has nothing before it. */
 export function Page({ kind = 'inner', ...frame }: PageProps) {
   const { t } = useText();
+  const preview = usePreview();
+  const leave = () => (mayBeAskedToStay() ? goBack() : void preview('below').then(goBack));
   const back = kind === 'inner' && (
-    <RoundButton kind="bare" icon="arrow-left" label={t('common.back')} onPress={goBack} />
+    <RoundButton kind="bare" icon="arrow-left" label={t('common.back')} onPress={leave} />
   );
   return <Frame {...frame} leading={back} banner={use(BannerContext)} aboveTabs={kind === 'tab'} />;
 }
@@ -104,6 +108,7 @@ const useStyles = themed((palette) => ({
   corner: { minWidth: TOUCH },
   padding: { paddingHorizontal: SIDE, paddingTop: 8, paddingBottom: SECTION_GAP },
   sections: { flexGrow: 1, gap: SECTION_GAP - 4 },
+  listHeader: { paddingBottom: 8 },
   footer: {
     gap: 8,
     paddingHorizontal: SIDE,

@@ -1,6 +1,7 @@
 // After a tap, the spot under the finger takes no touch for a moment, whatever comes up there. The rest of the screen
 // stays live, so a teacher who moves on quickly is never held up.
 import { useLayoutEffect, useRef } from 'react';
+import { useIsDrawnAhead } from '@/hooks/useScreens';
 import { shield } from './shield';
 import type { Spot } from './Spot';
 
@@ -36,9 +37,12 @@ export function admitsTouch(touch: Spot | null, repeats = false): boolean {
 /** Keeps a second tap off what comes up when a component appears, goes, or turns to another `subject`. */
 export function useNewSubject(subject?: string): void {
   const shown = useRef(subject);
+  const isUnseen = useIsDrawnAhead();
   useLayoutEffect(() => {
-    shieldFor(shown.current === subject ? AFTER_APPEARING_MS : AFTER_NEW_SUBJECT_MS);
+    const isSame = shown.current === subject;
     shown.current = subject;
+    if (isUnseen) return;
+    shieldFor(isSame ? AFTER_APPEARING_MS : AFTER_NEW_SUBJECT_MS);
     return () => shieldFor(AFTER_APPEARING_MS);
-  }, [subject]);
+  }, [subject, isUnseen]);
 }

@@ -51,3 +51,10 @@
   z-index: 100000;
   -webkit-tap-highlight-color: transparent;
 }
+
+.scrolls {
+  contain: strict;
+  display: block;
+  flex: 1;
+  overflow: hidden auto;
+}

@@ -111,7 +111,7 @@ const useStyles = themed((palette) => ({
   // A browser would take a sideways swipe for its own Back.
   content: { flexGrow: 1, touchAction: 'pan-y pinch-zoom' },
   leaf: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden' },
-  words: { justifyContent: 'center' },
+  words: { justifyContent: 'center', ...(process.env.EXPO_OS === 'web' && { contain: 'size layout' }) },
   ink: { color: palette.ink },
   dimmed: { color: dimmedInk(palette) },
   inside: { left: 0, right: 0 },

@@ -2,6 +2,7 @@
   align-items: center;
   border: 0;
   box-sizing: border-box;
+  contain: size;
   direction: rtl;
   display: flex;
   flex: none;

@@ -6,6 +6,7 @@ import { useAccount } from '@/contexts/SessionContext';
 import { useSaver } from '@/hooks/data/useSaves';
 import { useJudging } from '@/hooks/data/useStudents';
 import type { KeptDraft } from '@/hooks/useDraft';
+import { usePreview } from '@/hooks/useScreens';
 import { useText } from '@/hooks/useText';
 import {
   firstPart,
@@ -47,6 +48,7 @@ export function useTurnSaving({ task, students: shown, kept, onPlace, onHold, on
   const { store, clock } = useAccount();
   const judging = useJudging();
   const saveChanges = useSaver();
+  const preview = usePreview();
   const isOpen = useRef(false);
   const busy = useRef(false);
   /** The save that is still being written, while the next part already shows. False if it fails. */
@@ -104,6 +106,7 @@ export function useTurnSaving({ task, students: shown, kept, onPlace, onHold, on
   /** The next part or student shows at once. With neither, the form closes when the save is safe. */
   async function write(changes: HearingChange[], next: Place | undefined, report: () => Promise<void> | void) {
     function fail(error: unknown) {
+      void preview(null);
       bringBack();
       onHold(null);
       const reason = next ? t('recitation.notSavedFor', { name, reason: failure(error) }) : failure(error);
@@ -111,6 +114,7 @@ export function useTurnSaving({ task, students: shown, kept, onPlace, onHold, on
       else toast(reason, { failed: true });
       return false;
     }
+    if (!next) await preview('below');
     kept.handOver();
     if (next) {
       kept.clearShown();

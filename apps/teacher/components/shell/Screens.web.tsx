@@ -1,4 +1,6 @@
 import { Stack } from 'expo-router';
-import { Layers } from './Layers';
+import { ScreenLayers } from './ScreenLayers';
 
-export const Screens = () => <Stack layout={({ state, descriptors }) => <Layers {...{ state, descriptors }} />} />;
+export const Screens = () => (
+  <Stack layout={({ state, descriptors }) => <ScreenLayers isStack {...{ state, descriptors }} />} />
+);

@@ -1,0 +1,94 @@
+import { use, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useWatched } from '@/hooks/data/useWatched';
+import { DrawnAheadContext, PreviewContext, type Preview } from '@/hooks/useScreens';
+import { watched } from '@/services/watched';
+
+interface Route {
+  key: string;
+  name: string;
+  params?: object;
+}
+
+interface Props {
+  state: { index: number; routes: Route[] };
+  descriptors: Record<string, { render: () => ReactNode } | undefined>;
+  /** In a stack, the screens after the open one are drawn ahead. */
+  isStack?: boolean;
+}
+
+const FRAME = { position: 'relative', zIndex: 0, flex: 1, minHeight: 0 } as const;
+const SHOWN = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column' } as const;
+// Safari before 18 has no `content-visibility`, so a covered screen is also clear, and behind.
+const COVERED = { ...SHOWN, contentVisibility: 'hidden', opacity: 0, zIndex: -1 } as const;
+// Laid out already, so that opening it only paints.
+const AHEAD = { ...SHOWN, visibility: 'hidden' } as const;
+
+/** A tab that goes to the background paints no more frames. */
+const LONGEST_FRAME_MS = 200;
+
+const nextPaint = () =>
+  new Promise<void>((resolve) => {
+    requestAnimationFrame(() => setTimeout(resolve));
+    setTimeout(resolve, LONGEST_FRAME_MS);
+  });
+
+const pathOf = ({ name, params }: Route) =>
+  `/${name}`
+    .replace(/\/index$/, '')
+    .replace(/\[(\w+)\]/g, (_, param: string) => (params as Record<string, string>)[param] ?? '');
+
+function placeOf(screen: Parameters<Preview>[0], { index, routes }: Props['state']): number {
+  if (screen === 'below') return index - 1;
+  const path = typeof screen === 'string' && screen.split('?')[0];
+  return routes.findIndex((route, place) => place > index && pathOf(route) === path);
+}
+
+/** The key of the screen that shows in place of the open one, if any, and the way to set it. */
+function usePreviewed(state: Props['state']) {
+  const [previewed] = useState(() => watched<{ key: string; over: string } | null>(null));
+  const latest = useRef(state);
+  const open = state.routes[state.index]?.key;
+  useLayoutEffect(() => {
+    latest.current = state;
+  });
+  useLayoutEffect(() => previewed.set(null), [previewed, open]);
+
+  const preview: Preview = useCallback(
+    async (screen) => {
+      const { routes, index } = latest.current;
+      const route = routes[placeOf(screen, latest.current)];
+      previewed.set(route ? { key: route.key, over: routes[index]!.key } : null);
+      if (route) await nextPaint();
+    },
+    [previewed],
+  );
+  const current = useWatched(previewed);
+  return [current && current.over === open ? current.key : undefined, preview] as const;
+}
+
+/**
+ * A navigator's screens in a browser. The router's own view wraps each in a header, an animation and measurements that
+ * we do not use, and takes a covered one out of the layout, whose list then starts over on the way back.
+ */
+export function ScreenLayers({ state, descriptors, isStack = false }: Props) {
+  const { routes, index } = state;
+  const [previewed, preview] = usePreviewed(state);
+  const outerPreview = use(PreviewContext);
+  const screens = useMemo(() => routes.map(({ key }) => descriptors[key]?.render()), [routes, descriptors]);
+  const shown = previewed ?? routes[index]?.key;
+  return (
+    <div style={FRAME}>
+      <PreviewContext value={isStack ? preview : outerPreview}>
+        {routes.map(({ key }, place) => {
+          const isAhead = isStack && place > index;
+          return (
+            <div key={key} aria-hidden={place !== index} style={key === shown ? SHOWN : isAhead ? AHEAD : COVERED}>
+              <DrawnAheadContext value={isAhead}>{screens[place]}</DrawnAheadContext>
+            </div>
+          );
+        })}
+      </PreviewContext>
+      {previewed && <div style={SHOWN} />}
+    </div>
+  );
+}
