@@ -1,1 +1,3 @@
-export { ArchiveScreen as default } from '@/components/admin/ArchiveScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('ArchiveScreen');

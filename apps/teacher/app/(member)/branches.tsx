@@ -1,1 +1,3 @@
-export { BranchesScreen as default } from '@/components/admin/BranchesScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('BranchesScreen');

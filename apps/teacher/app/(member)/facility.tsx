@@ -1,1 +1,3 @@
-export { FacilityScreen as default } from '@/components/admin/FacilityScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('FacilityScreen');

@@ -1,1 +1,3 @@
-export { HolidaysScreen as default } from '@/components/admin/HolidaysScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('HolidaysScreen');

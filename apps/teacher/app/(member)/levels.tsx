@@ -1,1 +1,3 @@
-export { LevelsScreen as default } from '@/components/admin/LevelsScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('LevelsScreen');

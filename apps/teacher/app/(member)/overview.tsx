@@ -1,1 +1,3 @@
-export { OverviewScreen as default } from '@/components/statistics/OverviewScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('OverviewScreen');

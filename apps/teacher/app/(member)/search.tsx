@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/components/home/SearchScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('SearchScreen');

@@ -1,1 +1,3 @@
-export { TeachersScreen as default } from '@/components/admin/TeachersScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('TeachersScreen');

@@ -1,1 +1,3 @@
-export { TodayScreen as default } from '@/components/admin/TodayScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('TodayScreen');

@@ -34,7 +34,7 @@ function Teachers() {
       <List
         data={staff}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={InviteCard}
+        ListHeaderComponent={<InviteCard />}
         renderItem={({ item }) => <Row title={item.name} detail={detailOf(item)} onPress={() => setOpenId(item.id)} />}
       />
       {open && <TeacherSheet colleague={open} onClose={() => setOpenId(null)} />}

@@ -53,7 +53,7 @@ export function SearchScreen() {
   return (
     <Page isList title={t('home.findStudent')}>
       <List
-        data={error ? [] : data}
+        data={error ? [] : (data ?? [])}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <Column>

@@ -18,6 +18,7 @@ export { Press } from './Press';
 export { Rail } from './Rail';
 export { Fold, Row, SwitchRow } from './Row';
 export { Sheet } from './Sheet';
+export { Standby } from './Standby';
 export { Table, type TableColumn } from './Table';
 export { Text } from './Text';
 export { toast } from './Toasts';

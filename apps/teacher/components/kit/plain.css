@@ -58,3 +58,30 @@
   flex: 1;
   overflow: hidden auto;
 }
+
+.layers {
+  flex: 1;
+  min-height: 0;
+  position: relative;
+  z-index: 0;
+}
+
+.layer {
+  contain: strict;
+  display: flex;
+  flex-direction: column;
+  inset: 0;
+  position: absolute;
+}
+
+/* Safari before 18 has no `content-visibility`, so a covered layer is also clear, and behind. */
+.covered {
+  content-visibility: hidden;
+  opacity: 0;
+  z-index: -1;
+}
+
+/* Laid out already, so that showing it only paints. */
+.unseen {
+  visibility: hidden;
+}

@@ -6,7 +6,7 @@ import { COLUMN_WIDTH, SIDE } from '@/constants/metrics';
 import { useLargerText, useQuran } from '@/hooks/data/useQuran';
 import { themed, useLook } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
-import { Box, FailureNotice, Icon, Inline, Press, RoundButton, Text, toast, Waiting } from '../kit';
+import { Box, FailureNotice, Icon, Inline, Press, RoundButton, Standby, Text, toast, Waiting } from '../kit';
 import { AboutPage } from './AboutPage';
 import { Leaf, type Marking } from './Leaf';
 import { useRightToLeft } from './script';
@@ -48,7 +48,11 @@ export function Book({ pages, stop, onStop, detail, tool, bar, ...marking }: Pro
       {process.env.EXPO_OS === 'ios' && <Stack.Screen options={{ fullScreenGestureEnabled: false }} />}
       <View {...swipe} style={styles.fills}>
         {text ? (
-          <Leaf key={`${stop} ${largerSize}`} {...marking} {...{ text, page, width, largerSize }} />
+          pages.slice(stop, stop + 2).map((each, after) => (
+            <Standby key={`${stop + after} ${largerSize}`} shown={after === 0}>
+              <Leaf {...marking} page={each} {...{ text, width, largerSize }} />
+            </Standby>
+          ))
         ) : (
           <Box style={styles.loading}>
             {error ? <FailureNotice error={error} onRetry={() => void refetch()} /> : <Waiting />}

@@ -13,7 +13,7 @@ import { turnDraftKey, type Entry, type Extent, type TurnDraft } from '@/service
 import { sizeOf } from '@/services/turn/extents';
 import { entryFor, figuresOf } from '@/services/turn/figures';
 import { isPrimer, taskOf } from '@/services/turn/task';
-import { Button, Card, Column, Inline, Notice, Page, RoundButton, Text } from '../kit';
+import { Box, Button, Card, Column, Inline, Notice, Page, RoundButton, Standby, Text } from '../kit';
 import { OnThePage } from './OnThePage';
 import { PartTab } from './PartTab';
 import { PortionFields } from './PortionFields';
@@ -87,18 +87,16 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
   const planned = partsOn(student, date);
   const tabs = PARTS.filter((each) => each === part || planned.includes(each) || hasEntry(each));
 
-  if (prefersPage && range) {
-    return (
-      <OnThePage
-        {...{ task, range, figures, subject, stopped, ending }}
-        pages={size.portion?.pages}
-        otherParts={tabs.filter((each) => each !== part)}
-        onEnter={enter}
-        onPart={openPart}
-        onCounters={() => choosePage(false)}
-      />
-    );
-  }
+  const page = prefersPage && range && (
+    <OnThePage
+      {...{ task, range, figures, subject, stopped, ending }}
+      pages={size.portion?.pages}
+      otherParts={tabs.filter((each) => each !== part)}
+      onEnter={enter}
+      onPart={openPart}
+      onCounters={() => choosePage(false)}
+    />
+  );
 
   const keys = isLive && !isPrimer(task) && <RangeKeys {...{ task, extent, size }} onExtent={resize} />;
   const footer = (
@@ -110,7 +108,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
       </Inline>
     </>
   );
-  return (
+  const counters = (
     <Page
       title={t('recitation.title')}
       subtitle={format.dayName(date)}
@@ -193,6 +191,16 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
       />
     </Page>
   );
+  return (
+    <Box style={styles.fills}>
+      <Standby shown={!page}>{counters}</Standby>
+      {page}
+    </Box>
+  );
 }
 
-const styles = StyleSheet.create({ card: { padding: 16, gap: 8 }, tabs: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({
+  fills: { flex: 1 },
+  card: { padding: 16, gap: 8 },
+  tabs: { alignItems: 'stretch' },
+});

@@ -16,13 +16,6 @@ interface Props {
   isStack?: boolean;
 }
 
-const FRAME = { position: 'relative', zIndex: 0, flex: 1, minHeight: 0 } as const;
-const SHOWN = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column' } as const;
-// Safari before 18 has no `content-visibility`, so a covered screen is also clear, and behind.
-const COVERED = { ...SHOWN, contentVisibility: 'hidden', opacity: 0, zIndex: -1 } as const;
-// Laid out already, so that opening it only paints.
-const AHEAD = { ...SHOWN, visibility: 'hidden' } as const;
-
 /** A tab that goes to the background paints no more frames. */
 const LONGEST_FRAME_MS = 200;
 
@@ -77,18 +70,19 @@ export function ScreenLayers({ state, descriptors, isStack = false }: Props) {
   const screens = useMemo(() => routes.map(({ key }) => descriptors[key]?.render()), [routes, descriptors]);
   const shown = previewed ?? routes[index]?.key;
   return (
-    <div style={FRAME}>
+    <div className="layers">
       <PreviewContext value={isStack ? preview : outerPreview}>
         {routes.map(({ key }, place) => {
           const isAhead = isStack && place > index;
+          const look = key === shown ? '' : isAhead ? 'unseen' : 'covered';
           return (
-            <div key={key} aria-hidden={place !== index} style={key === shown ? SHOWN : isAhead ? AHEAD : COVERED}>
+            <div key={key} aria-hidden={place !== index} className={`layer ${look}`}>
               <DrawnAheadContext value={isAhead}>{screens[place]}</DrawnAheadContext>
             </div>
           );
         })}
       </PreviewContext>
-      {previewed && <div style={SHOWN} />}
+      {previewed && <div className="layer" />}
     </div>
   );
 }

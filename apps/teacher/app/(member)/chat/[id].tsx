@@ -1,1 +1,3 @@
-export { ThreadScreen as default } from '@/components/chat/ThreadScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('ThreadScreen');

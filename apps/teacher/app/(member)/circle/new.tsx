@@ -1,1 +1,3 @@
-export { NewCircleScreen as default } from '@/components/circle/CircleForm';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('NewCircleScreen');

@@ -1,1 +1,3 @@
-export { AddManyScreen as default } from '@/components/roster/AddManyScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('AddManyScreen');

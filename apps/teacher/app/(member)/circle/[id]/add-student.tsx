@@ -1,1 +1,3 @@
-export { AddStudentScreen as default } from '@/components/student/AddStudentScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('AddStudentScreen');

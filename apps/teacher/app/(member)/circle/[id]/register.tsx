@@ -1,1 +1,3 @@
-export { RegisterScreen as default } from '@/components/roster/RegisterScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('RegisterScreen');

@@ -1,1 +1,3 @@
-export { StatisticsScreen as default } from '@/components/statistics/StatisticsScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('StatisticsScreen');

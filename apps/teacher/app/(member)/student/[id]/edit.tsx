@@ -1,1 +1,3 @@
-export { EditStudentScreen as default } from '@/components/student/EditStudentScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('EditStudentScreen');

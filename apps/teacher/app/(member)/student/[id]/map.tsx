@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/components/student/MapScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('MapScreen');

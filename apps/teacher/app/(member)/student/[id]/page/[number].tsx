@@ -1,1 +1,3 @@
-export { StudentPageScreen as default } from '@/components/student/StudentPageScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('StudentPageScreen');

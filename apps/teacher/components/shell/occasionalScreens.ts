@@ -1,0 +1,20 @@
+// The screens that no lesson needs. They share one chunk, because whatever two chunks have in common loads at the start.
+export { ArchiveScreen } from '../admin/ArchiveScreen';
+export { BranchesScreen } from '../admin/BranchesScreen';
+export { FacilityScreen } from '../admin/FacilityScreen';
+export { HolidaysScreen } from '../admin/HolidaysScreen';
+export { LevelsScreen } from '../admin/LevelsScreen';
+export { TeachersScreen } from '../admin/TeachersScreen';
+export { TodayScreen } from '../admin/TodayScreen';
+export { ThreadScreen } from '../chat/ThreadScreen';
+export { EditCircleScreen, NewCircleScreen } from '../circle/CircleForm';
+export { ReportScreen } from '../family/ReportScreen';
+export { SearchScreen } from '../home/SearchScreen';
+export { AddManyScreen } from '../roster/AddManyScreen';
+export { RegisterScreen } from '../roster/RegisterScreen';
+export { OverviewScreen } from '../statistics/OverviewScreen';
+export { StatisticsScreen } from '../statistics/StatisticsScreen';
+export { AddStudentScreen } from '../student/AddStudentScreen';
+export { EditStudentScreen } from '../student/EditStudentScreen';
+export { MapScreen } from '../student/MapScreen';
+export { StudentPageScreen } from '../student/StudentPageScreen';
