@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { ScreenLayers } from './ScreenLayers';
+import { Layers } from './Layers';
 
 export const Screens = () => (
-  <Stack layout={({ state, descriptors }) => <ScreenLayers isStack {...{ state, descriptors }} />} />
+  <Stack layout={({ state, descriptors }) => <Layers isStack {...{ state, descriptors }} />} />
 );

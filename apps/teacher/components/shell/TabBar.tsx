@@ -10,7 +10,7 @@ import { useText } from '@/hooks/useText';
 import type { TextKey } from '@/services/i18n/translate';
 import { UnreadMark } from '../chat/UnreadMark';
 import { Box, Icon, Press, Text, type IconName } from '../kit';
-import { ScreenLayers } from './ScreenLayers';
+import { Layers } from './Layers';
 
 const TABS: { name: string; href: Href; icon: IconName; title: TextKey }[] = [
   { name: 'index', href: '/', icon: 'home', title: 'home.title' },
@@ -56,7 +56,7 @@ const barFor = ({ state }: { state: { index: number; routes: { name: string }[] 
 
 const inBrowser: ComponentProps<typeof Tabs>['layout'] = ({ state, descriptors }) => (
   <>
-    <ScreenLayers state={state} descriptors={descriptors} />
+    <Layers state={state} descriptors={descriptors} />
     {barFor({ state })}
   </>
 );

@@ -63,7 +63,7 @@ function usePreviewed(state: Props['state']) {
  * A navigator's screens in a browser. The router's own view wraps each in a header, an animation and measurements that
  * we do not use, and takes a covered one out of the layout, whose list then starts over on the way back.
  */
-export function ScreenLayers({ state, descriptors, isStack = false }: Props) {
+export function Layers({ state, descriptors, isStack = false }: Props) {
   const { routes, index } = state;
   const [previewed, preview] = usePreviewed(state);
   const outerPreview = use(PreviewContext);
