@@ -1,9 +1,10 @@
 import type { Circle } from '@tasmee/contract';
 import { managesStudents, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useHistory } from '@/hooks/data/useHistory';
 import { useToday } from '@/hooks/data/useToday';
+import { useAfterOpening } from '@/hooks/useAfterOpening';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { LinkCard } from '../chat/LinkCard';
@@ -115,7 +116,7 @@ function Details({ student, circle }: Props) {
   const { t } = useText();
   const history = useHistory(student);
   const [open, setOpen] = useState<OpenSheet | null>(null);
-  const whole = useDeferredValue(true, false);
+  const whole = useAfterOpening();
   const parts = { student, circle, outlook: useOutlook(student, circle), onOpen: setOpen };
   const close = () => setOpen(null);
 
@@ -137,7 +138,6 @@ function Details({ student, circle }: Props) {
   return (
     <Page isList title={student.name} subtitle={circle.name} action={edit}>
       <List
-        heights={{ row: 60, rest: 600 }}
         data={whole ? history.lines : []}
         keyExtractor={({ key }) => key}
         ListHeaderComponent={

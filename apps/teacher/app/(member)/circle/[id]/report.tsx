@@ -1,3 +1,1 @@
-import { occasional } from '@/components/shell/occasional';
-
-export default occasional('ReportScreen');
+export { ReportScreen as default } from '@/components/family/ReportScreen';
