@@ -102,10 +102,13 @@ test('the composer is disabled while offline and keeps its draft, also over a re
 
 /** Lets a test stall a device's sockets: frames that it sends are lost, or else those that it should hear. */
 async function stallable(page: Page) {
-  const line = { loses: null as 'sent' | 'heard' | null };
+  const line = { loses: null as 'sent' | 'heard' | null, lastSent: '' };
   await page.routeWebSocket(/\/chat\?/, (socket) => {
     const server = socket.connectToServer();
-    socket.onMessage((frame) => line.loses !== 'sent' && server.send(frame));
+    socket.onMessage((frame) => {
+      line.lastSent = String(frame);
+      if (line.loses !== 'sent') server.send(frame);
+    });
     server.onMessage((frame) => line.loses !== 'heard' && socket.send(frame));
   });
   return line;
@@ -138,8 +141,7 @@ test('on a stalled line a message is pending, outlasts a reload or going back, a
       line.loses = loses;
       await say(writer, message);
       await sees(writer, 'Sending…');
-      // The phone's database takes a moment over the write.
-      await writer.waitForTimeout(300);
+      await expect.poll(() => line.lastSent).toContain(message);
       await writer.reload();
       await sees(writer, 'Sending…');
       line.loses = null;

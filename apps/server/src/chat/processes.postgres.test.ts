@@ -42,10 +42,9 @@ test('two processes are one chat, and killing one under load loses and repeats n
 
   // The app's own client keeps trying the dead process, and catches up once it is back.
   vi.stubGlobal('WebSocket', WebSocket);
-  const thread = new ChatThread(id);
-  onTestFinished(
-    thread.connect(socketTransport({ serverUrl: first.url, locale: 'en', token: async () => admin.accessToken })),
-  );
+  const transport = socketTransport({ serverUrl: first.url, locale: 'en', token: async () => admin.accessToken });
+  const thread = new ChatThread(id, { transport, kept: {}, keep: async () => {} });
+  onTestFinished(thread.show());
   await vi.waitFor(() => expect(thread.get().status).toBe('offline'), patiently);
   await first.start();
   await vi.waitFor(() => expect(thread.get().messages.at(-1)?.text).toBe('m79'), patiently);
