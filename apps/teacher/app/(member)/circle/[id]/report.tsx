@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/components/family/ReportScreen';
+import { occasional } from '@/components/shell/occasional';
+
+export default occasional('ReportScreen');
