@@ -4,7 +4,6 @@ import { openDatabase } from '@tasmee/db';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { describe, expect, it } from 'vitest';
 import { shownBy } from '../../testing/sync/device';
 import { firstServer } from '../../testing/sync/release-1';
@@ -14,7 +13,7 @@ import { hindranceTo } from '../sync/queue';
 
 /** The first release's server, whose data this release's can take over at the same address. */
 async function startFirstServer({ now }) {
-  const { startServer, openDatabase: openFirst } = await firstServer();
+  const { startServer, openDatabase: openFirst, pino } = await firstServer();
   const dir = await mkdtemp(join(tmpdir(), 'tasmee-first-'));
   const database = await openFirst({ dir });
   const running = await startServer({ database, host: '127.0.0.1', port: 0, logger: pino({ level: 'error' }), now });

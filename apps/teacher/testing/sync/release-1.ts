@@ -19,7 +19,8 @@ const ENTRIES = {
     export * from './apps/teacher/services/failures';
     export { lessonOn, portionOfAmount } from '@tasmee/rules';`,
   server: `export { startServer } from './apps/server/src/server';
-    export { openDatabase } from '@tasmee/db';`,
+    export { openDatabase } from '@tasmee/db';
+    export { pino } from 'pino';`,
 };
 
 /** Packages that it used for dates in Hijri and for class lists, which are no longer installed. */
