@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const appId = 'org.tasmee.teacher';
-const version = '0.1.0';
+const version = '0.2.0';
 
 /** The stores want a greater number with each upload: 1.2.3 gives 1020300, and a second upload of it names its own. */
 const buildNumber = Number(
