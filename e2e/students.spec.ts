@@ -347,3 +347,38 @@ test('a review plan is suggested, a weak page is given as review, and a hafiz ha
   await sees(page, '60 days left');
   await sees(page, 'Memorised: 30 juz');
 });
+
+test('a refused enrolment and a refused edit reopen as they were typed', async ({ page, server }) => {
+  const { teacher, api, circle, levels } = await seedCircle(server, { students: ['Ahmad'] });
+  const asr = await api('POST', '/circles', { name: 'Asr Circle', weekdays: [1], remote: false });
+  await signIn(page, teacher);
+  await openCircle(page);
+  await goOffline(page);
+  await tap(page, 'Add student');
+  await input(page, 'Name').fill('Bilal');
+  await choose(page, 'Male');
+  await pick(page, 'Level', /^L2/);
+  await tap(page, 'Save');
+  await tap(page, 'Details of Ahmad');
+  await tap(page, 'Edit student');
+  await input(page, 'Name').fill('Ahmad Ali');
+  await pick(page, 'Circle', 'Asr Circle');
+  await tap(page, 'Save');
+  await sees(page, '2 unsynced');
+
+  await api('DELETE', `/levels/${levels[1].id}`);
+  await api('PATCH', `/circles/${asr.id}`, { audience: 'female' });
+  await goOnline(page);
+  await tap(page, /2 refused/);
+  await button(page, /^Fix/).first().click();
+  await expect(input(page, 'Name')).toHaveValue('Bilal');
+  await pick(page, 'Level', /^L1/);
+  await tap(page, 'Save');
+  await expect(button(page, /^Fix/)).toHaveCount(1);
+  await tap(page, /^Fix/);
+  await expect(input(page, 'Name')).toHaveValue('Ahmad Ali');
+  await pick(page, 'Circle', 'Fajr Circle');
+  await tap(page, 'Save');
+  await sees(page, 'Everything you saved is on the server.');
+  expect(await api('GET', `/circles/${circle.id}/students`)).toMatchObject([{ name: 'Ahmad Ali' }, { name: 'Bilal' }]);
+});

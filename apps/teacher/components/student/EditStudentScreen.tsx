@@ -97,7 +97,9 @@ function StudentEditor({ circle, student }: { circle: Circle; student: StudentFi
         before={student}
         prospectOf={(each) => placed(each).after}
       />
-      {homes.length > 1 && <Select label={t('student.circle')} options={homes} {...form.bind('circleId')} />}
+      {(homes.length > 1 || refused.length > 0) && (
+        <Select label={t('student.circle')} options={homes} {...form.bind('circleId')} />
+      )}
       <ParentFields form={form} />
       <Button
         kind="danger"

@@ -1,7 +1,7 @@
 export const mushaf = {
   chooseSurah: 'اختيار السورة',
   search: 'البحث بالاسم أو الرقم',
-  searchHint: 'اسم السورة أو رقمها أو رقم الصفحة',
+  searchHint: 'السورة أو رقم الصفحة',
   noSurah: 'لا سورة بهذا الاسم. [جرّب|جرّبي] رقمها أو حروفًا أقل.',
   surahLine: '{verses} · الجزء {juz} · صفحة {page}',
   changeSurah: 'سورة أخرى',

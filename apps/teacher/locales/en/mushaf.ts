@@ -1,7 +1,7 @@
 export const mushaf = {
   chooseSurah: 'Choose a surah',
   search: 'Search by name or number',
-  searchHint: "A surah's name, or a surah or page number",
+  searchHint: 'Surah, or page number',
   noSurah: 'No surah matches. Try its number, or fewer letters.',
   surahLine: '{verses} · Juz {juz} · Page {page}',
   changeSurah: 'Another surah',
