@@ -1,10 +1,9 @@
 import type { Circle } from '@tasmee/contract';
 import { managesStudents, type Day } from '@tasmee/rules';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useHistory } from '@/hooks/data/useHistory';
 import { useToday } from '@/hooks/data/useToday';
-import { useAfterOpening } from '@/hooks/useAfterOpening';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { LinkCard } from '../chat/LinkCard';
@@ -116,7 +115,7 @@ function Details({ student, circle }: Props) {
   const { t } = useText();
   const history = useHistory(student);
   const [open, setOpen] = useState<OpenSheet | null>(null);
-  const whole = useAfterOpening();
+  const whole = useDeferredValue(true, false);
   const parts = { student, circle, outlook: useOutlook(student, circle), onOpen: setOpen };
   const close = () => setOpen(null);
 
@@ -138,6 +137,7 @@ function Details({ student, circle }: Props) {
   return (
     <Page isList title={student.name} subtitle={circle.name} action={edit}>
       <List
+        heights={{ row: 60, rest: 600 }}
         data={whole ? history.lines : []}
         keyExtractor={({ key }) => key}
         ListHeaderComponent={
