@@ -24,6 +24,9 @@ test('a form that was drawn ahead opens for whoever is tapped, and comes back if
 
   await row(page, 'Bilal').click();
   await hearing(page, 'Bilal');
+  await tap(page, 'Last ayah');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await tap(page, 'Close');
   await tap(page, /^Mistakes: add one/);
   await tap(page, 'Back');
   await drawnAhead(page, 'Mistakes');

@@ -1,13 +1,12 @@
 import type { EndMove } from '@tasmee/rules';
-import { useState } from 'react';
 import { RADIUS } from '@/constants/metrics';
 import { themed } from '@/hooks/useLook';
 import { useText } from '@/hooks/useText';
 import type { Extent } from '@/services/turn/drafts';
-import { furthestEnd, movedEnd, withEnd, withoutAyahs, withStart, type Size } from '@/services/turn/extents';
+import { movedEnd, withEnd, withoutAyahs, type Size } from '@/services/turn/extents';
 import type { Task } from '@/services/turn/task';
 import { Box, Press, Text } from '../kit';
-import { AyahSheet } from '../mushaf/AyahSheet';
+import type { End } from './EndSheet';
 
 const MOVES: EndMove[] = ['ayahBack', 'ayahOn', 'pageEnd', 'surahEnd'];
 
@@ -26,21 +25,18 @@ function Key({ label, ...press }: { label: string; onPress: () => void; disabled
 
 interface Props {
   task: Task;
-  extent: Extent | undefined;
   size: Size;
   onExtent: (extent: Extent | undefined) => void;
+  onPick: (end: End) => void;
 }
 
 /** Picks either end of a range, or moves its last ayah in one tap. */
-export function RangeKeys({ task, extent, size, onExtent }: Props) {
+export function RangeKeys({ task, size, onExtent, onPick }: Props) {
   const styles = useStyles();
   const { t } = useText();
-  const [picking, setPicking] = useState<'first' | 'last'>();
-  const close = () => setPicking(undefined);
   const { from } = size;
   const range = size.portion?.range;
   const isLesson = task.part === 'lesson';
-  const { direction, juzOrder } = task.turn.start;
 
   return (
     <Box style={styles.keys}>
@@ -61,33 +57,12 @@ export function RangeKeys({ task, extent, size, onExtent }: Props) {
         </Box>
       )}
       <Box style={styles.row}>
-        <Key label={t('recitation.firstAyah')} onPress={() => setPicking('first')} />
-        {from && <Key label={t('recitation.lastAyah')} onPress={() => setPicking('last')} />}
+        <Key label={t('recitation.firstAyah')} onPress={() => onPick('first')} />
+        {from && <Key label={t('recitation.lastAyah')} onPress={() => onPick('last')} />}
         {from && !isLesson && (
           <Key label={t('recitation.dropRange')} onPress={() => onExtent(withoutAyahs(task, size))} />
         )}
       </Box>
-      {picking === 'first' && (
-        <AyahSheet
-          nearby
-          falling={direction === 'backward'}
-          title={t('recitation.firstAyah')}
-          value={from}
-          onPick={(first) => onExtent(withStart(task, extent, first))}
-          onClose={close}
-        />
-      )}
-      {picking === 'last' && from && (
-        <AyahSheet
-          nearby
-          falling={direction === 'backward'}
-          title={t('recitation.lastAyah')}
-          value={range?.to ?? from}
-          after={isLesson ? { from, direction, juzOrder, last: furthestEnd(task, from) } : undefined}
-          onPick={(last) => onExtent(withEnd(task, from, last))}
-          onClose={close}
-        />
-      )}
     </Box>
   );
 }

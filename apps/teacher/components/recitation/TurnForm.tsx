@@ -14,6 +14,7 @@ import { sizeOf } from '@/services/turn/extents';
 import { entryFor, figuresOf } from '@/services/turn/figures';
 import { isPrimer, taskOf } from '@/services/turn/task';
 import { Box, Button, Card, Column, Inline, Notice, Page, RoundButton, Standby, Text } from '../kit';
+import { EndSheet, type End } from './EndSheet';
 import { OnThePage } from './OnThePage';
 import { PartTab } from './PartTab';
 import { PortionFields } from './PortionFields';
@@ -45,6 +46,8 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
   const { id: studentId, name, gender: about } = student;
   const subject = `${studentId} ${part}`;
 
+  // Held here, as the keys change place when a keyboard shortens the screen.
+  const [picking, setPicking] = useState<End>();
   const [stop, setStop] = useState<Place & { reason: string }>();
   const stopped = stop?.studentId === studentId && stop.part === part ? stop.reason : undefined;
   const onFailure = (error: unknown) => setStop({ studentId, part, reason: failure(error) });
@@ -98,7 +101,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
     />
   );
 
-  const keys = isLive && !isPrimer(task) && <RangeKeys {...{ task, extent, size }} onExtent={resize} />;
+  const keys = isLive && !isPrimer(task) && <RangeKeys {...{ task, size }} onExtent={resize} onPick={setPicking} />;
   const footer = (
     <>
       {stopped && <Notice tone="bad" text={stopped} />}
@@ -195,6 +198,9 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
     <Box style={styles.fills}>
       <Standby shown={!page}>{counters}</Standby>
       {page}
+      {picking && (
+        <EndSheet end={picking} {...{ task, extent, size }} onExtent={resize} onClose={() => setPicking(undefined)} />
+      )}
     </Box>
   );
 }
