@@ -6,6 +6,7 @@ import type { Transaction } from '../store/database';
 import { insertStudents } from '../store/replica';
 import { nameStudent, saveOfRecord, slotOf, type NamedStudent, type Unsent } from '../store/unsent';
 import { upgradeDirectory } from './directory';
+import { upgradeDraft, type FirstDraft } from './drafts';
 
 interface FirstUnsent extends Pick<Unsent, 'delivery' | 'madeAt' | 'replaces' | 'resent'> {
   kind: 'mark' | 'recitation';
@@ -51,11 +52,13 @@ export async function rewriteFirstFormat(tx: Transaction): Promise<void> {
     await tx.run(`replace into key_values values (?, 'directory', ?)`, owner, JSON.stringify(directory));
     await rewriteStudents(tx, owner, directory);
   }
-  await tx.run(
-    `update key_values set value = json_object('note', value -> 'note', 'praise', value -> 'praise',
-      'lesson', json_object('mistakes', value -> 'mistakes', 'hesitations', value -> 'hesitations'))
-    where key like 'draft %'`,
+  const drafts = await tx.all<{ owner: string; key: string; value: string }>(
+    `select owner, key, value from key_values where key like 'draft %'`,
   );
+  for (const { owner, key, value } of drafts) {
+    const draft = upgradeDraft(JSON.parse(value) as FirstDraft);
+    await tx.run('replace into key_values values (?, ?, ?)', owner, key, JSON.stringify(draft));
+  }
   // Figures that were kept for a lost signal, in a shape that screens no longer read.
   await tx.run(`delete from key_values where key like 'statistics %'`);
 

@@ -53,6 +53,9 @@ describe('with the first release’s server', () => {
     const draft = `draft ${student.id} ${daysAgo(4)}`;
     await phone.account.store.values.set(draft, {
       amount: '1',
+      pages: 1,
+      range: null,
+      reviews: [{ kind: 'older', amount: '5', range: null, mistakes: 3, hesitations: 0 }],
       mistakes: 2,
       hesitations: 1,
       note: 'Half',
@@ -75,8 +78,9 @@ describe('with the first release’s server', () => {
     });
     expect((await phone.day(student, daysAgo(3))).reviews).toMatchObject([REVIEW]);
     expect(await phone.day(student)).toMatchObject({ recitation: { note: 'أحسنت' }, reviews: [REVIEW] });
-    const lesson = { mistakes: 2, hesitations: 1 };
-    expect(phone.account.store.values.get(draft)).toEqual({ note: 'Half', praise: true, lesson });
+    const lesson = { mistakes: 2, hesitations: 1, extent: { portion: { range: null, pages: 1 } }, outcome: 'passed' };
+    const older = { mistakes: 3, hesitations: 0, extent: { amount: '5', from: null } };
+    expect(phone.account.store.values.get(draft)).toEqual({ note: 'Half', praise: true, lesson, older });
   });
 
   it('the app sends what it can keep whole, erases nothing, and sends the rest once it is updated', async () => {
