@@ -110,7 +110,8 @@ test.describe('in Arabic', () => {
 
     for (const [index, number] of numbers.entries()) {
       await page.goto(`/app/student/${seeded.students[index].id}`);
-      const shown = await text(page, number.slice(-4)).evaluate(({ firstChild: node }) => {
+      // With the mark that closes the number: the calendar's days also read 4567.
+      const shown = await text(page, `${number.slice(-4)}\u2069`).evaluate(({ firstChild: node }) => {
         const placed = [...node.data.matchAll(/[+\p{Nd}]/gu)].map(({ 0: sign, index }) => {
           const range = new Range();
           range.setStart(node, index);
