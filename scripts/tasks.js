@@ -13,14 +13,15 @@ const vitest = (project) => (exec, workers) =>
 // The longest come first, so that the rest fill in beside them.
 const tests = {
   browser: (exec) => build(exec).then(() => exec(['playwright', 'test', '--config=e2e'])),
-  screens: (exec, workers) => exec(['npm', 'test', '--', `--maxWorkers=${workers}`], { cwd: app }),
+  // With one worker it would end long after the rest.
+  embedded: (exec, workers) => vitest('embedded')(exec, Math.max(2, workers)),
   async native(exec, workers) {
     await exec(['node', '--test', 'scripts/native.test.js']);
     await exec(['npm', 'run', 'export:native', '--', `--max-workers=${workers}`], { cwd: app });
   },
-  embedded: vitest('embedded'),
   sync: vitest('sync'),
   postgres: vitest('postgres'),
+  screens: (exec, workers) => exec(['npm', 'test', '--', `--maxWorkers=${workers}`], { cwd: app }),
   rules: vitest('rules'),
 };
 
