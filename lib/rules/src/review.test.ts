@@ -108,6 +108,16 @@ test('a round goes on from where, and the way that, the last passed review went'
   expect(next(pupil, 'older')).toBe('86:1-78:40');
 });
 
+test('a round that meets the recent part inside a long surah steps over it, and does not trail it', () => {
+  const pupil = new Pupil({ start: ayah('3:62'), direction: 'backward', ...plan(2, 5) }, ownLevels(604));
+  const portions = [0, 1, 2, 3].map((day) => {
+    const { older } = pupil.standing.nextReviews;
+    pupil.recite(dayAt(day)).review(dayAt(day), 'older', { ...older, editedAt: at(dayAt(day), '11:00') });
+    return short(older);
+  });
+  expect(portions.map((portion) => portion.split('-')[0])).toEqual(['3:1', '3:38', '4:1', '4:24']);
+});
+
 test("a hafiz's rail and days left are those of the round, a juz a day", () => {
   const pupil = hafiz(20);
   expect(pupil.standing).toMatchObject({

@@ -29,7 +29,7 @@ import type { Tally } from './tally';
 
 /** Where older review has got to. */
 export interface Round {
-  /** The last ayah passed, or null where a round is about to begin. */
+  /** The last ayah passed or stepped over, or null where a round is about to begin. */
   last: Ayah | null;
   direction: Direction;
   done: number;
@@ -133,14 +133,18 @@ export function nextReviews(tally: Tally, plan: ReviewPlan): ReviewPortions {
   return { recent, older: restOfRound(tally.round, roundAyahs(tally, recent), plan.olderPages).next().value ?? null };
 }
 
-/** The round after `range` was passed. It closes there and then, or new lessons would keep it open for ever. */
+/**
+ * The round after `range` was passed. It steps over a gap, or closes, there and then: otherwise it would trail the
+ * recent part, taking only the ayahs that drop out of it each day.
+ */
 export function roundAfter(round: Round, range: Passage, learnt: Learnt, recentPages: number): Round {
   const ayahs = roundAyahs(learnt, recentPortion(learnt, recentPages));
   const { from, to } = range;
   const direction = from.surah === to.surah ? round.direction : from.surah < to.surah ? 'forward' : 'backward';
   const hadRunOut = round.last !== null && placeInRound(round, ayahs) === null;
   const moved = { last: to, direction, done: round.done + Number(hadRunOut) };
-  if (placeInRound(moved, ayahs) !== null) return moved;
+  const next = placeInRound(moved, ayahs);
+  if (next !== null) return { ...moved, last: roundOrder(direction).order.ayahAt(next - 1) };
   return { last: null, direction, done: moved.done + Number(ayahs.length > 0) };
 }
 
