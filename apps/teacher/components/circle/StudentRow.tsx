@@ -34,7 +34,11 @@ function useProgressLine({ level, standing, course, gender: about }: StudentFile
   const left = t('units.daysLeft', { count: daysLeft });
   if (showsRound) return format.line(t('circle.round', { round: roundsDone + 1 }), percent(progressPct), left);
   const resting = completed ? t('circle.completed', { about }) : course.reviewOnly && t('circle.reviewOnly');
-  return format.line(level.name, percent(progressPct), resting || left);
+  return format.line(
+    standing.hafiz ? t('student.hafiz', { about }) : level.name,
+    percent(progressPct),
+    resting || left,
+  );
 }
 
 interface Props {

@@ -37,7 +37,7 @@ const layout = StyleSheet.create({
   ltr: { textAlign: 'start', writingDirection: 'ltr' },
   rtl: { textAlign: 'start', writingDirection: 'rtl' },
   centred: { textAlign: 'center' },
-  fills: { flex: 1 },
+  fills: { flex: 1, minWidth: 0 },
   shrinks: { flexShrink: 1 },
 });
 

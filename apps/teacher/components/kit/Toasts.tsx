@@ -42,12 +42,7 @@ export function Toasts() {
     <View role="status" style={[styles.place, { top: top + 4 }]}>
       {current && (
         <Inline gap={10} style={styles.toast}>
-          <Inline fills style={styles.passive}>
-            <Icon name={current.failed ? 'alert-circle' : 'check'} colour="page" />
-            <Text variant="detail" colour="page" fills>
-              {current.text}
-            </Text>
-          </Inline>
+          {/* First, as the far end lies over the header's own buttons. */}
           {current.action && (
             <Press role="button" label={current.action.label} onPress={act}>
               <Text variant="control" colour="page">
@@ -55,6 +50,12 @@ export function Toasts() {
               </Text>
             </Press>
           )}
+          <Inline fills style={styles.passive}>
+            <Icon name={current.failed ? 'alert-circle' : 'check'} colour="page" />
+            <Text variant="detail" colour="page" fills>
+              {current.text}
+            </Text>
+          </Inline>
         </Inline>
       )}
     </View>

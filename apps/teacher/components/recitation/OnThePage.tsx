@@ -37,7 +37,7 @@ export function OnThePage(props: Props) {
 
   function mark(marks: WordMark[]) {
     if (marks.length <= LIMITS.wordMarks) onEnter({ marks });
-    else toast(t('recitation.tooManyMarks', { limit: LIMITS.wordMarks }), { failed: true });
+    else toast(t('page.full', { most: LIMITS.wordMarks }), { failed: true });
   }
 
   async function offerMore() {

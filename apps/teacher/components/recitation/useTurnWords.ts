@@ -57,11 +57,7 @@ export function useTurnWords() {
       const heard = format.list(parts.map(words.partName));
       const portions = endsTurn ? await homeworkOf(id) : [];
       const homework = portions.length > 0 ? t('recitation.homework', { portion: portions.join('\n') }) : '';
-      // With a line for each part, the name gives way, or the toast would cover the next student's.
-      const lead =
-        portions.length > 1
-          ? t('recitation.saved')
-          : t(endsTurn || !heard ? 'recitation.savedFor' : 'recitation.partSaved', { part: heard, name });
+      const lead = t(endsTurn || !heard ? 'recitation.savedFor' : 'recitation.partSaved', { part: heard, name });
       return [`${lead} ${homework}`.trim(), await praiseLine(praise)].filter(Boolean).join('\n');
     },
   };
