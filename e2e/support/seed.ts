@@ -16,7 +16,7 @@ export function apiClient({ url }: Server, accessToken?: string) {
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
+    return (text ? JSON.parse(text) : undefined) as Body;
   };
 }
 
