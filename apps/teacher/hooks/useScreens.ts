@@ -25,7 +25,8 @@ export function useDrawnAhead(href: Href | undefined): () => void {
   useFocusEffect(
     useCallback(() => {
       if (!href || process.env.EXPO_OS !== 'web') return;
-      const timer = setTimeout(() => router.prefetch(href), AFTER_PAINT_MS);
+      // A tap can overtake a transition, and the router then gives the tap's screen a new key, which empties its form.
+      const timer = setTimeout(() => router.prefetch(href, { inTransition: false }), AFTER_PAINT_MS);
       return () => clearTimeout(timer);
     }, [href]),
   );

@@ -1,4 +1,4 @@
-import { use, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { use, useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWatched } from '@/hooks/data/useWatched';
 import { DrawnAheadContext, PreviewContext, type Preview } from '@/hooks/useScreens';
 import { watched } from '@/services/watched';
@@ -59,6 +59,12 @@ function usePreviewed(state: Props['state']) {
   return [current && current.over === open ? current.key : undefined, preview] as const;
 }
 
+/** A screen that nobody waits for is drawn in the background, where a tap can interrupt it. */
+function Unhurried({ when, children }: { when: boolean; children: ReactNode }) {
+  const isDue = useDeferredValue(true, false);
+  return isDue || !when ? children : null;
+}
+
 /**
  * A navigator's screens in a browser. The router's own view wraps each in a header, an animation and measurements that
  * we do not use, and takes a covered one out of the layout, whose list then starts over on the way back.
@@ -77,7 +83,9 @@ export function Layers({ state, descriptors, isStack = false }: Props) {
           const look = key === shown ? '' : isAhead ? 'unseen' : 'covered';
           return (
             <div key={key} aria-hidden={place !== index} className={`layer ${look}`}>
-              <DrawnAheadContext value={isAhead}>{screens[place]}</DrawnAheadContext>
+              <DrawnAheadContext value={isAhead}>
+                <Unhurried when={look === 'unseen'}>{screens[place]}</Unhurried>
+              </DrawnAheadContext>
             </div>
           );
         })}
