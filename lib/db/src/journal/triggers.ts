@@ -37,9 +37,11 @@ export const dropTriggers = (tx: Session) => tx.query('drop function if exists j
 /** Another release's triggers would stand in the way of migrations. Tells whether this release's are there. */
 export async function dropOutdatedTriggers(tx: Session): Promise<boolean> {
   await tx.query('select pg_advisory_xact_lock($1)', [INSTALL_LOCK]);
-  const current = await tx.query("select where obj_description(to_regproc('journal_mark'), 'pg_proc') = $1", [
-    edition(),
-  ]);
+  // From the catalog itself: a lookup by name may not yet see what another process made while this one waited.
+  const current = await tx.query(
+    "select from pg_proc where proname = 'journal_mark' and pg_function_is_visible(oid) and obj_description(oid, 'pg_proc') = $1",
+    [edition()],
+  );
   if (current.length === 0) await dropTriggers(tx);
   return current.length > 0;
 }
