@@ -16,6 +16,7 @@ import {
   signIn,
   tap,
   test,
+  text,
 } from './support';
 
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
@@ -204,6 +205,15 @@ test('an edit shows what it does to level, position and lesson, and sends only w
   await sees(page, 'links that this family has will stop working');
   await tap(page, 'Replace it');
   await stored(api, student).toMatchObject({ parentContact: '0555', juzOrder: [30, 1], levelName: 'Juz 1' });
+
+  await test.step('History has the later of one day’s entries first', async () => {
+    await tap(page, 'Hear recitation');
+    await tap(page, 'Save');
+    await sees(page, /^History$/);
+    await sees(page, /lines · Grade 10/);
+    const top = async (words) => (await text(page, words).boundingBox()).y;
+    expect(await top(/lines · Grade 10/)).toBeLessThan(await top('Next portion set to'));
+  });
 });
 
 test('slips in a position are refused or questioned, and leave is shortened and cancelled', async ({
@@ -346,6 +356,10 @@ test('a review plan is suggested, a weak page is given as review, and a hafiz ha
   await sees(page, 'Round 1');
   await sees(page, '60 days left');
   await sees(page, 'Memorised: 30 juz');
+  await tap(page, /^Review plan/);
+  await tap(page, 'No review');
+  await sees(page, /^Completed$/);
+  await expect(text(page, /^\d+ of \d+ pages$/)).toBeHidden();
 });
 
 test('a refused enrolment and a refused edit reopen as they were typed', async ({ page, server }) => {

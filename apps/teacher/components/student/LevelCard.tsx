@@ -86,7 +86,7 @@ export function LevelCard({ student, outlook, mayPromote }: Props & { mayPromote
         <Rail value={standing.progressPct} height={6} />
         <Inline>
           <Text variant="detail" colour="leadQuiet" fills>
-            {showsRound ? rounds : place.position(student)}
+            {showsRound ? rounds : !standing.hafiz && place.position(student)}
           </Text>
           <Text variant="control">{percent(standing.progressPct)}</Text>
         </Inline>

@@ -2,6 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import {
   anyHearingOn,
   BEFORE_ALL_DAYS,
+  savedTime,
+  stampTime,
   upgradeDay,
   type Adjustment,
   type Day,
@@ -19,6 +21,15 @@ export type HistoryLine = { key: string; date: Day } & ({ adjustment: Adjustment
 
 /** An older server sends its days in the first format. */
 const asStored = (day: StudentDay | FirstDay) => ('reviews' in day ? withoutListedReviews(day) : upgradeDay(day));
+
+function timeOf(line: HistoryLine): number {
+  if ('adjustment' in line) return savedTime(line.adjustment);
+  const heard = anyHearingOn(line.day);
+  return heard ? stampTime(heard.enteredAt) : 0;
+}
+
+const newestFirst = (a: HistoryLine, b: HistoryLine) =>
+  Number(a.date < b.date) - Number(a.date > b.date) || timeOf(b) - timeOf(a);
 
 /** A student's adjustments and days with a lesson or review, newest first. What is older than the phone holds is fetched on demand. */
 export function useHistory({ id, history }: StudentFile) {
@@ -42,7 +53,7 @@ export function useHistory({ id, history }: StudentFile) {
     .map((adjustment): HistoryLine => ({ key: adjustment.id, date: adjustment.date, adjustment }));
 
   return {
-    lines: [...adjustments.reverse(), ...recitations].sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date)),
+    lines: [...adjustments.reverse(), ...recitations].sort(newestFirst),
     hasOlder,
     loadOlder: () => void older.fetchNextPage(),
     loading: older.isFetching,
