@@ -127,4 +127,6 @@ test('a set is told in juz, surahs and pages', () => {
     { juz: 30, pages: 0 },
   ]);
   expect(pagesOfSet(set)).toBe(26);
+  const pagesIn = (range) => juzAndPages(ayahsOfAll([passage(range)])).pages;
+  expect(['67:1-67:25', '114:1-114:6'].map(pagesIn)).toEqual([1.5, 0.3]);
 });

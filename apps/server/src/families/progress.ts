@@ -103,12 +103,11 @@ function stageOf({ showsRound, completed, canPromote }: Standing, { reviewOnly }
 
 export function shownStanding(tally: Tally, standing: Standing, course: Course, locale: Locale) {
   const { progressPct, daysLeft, memorisedPages, nextPortion, nextReviews } = standing;
-  const { juz, pages } = juzAndPages(tally.memorised);
   return {
     ...{ progressPct, daysLeft, memorisedPages, nextPortion, nextReviews },
     levelName: course.level.name,
     stage: stageOf(standing, course),
-    memorised: { juz, pages: spokenAmount('pages', pages) },
+    memorised: juzAndPages(tally.memorised),
     homework: homeworkOf(tally, standing, course, locale),
   };
 }

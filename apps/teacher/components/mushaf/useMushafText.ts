@@ -51,12 +51,11 @@ export function useMushafText() {
       return all(names.length > MOST_PARTS ? [...names.slice(0, MOST_PARTS - 1), more] : names);
     },
 
-    /** "4 juz and 6 pages", rounded down to half a page. */
+    /** "4 juz and 6 pages" */
     total(set: AyahSet) {
       const { juz, pages } = juzAndPages(set);
-      const rest = Math.floor(pages * 2) / 2;
-      if (juz === 0) return format.amount('pages', rest || pages);
-      return all([t('mushaf.juzCount', { count: juz }), ...(rest > 0 ? [format.amount('pages', rest)] : [])]);
+      if (juz === 0) return format.amount('pages', pages);
+      return all([t('mushaf.juzCount', { count: juz }), ...(pages > 0 ? [format.amount('pages', pages)] : [])]);
     },
 
     path(path: Path) {

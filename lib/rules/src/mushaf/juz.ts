@@ -1,4 +1,4 @@
-import { toPages, UNITS_PER_PAGE } from '../amounts';
+import { spokenAmount, toPages, UNITS_PER_PAGE } from '../amounts';
 import { holdsAll, unitsOfSet, without, type AyahSet } from './ayah-sets';
 import {
   AYAH_COUNT,
@@ -38,14 +38,17 @@ export function juzLevels(direction: Direction): { juz: number; sizePages: numbe
 
 const wholeJuzIn = (set: AyahSet) => JUZ_NUMBERS.filter((juz) => holdsAll(set, [juzSpan(juz)]));
 
-/** A total as a teacher says it, "4 juz and 6 pages". Whole juz count as such, whatever their pages. */
+/** A total as a teacher says it, "4 juz and 6 pages", rounded down to half a page. Whole juz count as such. */
 export function juzAndPages(set: AyahSet): { juz: number; pages: number } {
   const whole = wholeJuzIn(set);
   const rest = unitsOfSet(without(set, whole.map(juzSpan)));
   const juzUnits = PAGES_PER_JUZ * UNITS_PER_PAGE;
   // Only the whole Quran is 30.
   const more = Math.min(Math.floor(rest / juzUnits), Math.max(0, JUZ_NUMBERS.length - 1 - whole.length));
-  return { juz: whole.length + more, pages: toPages(rest - more * juzUnits) };
+  const [juz, pages] = [whole.length + more, toPages(rest - more * juzUnits)];
+  const halves = Math.floor(pages * 2) / 2;
+  // A beginner's few lines are not nothing.
+  return { juz, pages: juz === 0 && halves === 0 ? spokenAmount('pages', pages) : halves };
 }
 
 export type NamedPart = { kind: 'juz' | 'surahs'; first: number; last: number } | { kind: 'ayahs'; passage: Passage };
