@@ -36,7 +36,7 @@ const ar: typeof en = {
   achievedPages: 'صفحات الحفظ',
   reviewedPages: 'صفحات المراجعة',
   averageGrade: 'متوسط الدرجة',
-  studentsBehind: 'حالات التأخر عن الخطة',
+  studentsBehind: 'حالات التعثر',
   lessonsNotRecorded: 'دروس لم تُرصد',
 };
 

@@ -15,7 +15,7 @@ export function monthNames(
   calendar: Calendar,
   offset: number,
 ): MonthNames {
-  const spanBy = (dateOf: (day: Day) => string) => t('roster.span', { from: dateOf(from), to: dateOf(to) });
+  const spanBy = (dateOf: (day: Day) => string) => t('calendar.span', { from: dateOf(from), to: dateOf(to) });
   if (calendar === 'gregorian') {
     const month = `${format.month(Number(from.slice(5, 7)))} ${from.slice(0, 4)}`;
     return { month, span: spanBy((day) => format.hijri(day, offset)), dayOf: format.dayAndMonth };

@@ -67,10 +67,10 @@ function monthFigures(
   return [
     [t('attendance.title'), format.line(...marks) || null],
     [words.partName('lesson'), words.inUnit(totals.achievedPages, course)],
-    [t('family.planned'), planned && words.inUnit(totals.plannedPages, course)],
-    [t('family.averageGrade'), graded(totals.averageGrade)],
+    [t('statistics.reviewPlanned'), planned && words.inUnit(totals.plannedPages, course)],
+    [t('statistics.averageGrade'), graded(totals.averageGrade)],
     [t('recitation.review'), totals.reviewedPages > 0 && words.reviewPages(totals.reviewedPages)],
-    [t('family.reviewGrade'), graded(totals.averageReviewGrade)],
+    [t('statistics.reviewGrade'), graded(totals.averageReviewGrade)],
   ];
 }
 

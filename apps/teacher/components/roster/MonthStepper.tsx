@@ -44,7 +44,7 @@ export function MonthStepper({
             {name}
           </Text>
           <Text variant="detail" colour="quiet" centred>
-            {t('roster.span', { from: format.dayAndMonth(from), to: format.date(to) })}
+            {t('calendar.span', { from: format.dayAndMonth(from), to: format.date(to) })}
           </Text>
         </Column>
         <RoundButton

@@ -21,7 +21,7 @@ export function usePlaceWords(student: PlaceWish) {
     level: level.name,
     start: !level.primer && words.ayah(placed.start),
     learning: format.line(
-      !holdsAll(FATIHAH, known) && t('roster.knows', { parts: mushaf.parts(known) }),
+      !holdsAll(FATIHAH, known) && t('student.hasMemorised', { parts: mushaf.parts(known) }),
       !isUsual && mushaf.path(placed),
     ),
   };

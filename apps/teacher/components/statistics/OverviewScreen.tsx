@@ -80,7 +80,7 @@ function Tables({ overview: { from, to, circles, branches: sums, total } }: { ov
     <>
       <Card kind="lead">
         <Text variant="small" colour="leadQuiet">
-          {t('statistics.period', { from: format.dayAndMonth(from), to: format.date(to) })}
+          {t('calendar.span', { from: format.dayAndMonth(from), to: format.date(to) })}
         </Text>
         <Inline wraps gap={12} style={{ alignItems: 'flex-start' }}>
           {figures.map(({ name, title, of }) => (

@@ -19,7 +19,7 @@ export function PlanChart({ figures: { daily, plannedPages, achievedPages, from,
   };
   const labels = {
     achieved: t('statistics.achieved', { amount: format.amount('pages', achievedPages) }),
-    planned: t('statistics.planned', { amount: format.amount('pages', plannedPages) }),
+    planned: t('recitation.planned', { amount: format.amount('pages', plannedPages) }),
   };
 
   function bar(series: keyof typeof paints, index: number, pages: number, share: number) {

@@ -107,7 +107,7 @@ function Figures({ figures, ...roster }: Props & { figures: Statistics }) {
     <>
       <Card kind="lead">
         <Text variant="small" colour="leadQuiet">
-          {t('statistics.period', { from: format.dayAndMonth(from), to: format.date(to) })}
+          {t('calendar.span', { from: format.dayAndMonth(from), to: format.date(to) })}
         </Text>
         <Inline wraps>
           <Figure label={t('statistics.attendanceRate')} value={shown(attendanceRate, percent)} />

@@ -77,7 +77,7 @@ function StudentEditor({ circle, student }: { circle: Circle; student: StudentFi
   }
 
   async function askToArchive() {
-    const [title, consequence] = [t('student.archiveTitle', { name }), t('student.archiveText', { about })];
+    const [title, consequence] = [t('admin.deleteNamed', { name }), t('student.archiveText', { about })];
     if (!(await confirm(title, consequence, t('student.archiveAction'), 'danger'))) return;
     // The save takes this screen's student away, so it leaves first.
     leaving.leave(() => router.dismissTo(`/circle/${circle.id}`));

@@ -41,7 +41,7 @@ export function ProgressChart({ student, today }: { student: StudentFile; today:
       <Card>
         <Inline wraps gap={12}>
           {key('achieved', t('student.chartAchieved', { amount: words.inUnit(achieved, student.course) }))}
-          {key('planned', t('student.chartPlanned', { amount: words.inUnit(planned, student.course) }))}
+          {key('planned', t('recitation.planned', { amount: words.inUnit(planned, student.course) }))}
         </Inline>
         <Box aria-hidden style={{ aspectRatio: WIDTH / HEIGHT }}>
           <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

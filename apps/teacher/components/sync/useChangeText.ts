@@ -46,7 +46,7 @@ export function useChangeText(): (change: Change, student: NamedStudent | null) 
       told('sync.parentIs', orNone(fields.parentName)),
       told('sync.contactIs', orNone(fields.parentContact)),
       told('sync.planIs', planType && !!dailyAmount && format.amount(planType, dailyAmount)),
-      reviewOnly !== undefined && t(reviewOnly ? 'sync.reviewOnlyOn' : 'sync.reviewOnlyOff'),
+      reviewOnly !== undefined && t(reviewOnly ? 'circle.reviewOnly' : 'sync.reviewOnlyOff'),
       reviewPlan &&
         t('sync.reviewPlanIs', {
           recent: words.reviewPages(reviewPlan.recentPages),
@@ -97,7 +97,7 @@ export function useChangeText(): (change: Change, student: NamedStudent | null) 
           ? [t('sync.lessonHeld')]
           : [t('sync.lessonCancelled'), isolate(change.reason ?? '', locale)];
       case 'review_week':
-        return [t(change.on ? 'sync.reviewOnlyOn' : 'sync.reviewOnlyOff')];
+        return [t(change.on ? 'circle.reviewOnly' : 'sync.reviewOnlyOff')];
     }
   }
 

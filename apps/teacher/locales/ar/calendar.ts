@@ -10,5 +10,6 @@ export const calendar = {
   nextDay: 'اليوم التالي',
   from: 'من يوم',
   to: 'إلى يوم',
+  span: 'من {from} إلى {to}',
   everyDay: 'كل يوم',
 };

@@ -11,5 +11,6 @@ export const calendar = {
   nextDay: 'Next day',
   from: 'First day',
   to: 'Last day',
+  span: '{from} – {to}',
   everyDay: 'Every day',
 };

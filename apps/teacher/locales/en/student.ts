@@ -10,7 +10,6 @@ export const student = {
   dailyAmount: 'Daily amount',
   reviewOnlyLine: 'No new pages are planned',
   archive: 'Delete student',
-  archiveTitle: 'Delete {name}?',
   archiveText:
     'They leave the circle and its statistics. Their history is kept in the archive, from where they can be restored.',
   archiveAction: 'Delete and archive',
@@ -36,7 +35,6 @@ export const student = {
   finishDay: 'Finish date',
   chart: 'Progress against plan',
   chartAchieved: 'Recited: {amount}',
-  chartPlanned: 'Planned: {amount}',
   history: 'History',
   noHistory: 'Nothing yet. Recitations appear here once they are heard.',
   older: 'Show older',

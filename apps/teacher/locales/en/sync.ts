@@ -51,7 +51,6 @@ export const sync = {
   levelIs: 'Level: {value}',
   planIs: 'Daily plan: {value}',
   reviewPlanIs: 'Recent review: {recent}, older review: {older}',
-  reviewOnlyOn: 'Review only',
   reviewOnlyOff: 'New lessons resume',
   archived: 'Moved to the archive',
   restored: 'Restored from the archive',

@@ -9,7 +9,7 @@ const IMPERATIVES = words(`
 
 // These take any vowel marks, an article and an ending: طالب covers للطالبات.
 const PEOPLE = words(`
-  طالب طلاب معلم مشرف حاضر متأخر غائب مستأذن جاهز مستبعد منضم بديل أنت ابن بنت
+  طالب طلاب معلم مدير مشرف متعثر حاضر متأخر غائب مستأذن جاهز مستبعد منضم بديل أنت ابن بنت
 `);
 
 // What is said of a student, spelt exactly.

@@ -10,11 +10,11 @@ export const facilityProblems = {
   ),
   last_admin: refusal(
     '{name} is the only admin. Make another teacher an admin first.',
-    '{name} <هو المشرف الوحيد|هي المشرفة الوحيدة>. [أسند|أسندي] الإشراف إلى <غيره|غيرها> أولًا.',
+    '{name} <هو المدير الوحيد|هي المديرة الوحيدة>. [أسند|أسندي] الإدارة إلى <غيره|غيرها> أولًا.',
   ),
   only_teacher: refusal(
     'You are the only teacher, so nobody could open the students’ records again. First invite another teacher and make them an admin, or archive and erase the students.',
-    '[أنت المعلم الوحيد|أنتِ المعلمة الوحيدة]، ولن يصل أحد إلى سجلات الحلقات [بعدك|بعدكِ]. [ادعُ معلمًا آخر وأسند إليه|ادعي معلمة أخرى وأسندي إليها] الإشراف، أو [أرشف|أرشفي] كل من في الحلقات ثم [امحُ|امحي] السجلات نهائيًا.',
+    '[أنت المعلم الوحيد|أنتِ المعلمة الوحيدة]، ولن يصل أحد إلى سجلات الحلقات [بعدك|بعدكِ]. [ادعُ معلمًا آخر وأسند إليه|ادعي معلمة أخرى وأسندي إليها] الإدارة، أو [أرشف|أرشفي] كل من في الحلقات ثم [امحُ|امحي] السجلات نهائيًا.',
   ),
 
   women_only: refusal('A women’s centre is for female teachers only.', 'الدار النسائية للمعلمات فقط.'),
@@ -55,17 +55,17 @@ export const facilityProblems = {
   female_admin_needed: coded(
     'women_only',
     '“{branch}” is women-only and has students, so only a female admin can do this.',
-    '«{branch}» فرع نسائي فيه طالبات، فهذا الإجراء لمشرفة فقط.',
+    '«{branch}» فرع نسائي فيه طالبات، فهذا الإجراء لمديرة فقط.',
   ),
   womens_meeting_link: coded(
     'women_only',
     'In a women-only branch, the circle’s teacher or a female admin sets the meeting link.',
-    'رابط اللقاء في الفرع النسائي تضعه معلمة الحلقة أو إحدى المشرفات.',
+    'رابط اللقاء في الفرع النسائي تضعه معلمة الحلقة أو إحدى المديرات.',
   ),
   admin_gender_change: coded(
     'women_only',
     'This would open the students of “{branch}” to you. Ask another admin to take your admin role first.',
-    'هذا التغيير يفتح لك بيانات طالبات «{branch}». اطلب من مشرف آخر سحب الإشراف منك أولًا.',
+    'هذا التغيير يفتح لك بيانات طالبات «{branch}». اطلب من مدير آخر إعفاءك من الإدارة أولًا.',
   ),
   no_meeting_day: refusal(
     '“{circle}” would meet on none of the facility’s study days.',
@@ -81,7 +81,7 @@ export const facilityProblems = {
   branch_keeps_archive: coded(
     'women_only',
     '“{branch}” keeps its former students’ records from male admins. A female admin must lift its women-only mark first.',
-    'يحجب فرع «{branch}» سجلات طالباته السابقات عن المشرفين. يلزم أن ترفع مشرفةٌ صفة «نسائي» عنه أولًا.',
+    'يحجب فرع «{branch}» سجلات طالباته السابقات عن المديرين. يلزم أن ترفع مديرةٌ صفة «نسائي» عنه أولًا.',
   ),
   circle_in_use: refusal('Move or archive its students first.', '[انقل|انقلي] أو [أرشف|أرشفي] كل من في الحلقة أولًا.'),
   level_in_use: refusal('Move students first', '[انقل|انقلي] من في هذا المستوى أولًا'),

@@ -42,10 +42,7 @@ export const fieldProblems = {
     'Enter an amount other than 0, up to 604 pages.',
     '[اكتب|اكتبي] مقدارًا غير الصفر، حتى 604 صفحات.',
   ),
-  review_twice: invalid(
-    'A day holds one recent and one older review.',
-    'لليوم الواحد مراجعة قريبة واحدة وبعيدة واحدة.',
-  ),
+  review_twice: invalid('A day holds one recent and one older review.', 'لليوم الواحد مراجعة صغرى واحدة وكبرى واحدة.'),
   unprepared_pages: invalid('“Not prepared” goes with 0 pages.', 'لا يُسجَّل مقدار مع عدم الحفظ.'),
   too_many_holidays: invalid('A facility keeps at most 200 holidays.', 'لا تزيد إجازات الجهة على 200 إجازة.'),
 };

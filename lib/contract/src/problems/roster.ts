@@ -73,7 +73,7 @@ const rowProblems = {
   row_juz: invalid('“{value}” is not a juz from 1 to 30.', '«{value}» ليس جزءًا من 1 إلى 30.'),
   row_order: invalid(
     '“{value}” is not an order of learning, such as “from An-Nas” or “30, 29, 1”.',
-    '«{value}» ليس مسارًا للحفظ، مثل «من الناس إلى البقرة» أو «30، 29، 1».',
+    '«{value}» ليس ترتيبًا للحفظ، مثل «من الناس إلى البقرة» أو «30، 29، 1».',
   ),
   row_memorised: invalid(
     '“{value}” does not name what is memorised, as “Juz 30, Ya-Sin” does.',
