@@ -358,6 +358,7 @@ test('a review plan is suggested, a weak page is given as review, and a hafiz ha
   await sees(page, 'Memorised: 30 juz');
   await tap(page, /^Review plan/);
   await tap(page, 'No review');
+  await tap(page, 'Save');
   await sees(page, /^Completed$/);
   await expect(text(page, /^\d+ of \d+ pages$/)).toBeHidden();
 });
