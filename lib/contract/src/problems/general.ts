@@ -6,8 +6,8 @@ export const generalProblems = {
   cover_only: {
     status: 403,
     code: 'forbidden',
-    en: 'A cover teacher takes attendance and recitation only.',
-    ar: '[للمعلم البديل|للمعلمة البديلة] تسجيل الحضور والتسميع فقط.',
+    en: 'A cover teacher or an assistant cannot do this.',
+    ar: 'هذا الإجراء خارج صلاحيات النيابة والمساعدة.',
   },
   not_found: { status: 404, en: 'Not found.', ar: 'غير موجود.' },
   no_facility: {
