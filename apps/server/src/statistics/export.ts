@@ -1,5 +1,5 @@
 import { phrase, type Overview, type OverviewFigures, type Routes } from '@tasmee/contract';
-import { genderOfAll, showsQuality, showsQuantity, type Gender, type Locale } from '@tasmee/rules';
+import { genderOfAll, LANGUAGES, showsQuality, showsQuantity, type Gender, type Locale } from '@tasmee/rules';
 import { readBranches } from '../facility/lists';
 import type { Call } from '../http/handlers';
 import type { Table } from '../register/file';
@@ -91,7 +91,7 @@ export async function overviewTable(
   return {
     name: say('circles'),
     title: `${facility.name} · ${say('period')}`,
-    rightToLeft: reader.locale === 'ar',
+    rightToLeft: LANGUAGES[reader.locale].direction === 'rtl',
     groups: [{ heading: '', columns }],
     rows: [...rows, row([say('total'), null, null], total, true)],
   };

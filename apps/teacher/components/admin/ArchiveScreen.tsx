@@ -8,7 +8,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
 import { Unreachable } from '@/services/failures';
 import { percent } from '@/services/i18n/format';
-import { Button, FailureNotice, List, Notice, Page, Row, Vacancy, Waiting } from '../kit';
+import { Button, FailureNotice, List, Notice, ScreenFrame, Row, NothingToShow, Waiting } from '../kit';
 import { RestoreSheet, type Archived } from '../student/RestoreSheet';
 
 /** Those whom the phone holds come first, and need no signal. */
@@ -39,12 +39,12 @@ export function ArchiveScreen() {
       <FailureNotice error={archive.error} onRetry={retry} />
     );
   return (
-    <Page isList title={t('admin.archive')} subtitle={circleId && labels.circle(circleId)}>
+    <ScreenFrame isList title={t('admin.archive')} subtitle={circleId && labels.circle(circleId)}>
       <List<Archived>
         data={[...held, ...older]}
         keyExtractor={({ id }) => id}
         onEndReached={() => archive.hasNextPage && !archive.isFetching && void archive.fetchNextPage()}
-        ListEmptyComponent={archive.isSuccess ? <Vacancy icon="archive" text={t('admin.emptyArchive')} /> : null}
+        ListEmptyComponent={archive.isSuccess ? <NothingToShow icon="archive" text={t('admin.emptyArchive')} /> : null}
         ListFooterComponent={archive.isFetching ? <Waiting /> : failure}
         renderItem={({ item }) => (
           <Row
@@ -65,6 +65,6 @@ export function ArchiveScreen() {
           onClose={() => setOpen(null)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -7,7 +7,7 @@ import { useForm } from '@/hooks/useForm';
 import { useLabels } from '@/hooks/useLabels';
 import { useNewId } from '@/hooks/useNewId';
 import { useText } from '@/hooks/useText';
-import { Button, Field, FormSheet, Notice, Page, Row, RowGroup, SwitchRow, Vacancy } from '../kit';
+import { Button, Field, FormSheet, Notice, ScreenFrame, Row, RowGroup, SwitchRow, NothingToShow } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
 import { RemoveButton } from './RemoveButton';
 
@@ -70,9 +70,9 @@ function Branches() {
     </>
   );
   return (
-    <Page title={t('admin.branches')} footer={footer}>
+    <ScreenFrame title={t('admin.branches')} footer={footer}>
       {branches.length === 0 ? (
-        <Vacancy icon="map-pin" text={t('admin.noBranches')} />
+        <NothingToShow icon="map-pin" text={t('admin.noBranches')} />
       ) : (
         <RowGroup>
           {branches.map((branch) => (
@@ -92,7 +92,7 @@ function Branches() {
         </RowGroup>
       )}
       {editing && <BranchSheet branch={editing.branch} onClose={() => setEditing(null)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

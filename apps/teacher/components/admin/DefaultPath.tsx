@@ -2,7 +2,7 @@ import { useDirectory } from '@/contexts/SessionContext';
 import { useUpdateFacility } from '@/hooks/data/useFacility';
 import { useCreateJuzLevels } from '@/hooks/data/useLevels';
 import { useText } from '@/hooks/useText';
-import { Button, Column, confirm, RowGroup, SwitchRow, Text, Vacancy } from '../kit';
+import { Button, Column, confirm, RowGroup, SwitchRow, Text, NothingToShow } from '../kit';
 import { PathField } from '../mushaf/PathField';
 import { useAction } from '../shell/useAction';
 
@@ -23,9 +23,9 @@ export function JuzStart() {
   return levels.length > 0 ? (
     buttons
   ) : (
-    <Vacancy icon="layers" text={t('admin.noLevels')}>
+    <NothingToShow icon="layers" text={t('admin.noLevels')}>
       {buttons}
-    </Vacancy>
+    </NothingToShow>
   );
 }
 

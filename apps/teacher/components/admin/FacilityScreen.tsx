@@ -8,7 +8,7 @@ import {
   Field,
   LeaveGuard,
   Notice,
-  Page,
+  ScreenFrame,
   RowGroup,
   Segmented,
   Submit,
@@ -36,7 +36,7 @@ function FacilitySettings() {
   });
   const { error: sameGenderError, ...sameGender } = form.bind('sameGenderTeaching');
   return (
-    <Page title={t('admin.facility')} footer={<Submit form={form} />}>
+    <ScreenFrame title={t('admin.facility')} footer={<Submit form={form} />}>
       <LeaveGuard dirty={form.dirty} leaving={leaving} />
       <Field kind="name" label={t('facility.name')} {...form.bind('name')} />
       <FacilityTypeField gender={teacher.gender} {...form.bind('type')} />
@@ -52,7 +52,7 @@ function FacilitySettings() {
         options={OFFSETS}
         {...form.bind('hijriOffset')}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

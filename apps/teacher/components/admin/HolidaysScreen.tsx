@@ -5,7 +5,18 @@ import { useChangeHolidays } from '@/hooks/data/useFacility';
 import { useToday } from '@/hooks/data/useToday';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
-import { Button, confirm, DateField, Field, FormSheet, Page, RoundButton, Row, RowGroup, Vacancy } from '../kit';
+import {
+  Button,
+  confirm,
+  DateField,
+  Field,
+  FormSheet,
+  ScreenFrame,
+  RoundButton,
+  Row,
+  RowGroup,
+  NothingToShow,
+} from '../kit';
 import { AdminOnly } from '../shell/Subjects';
 import { useAction } from '../shell/useAction';
 
@@ -49,12 +60,12 @@ function Holidays() {
     (await confirm(t('admin.deleteNamed', { name: holiday.name }), undefined, t('common.delete'), 'danger')) &&
     remove.mutate({ remove: [holiday] });
   return (
-    <Page
+    <ScreenFrame
       title={t('admin.holidays')}
       footer={<Button icon="plus" label={t('admin.addHoliday')} onPress={() => setAdding(true)} />}
     >
       {holidays.length === 0 ? (
-        <Vacancy icon="sun" text={t('admin.noHolidays')} />
+        <NothingToShow icon="sun" text={t('admin.noHolidays')} />
       ) : (
         <RowGroup>
           {holidays.map((holiday) => (
@@ -75,7 +86,7 @@ function Holidays() {
         </RowGroup>
       )}
       {adding && <HolidaySheet onClose={() => setAdding(false)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

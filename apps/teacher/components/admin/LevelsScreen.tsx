@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useOrderLevels } from '@/hooks/data/useLevels';
 import { useText } from '@/hooks/useText';
-import { Button, confirm, Page, RowGroup, Section } from '../kit';
+import { Button, confirm, ScreenFrame, RowGroup, Section } from '../kit';
 import { Deferred } from '../shell/Deferred';
 import { AdminOnly } from '../shell/Subjects';
 import { useAction } from '../shell/useAction';
@@ -46,7 +46,7 @@ function LevelSetup() {
     />
   );
   return (
-    <Page title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
+    <ScreenFrame title={t('admin.levelSetup')} subtitle={facility.name} footer={onward}>
       {hasQuran && <DefaultPath />}
       <Section title={t('admin.levels')} action={add}>
         {levels.length > 0 && (
@@ -67,7 +67,7 @@ function LevelSetup() {
       </RowGroup>
       <InviteCard />
       {editing && <LevelSheet level={editing.level} onClose={() => setEditing(null)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

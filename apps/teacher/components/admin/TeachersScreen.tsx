@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDirectory } from '@/contexts/SessionContext';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
-import { List, Page, Row } from '../kit';
+import { List, ScreenFrame, Row } from '../kit';
 import { AdminOnly } from '../shell/Subjects';
 import { InviteCard } from './InviteCard';
 import { TeacherSheet } from './TeacherSheet';
@@ -30,7 +30,7 @@ function Teachers() {
   }
 
   return (
-    <Page isList title={t('admin.teachers', { about: staffGender(directory) })}>
+    <ScreenFrame isList title={t('admin.teachers', { about: staffGender(directory) })}>
       <List
         data={staff}
         keyExtractor={({ id }) => id}
@@ -38,7 +38,7 @@ function Teachers() {
         renderItem={({ item }) => <Row title={item.name} detail={detailOf(item)} onPress={() => setOpenId(item.id)} />}
       />
       {open && <TeacherSheet colleague={open} onClose={() => setOpenId(null)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

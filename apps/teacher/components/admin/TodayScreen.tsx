@@ -9,7 +9,19 @@ import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
 import { DayBar } from '../attendance/DayBar';
 import { ByBranch } from '../home/ByBranch';
-import { Card, Column, FailureNotice, Inline, Page, Press, Rail, RoundButton, Text, Vacancy, Waiting } from '../kit';
+import {
+  Card,
+  Column,
+  FailureNotice,
+  Inline,
+  ScreenFrame,
+  Press,
+  Rail,
+  RoundButton,
+  Text,
+  NothingToShow,
+  Waiting,
+} from '../kit';
 import { HeadsOnly } from './HeadsOnly';
 
 type DayCounts = Pick<CircleDay, 'students' | 'marked' | 'attending' | 'heard'>;
@@ -49,7 +61,7 @@ function FacilityDay() {
       <DayBar value={date} onChange={setDate} />
       <FailureNotice error={error} onRetry={() => void refetch()} />
       {!data && !error && <Waiting />}
-      {data?.length === 0 && <Vacancy icon="book-open" text={t('admin.noCircles')} />}
+      {data?.length === 0 && <NothingToShow icon="book-open" text={t('admin.noCircles')} />}
       {!!data?.length && (
         <Card kind="lead">
           <Text variant="section">{facility.name}</Text>
@@ -66,7 +78,7 @@ function FacilityDay() {
     </>
   );
   return (
-    <Page
+    <ScreenFrame
       isList
       title={t('admin.today')}
       action={<RoundButton icon="refresh-cw" label={t('admin.refresh')} onPress={() => void refetch()} />}
@@ -95,7 +107,7 @@ function FacilityDay() {
           </Press>
         )}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -19,11 +19,11 @@ import {
   List,
   mayDiscard,
   Notice,
-  Page,
+  ScreenFrame,
   Text,
   toast,
   useLeaving,
-  Vacancy,
+  NothingToShow,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { CancelledNotice, useCancellation } from './CancelledNotice';
@@ -126,7 +126,7 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
     </>
   );
   return (
-    <Page isList title={t('attendance.title')} subtitle={circle.name} footer={!cancellation && footer}>
+    <ScreenFrame isList title={t('attendance.title')} subtitle={circle.name} footer={!cancellation && footer}>
       <LeaveGuard dirty={changes.length > 0} leaving={leaving} onDiscard={discard} />
       <SheetContext value={{ statuses, onlyExcuse: isFuture, onToggle: toggle }}>
         <List
@@ -134,12 +134,14 @@ function Sheet({ circle, students }: { circle: Circle; students: StudentFile[] }
           data={cancellation ? NOBODY : roll}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={header}
-          ListEmptyComponent={students.length > 0 ? null : <Vacancy icon="users" text={t('circle.empty', { about })} />}
+          ListEmptyComponent={
+            students.length > 0 ? null : <NothingToShow icon="users" text={t('circle.empty', { about })} />
+          }
           ListFooterComponent={cancellation ? null : showLater}
           renderItem={renderRow}
         />
       </SheetContext>
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { usePhone } from '@/contexts/SessionContext';
 import { useForm } from '@/hooks/useForm';
 import { TextContext, textFor, useText } from '@/hooks/useText';
-import { Field, Page, Submit } from '../kit';
+import { Field, ScreenFrame, Submit } from '../kit';
 import { GenderField } from './GenderField';
 
 function AccountForm({ onGender }: { onGender: (gender: Gender) => void }) {
@@ -20,7 +20,7 @@ function AccountForm({ onGender }: { onGender: (gender: Gender) => void }) {
     onGender(gender);
   };
   return (
-    <Page title={t('auth.createAccount')} footer={<Submit form={form} label={t('auth.createAccount')} />}>
+    <ScreenFrame title={t('auth.createAccount')} footer={<Submit form={form} label={t('auth.createAccount')} />}>
       <Field kind="name" label={t('common.name')} {...form.bind('name')} />
       <GenderField hint={t('auth.genderHint')} {...form.bind('gender')} onChange={chooseGender} />
       <Field kind="email" label={t('auth.email')} {...form.bind('email')} />
@@ -31,7 +31,7 @@ function AccountForm({ onGender }: { onGender: (gender: Gender) => void }) {
         onSubmitEditing={form.submit}
         {...form.bind('password')}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

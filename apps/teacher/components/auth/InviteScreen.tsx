@@ -6,7 +6,7 @@ import { useChooseServer } from '@/hooks/data/useServerChoice';
 import { useText } from '@/hooks/useText';
 import { serverAddress } from '@/services/api/address';
 import { inviteLink, phoneAppLink, readInvite, waitingCode, type Invite } from '@/services/invite';
-import { Button, confirm, Emblem, FailureNotice, Field, Page, Text } from '../kit';
+import { Button, confirm, Emblem, FailureNotice, Field, ScreenFrame, Text } from '../kit';
 
 const hostOf = (server: string) => new URL(server).host;
 
@@ -26,12 +26,12 @@ function Welcome({ server, code }: Invite) {
     </>
   );
   return (
-    <Page kind="first" title={t('auth.invited')} footer={footer}>
+    <ScreenFrame kind="first" title={t('auth.invited')} footer={footer}>
       <Emblem />
       <Text colour="quiet" centred>
         {t('auth.invitedText')}
       </Text>
-    </Page>
+    </ScreenFrame>
   );
 }
 
@@ -57,7 +57,7 @@ function ServerForm({ link }: { link: string }) {
 
   const footer = <Button label={t('common.continue')} busy={choose.isPending} onPress={() => void submit()} />;
   return (
-    <Page title={t('auth.yourServer')} footer={footer}>
+    <ScreenFrame title={t('auth.yourServer')} footer={footer}>
       <Field
         kind="link"
         label={t('auth.inviteLink')}
@@ -67,7 +67,7 @@ function ServerForm({ link }: { link: string }) {
         onChange={retype}
       />
       <FailureNotice error={choose.error} />
-    </Page>
+    </ScreenFrame>
   );
 }
 

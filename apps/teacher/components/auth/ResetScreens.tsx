@@ -5,7 +5,7 @@ import { useConfirmReset, useRequestReset } from '@/hooks/data/useReset';
 import { useServerInfo } from '@/hooks/data/useServerInfo';
 import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
-import { Field, Notice, Page, Submit, Text, toast, Vacancy } from '../kit';
+import { Field, Notice, ScreenFrame, Submit, Text, toast, NothingToShow } from '../kit';
 
 export function ForgotPasswordScreen() {
   const { t } = useText();
@@ -14,17 +14,17 @@ export function ForgotPasswordScreen() {
   const form = useForm({ initial: { email: '' }, schema: ({ resetBody }) => resetBody, send: request.mutateAsync });
   if (!sendsMail) {
     return (
-      <Page title={t('auth.resetTitle')}>
-        <Vacancy icon="key" text={t('auth.noMail')} />
-      </Page>
+      <ScreenFrame title={t('auth.resetTitle')}>
+        <NothingToShow icon="key" text={t('auth.noMail')} />
+      </ScreenFrame>
     );
   }
   return (
-    <Page title={t('auth.resetTitle')} footer={<Submit form={form} label={t('auth.sendLink')} />}>
+    <ScreenFrame title={t('auth.resetTitle')} footer={<Submit form={form} label={t('auth.sendLink')} />}>
       <Text colour="quiet">{t('auth.resetText')}</Text>
       <Field kind="email" label={t('auth.email')} onSubmitEditing={form.submit} {...form.bind('email')} />
       {request.isSuccess && <Notice tone="good" text={t('auth.resetSent')} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 
@@ -47,13 +47,13 @@ export function NewPasswordScreen() {
   const frame = { kind: hasDatabase ? 'inner' : 'first', title: t('auth.resetTitle') } as const;
   if (confirm.isSuccess && !hasDatabase) {
     return (
-      <Page {...frame}>
-        <Vacancy icon="check" text={t('auth.passwordChangedElsewhere')} />
-      </Page>
+      <ScreenFrame {...frame}>
+        <NothingToShow icon="check" text={t('auth.passwordChangedElsewhere')} />
+      </ScreenFrame>
     );
   }
   return (
-    <Page {...frame} footer={<Submit form={form} />}>
+    <ScreenFrame {...frame} footer={<Submit form={form} />}>
       <Field
         kind="newPassword"
         label={t('auth.newPassword')}
@@ -61,6 +61,6 @@ export function NewPasswordScreen() {
         onSubmitEditing={form.submit}
         {...form.bind('password')}
       />
-    </Page>
+    </ScreenFrame>
   );
 }

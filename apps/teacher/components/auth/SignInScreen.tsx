@@ -7,7 +7,7 @@ import { useServerInfo } from '@/hooks/data/useServerInfo';
 import { useForm } from '@/hooks/useForm';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
-import { Button, Column, Emblem, FailureNotice, Field, Inline, Notice, Page, Submit, Text } from '../kit';
+import { Button, Column, Emblem, FailureNotice, Field, Inline, Notice, ScreenFrame, Submit, Text } from '../kit';
 import { ServerButton } from './InviteScreen';
 
 function DemoEntry() {
@@ -36,7 +36,7 @@ export function SignInScreen() {
     send: (body) => phone.signIn(body),
   });
   return (
-    <Page kind="first">
+    <ScreenFrame kind="first">
       <Inline style={styles.top}>
         <Button
           compact
@@ -66,7 +66,7 @@ export function SignInScreen() {
           <ServerButton />
         </Column>
       </Column>
-    </Page>
+    </ScreenFrame>
   );
 }
 

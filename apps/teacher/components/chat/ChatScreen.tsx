@@ -6,7 +6,7 @@ import { linkStateOf, useConversations, useUnread } from '@/hooks/data/useConver
 import { useCircleStudents } from '@/hooks/data/useStudents';
 import { useLabels } from '@/hooks/useLabels';
 import { useText } from '@/hooks/useText';
-import { Chip, Column, Icon, Inline, List, Page, Press, Select, Text, Vacancy } from '../kit';
+import { Chip, Column, Icon, Inline, List, ScreenFrame, Press, Select, Text, NothingToShow } from '../kit';
 import { UnreadMark } from './UnreadMark';
 import { useMoments } from './useMoments';
 
@@ -91,12 +91,12 @@ export function ChatScreen() {
   const circles = useDirectory().circles.filter(({ access }) => access === 'teacher');
   const circle = circles.find(({ id }) => id === asked) ?? circles[0];
   return (
-    <Page kind="tab" isList={!!circle} title={t('chat.title')}>
+    <ScreenFrame kind="tab" isList={!!circle} title={t('chat.title')}>
       {circle ? (
         <Conversations circle={circle} circles={circles} />
       ) : (
-        <Vacancy icon="message-circle" text={t('chat.noCircles')} />
+        <NothingToShow icon="message-circle" text={t('chat.noCircles')} />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -7,7 +7,18 @@ import { useCircle } from '@/hooks/data/useStudents';
 import { useThread } from '@/hooks/data/useThread';
 import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Column, FailureNotice, Inline, Input, Notice, Page, RoundButton, Vacancy, Waiting } from '../kit';
+import {
+  Button,
+  Column,
+  FailureNotice,
+  Inline,
+  Input,
+  Notice,
+  ScreenFrame,
+  RoundButton,
+  NothingToShow,
+  Waiting,
+} from '../kit';
 import { Deferred } from '../shell/Deferred';
 import { Missing } from '../shell/Missing';
 import { WithStudent } from '../shell/Subjects';
@@ -65,12 +76,12 @@ function Thread({ id, title, subtitle, notice }: Props) {
     </>
   );
   return (
-    <Page isList title={title} subtitle={subtitle} footer={composer}>
+    <ScreenFrame isList title={title} subtitle={subtitle} footer={composer}>
       <Column style={{ paddingHorizontal: SIDE }}>
         {!answered && notice}
         {messages.length === 0 && status === 'connecting' && <Waiting />}
         {messages.length === 0 && status !== 'connecting' && (
-          <Vacancy icon="message-circle" text={t(live ? 'chat.empty' : 'chat.emptyOffline')} />
+          <NothingToShow icon="message-circle" text={t(live ? 'chat.empty' : 'chat.emptyOffline')} />
         )}
       </Column>
       <Deferred>
@@ -84,7 +95,7 @@ function Thread({ id, title, subtitle, notice }: Props) {
           />
         )}
       </Deferred>
-    </Page>
+    </ScreenFrame>
   );
 }
 

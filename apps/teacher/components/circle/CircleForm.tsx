@@ -15,7 +15,7 @@ import {
   confirm,
   Field,
   LeaveGuard,
-  Page,
+  ScreenFrame,
   RowGroup,
   Segmented,
   Select,
@@ -111,7 +111,7 @@ function CircleForm({ circle }: { circle?: Circle }) {
   }
 
   return (
-    <Page title={t(circle ? 'circle.editTitle' : 'home.newCircle')} footer={<Submit form={form} />}>
+    <ScreenFrame title={t(circle ? 'circle.editTitle' : 'home.newCircle')} footer={<Submit form={form} />}>
       <LeaveGuard dirty={form.dirty} leaving={leaving} />
       <Field kind="name" label={t('circle.name')} {...form.bind('name')} />
       {(facility.type === 'society' || branches.length > 0) && (
@@ -152,7 +152,7 @@ function CircleForm({ circle }: { circle?: Circle }) {
           onPress={() => void askToClose(circle)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }
 

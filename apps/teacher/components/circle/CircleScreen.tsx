@@ -16,7 +16,7 @@ import { CancelledNotice, useCancellation } from '../attendance/CancelledNotice'
 import { DayBar } from '../attendance/DayBar';
 import { useRoll } from '../attendance/useRoll';
 import { Absentees } from '../family/Absentees';
-import { Box, Button, Column, Inline, List, Page, RoundButton, useIsWide } from '../kit';
+import { Box, Button, Column, Inline, List, ScreenFrame, RoundButton, useIsWide } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { CircleMenu } from './CircleMenu';
 import { FollowUp } from './FollowUp';
@@ -67,7 +67,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
   );
   const openMenu = () => (seesStudents(circle.access) ? setMenuOpen(true) : router.push(`/circle/${circle.id}/edit`));
   return (
-    <Page
+    <ScreenFrame
       isList
       wide={isWide}
       title={circle.name}
@@ -92,7 +92,7 @@ function Roster({ circle, students }: { circle: Circle; students: StudentFile[] 
         </Column>
       </Box>
       {menuOpen && <CircleMenu {...{ circle, students, date, about }} onClose={() => setMenuOpen(false)} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -5,7 +5,7 @@ import { useAccount, useDirectory } from '@/contexts/SessionContext';
 import { useSyncStatus } from '@/hooks/data/useSync';
 import { useText } from '@/hooks/useText';
 import { LevelsNeeded } from '../home/FirstSteps';
-import { Button, Vacancy, Waiting } from '../kit';
+import { Button, NothingToShow, Waiting } from '../kit';
 import { FollowUp } from './FollowUp';
 
 interface Props {
@@ -22,22 +22,22 @@ export function NoStudents({ circle, about, areComing }: Props) {
   const { failure } = useSyncStatus();
   if (circle.access === 'totals')
     return (
-      <Vacancy icon="eye-off" text={t('circle.totalsOnly')}>
+      <NothingToShow icon="eye-off" text={t('circle.totalsOnly')}>
         <FollowUp circle={circle} />
-      </Vacancy>
+      </NothingToShow>
     );
   if (areComing) {
     if (!failure) return <Waiting />;
     return (
-      <Vacancy icon="cloud-off" text={t('circle.notHeld')}>
+      <NothingToShow icon="cloud-off" text={t('circle.notHeld')}>
         <Button kind="soft" label={t('common.retry')} onPress={() => void syncer.sync()} />
-      </Vacancy>
+      </NothingToShow>
     );
   }
-  if (!managesStudents(circle.access)) return <Vacancy icon="users" text={t('circle.emptyCover', { about })} />;
+  if (!managesStudents(circle.access)) return <NothingToShow icon="users" text={t('circle.emptyCover', { about })} />;
   if (levels.length === 0) return <LevelsNeeded />;
   return (
-    <Vacancy icon="users" text={t('circle.empty', { about })}>
+    <NothingToShow icon="users" text={t('circle.empty', { about })}>
       <Button
         icon="user-plus"
         label={t('circle.addStudent', { about })}
@@ -49,6 +49,6 @@ export function NoStudents({ circle, about, areComing }: Props) {
         label={t('roster.addMany', { about })}
         onPress={() => router.push(`/circle/${circle.id}/add-many`)}
       />
-    </Vacancy>
+    </NothingToShow>
   );
 }

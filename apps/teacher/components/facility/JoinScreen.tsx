@@ -8,7 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useNewId } from '@/hooks/useNewId';
 import { useText } from '@/hooks/useText';
 import { waitingCode } from '@/services/invite';
-import { Column, Field, Page, RowGroup, Segments, Submit, Text } from '../kit';
+import { Column, Field, ScreenFrame, RowGroup, Segments, Submit, Text } from '../kit';
 import { DeleteAccountRow } from '../settings/DeleteAccount';
 import { SignOutRow } from '../settings/SignOut';
 import { FacilityTypeField, GradingModeField } from './fields';
@@ -39,7 +39,7 @@ export function JoinScreen() {
   const footer = <Submit form={way === 'join' ? joining : creating} label={t(`facility.${way}Action`)} />;
   const ways = (['join', 'create'] as const).map((value) => ({ value, label: t(`facility.${value}`) }));
   return (
-    <Page kind="first" title={t('facility.joinTitle')} footer={footer}>
+    <ScreenFrame kind="first" title={t('facility.joinTitle')} footer={footer}>
       <Text variant="lead">{t('facility.welcome', { name: directory.teacher.name })}</Text>
       <Segments label={t('facility.joinTitle')} options={ways} value={way} onChange={setWay} />
       {way === 'join' ? (
@@ -64,6 +64,6 @@ export function JoinScreen() {
           <GradingModeField {...creating.bind('gradingMode')} />
         </>
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -11,7 +11,7 @@ import { print, sharePdf } from '@/services/device/printing';
 import { loadLanguage } from '@/services/i18n';
 import { circleGender } from '@/services/records/people';
 import type { StudentFile } from '@/services/records/students';
-import { Button, FailureNotice, Notice, Page, Segmented, Select } from '../kit';
+import { Button, FailureNotice, Notice, ScreenFrame, Segmented, Select } from '../kit';
 import { monthHolding, MonthStepper, type Calendar } from '../roster/MonthStepper';
 import { WithCircle } from '../shell/Subjects';
 import { monthNames } from './monthNames';
@@ -66,7 +66,7 @@ function Report({ circle, students }: { circle: Circle; students: StudentFile[] 
   );
   const about = circleGender(circle, facility, students);
   return (
-    <Page title={t('family.report')} subtitle={circle.name} footer={footer}>
+    <ScreenFrame title={t('family.report')} subtitle={circle.name} footer={footer}>
       <Select
         label={t('family.whose')}
         options={[
@@ -90,7 +90,7 @@ function Report({ circle, students }: { circle: Circle; students: StudentFile[] 
         onChange={setLocale}
       />
       <Notice text={t('family.reportHint', { about })} />
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -11,7 +11,7 @@ import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
 import type { DayCounts } from '@/services/records/students';
 import { MeetingButton } from '../circle/MeetingButton';
-import { Button, Column, Inline, Page, RoundButton, Row, RowGroup, Text, Vacancy } from '../kit';
+import { Button, Column, Inline, ScreenFrame, RoundButton, Row, RowGroup, Text, NothingToShow } from '../kit';
 import { InstallNotice } from '../shell/InstallNotice';
 import { ByBranch } from './ByBranch';
 import { FirstSteps } from './FirstSteps';
@@ -86,7 +86,7 @@ export function HomeScreen() {
           <Row icon="grid" title={t('statistics.overview')} onPress={() => router.push('/overview')} />
         </RowGroup>
       )}
-      {circles.length === 0 && <Vacancy icon="book-open" text={t('home.noCircles')} />}
+      {circles.length === 0 && <NothingToShow icon="book-open" text={t('home.noCircles')} />}
     </>
   );
   const footer = (
@@ -101,7 +101,7 @@ export function HomeScreen() {
     </Column>
   );
   return (
-    <Page kind="tab" isList>
+    <ScreenFrame kind="tab" isList>
       <ByBranch
         items={others}
         keyOf={({ id }) => id}
@@ -113,7 +113,7 @@ export function HomeScreen() {
         header={header}
         footer={footer}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

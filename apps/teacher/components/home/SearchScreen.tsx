@@ -8,7 +8,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useSteady } from '@/hooks/useSteady';
 import { useText } from '@/hooks/useText';
 import { percent } from '@/services/i18n/format';
-import { Column, FailureNotice, Input, List, Page, Row, Sheet, Vacancy, Waiting } from '../kit';
+import { Column, FailureNotice, Input, List, ScreenFrame, Row, Sheet, NothingToShow, Waiting } from '../kit';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -48,10 +48,10 @@ export function SearchScreen() {
     isFetching && search ? (
       <Waiting />
     ) : (
-      <Vacancy icon="search" text={t(search ? 'home.nobodyFound' : 'home.searchHint')} />
+      <NothingToShow icon="search" text={t(search ? 'home.nobodyFound' : 'home.searchHint')} />
     );
   return (
-    <Page isList title={t('home.findStudent')}>
+    <ScreenFrame isList title={t('home.findStudent')}>
       <List
         data={error ? [] : (data ?? [])}
         keyExtractor={({ id }) => id}
@@ -79,6 +79,6 @@ export function SearchScreen() {
         )}
       />
       {opening && <Opening student={opening} onClose={close} />}
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -16,17 +16,17 @@ interface Question {
   answers: { label: string; kind?: ButtonKind }[];
 }
 
-const asked = watched<(Question & { settle: (index: number | null) => void }) | null>(null);
+const asked = watched<(Question & { answerWith: (index: number | null) => void }) | null>(null);
 
 /** Resolves to the index of the answer chosen, or null for Cancel. */
 export function ask(question: Question): Promise<number | null> {
-  asked.get()?.settle(null);
+  asked.get()?.answerWith(null);
   // In a browser this would lose the focus that the dialog gives back.
   if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise((resolve) =>
     asked.set({
       ...question,
-      settle(index) {
+      answerWith(index) {
         asked.set(null);
         resolve(index);
       },
@@ -61,9 +61,9 @@ export function Dialogs() {
   const question = useWatched(asked);
   if (!question) return null;
 
-  const { title, text, answers, settle } = question;
+  const { title, text, answers, answerWith } = question;
   return (
-    <Layer title={title} onClose={() => settle(null)}>
+    <Layer title={title} onClose={() => answerWith(null)}>
       <Directed style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre}>
           <Column gap={10} style={styles.dialog}>
@@ -76,9 +76,9 @@ export function Dialogs() {
               </Text>
             )}
             {answers.map(({ label, kind }, index) => (
-              <Button key={label} label={label} kind={kind} onPress={() => settle(index)} />
+              <Button key={label} label={label} kind={kind} onPress={() => answerWith(index)} />
             ))}
-            <Button kind="soft" label={t('common.cancel')} onPress={() => settle(null)} />
+            <Button kind="soft" label={t('common.cancel')} onPress={() => answerWith(null)} />
           </Column>
         </ScrollView>
       </Directed>

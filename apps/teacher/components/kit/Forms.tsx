@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { confirm } from './Dialogs';
 import { useCountedGuard } from './guards';
 import { Notice } from './Notice';
-import { goBack } from './Page';
+import { goBack } from './ScreenFrame';
 import { Sheet } from './Sheet';
 
 interface Submittable {

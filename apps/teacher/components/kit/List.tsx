@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { Hairline } from './Card';
 import type { ListProps } from './ListProps';
-import { useListStyles } from './Page';
+import { useListStyles } from './ScreenFrame';
 
 // By default a row that arrives at the top scrolls the page's header away.
 const STAYS_PUT = { disabled: true };

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { TOUCH } from '@/constants/metrics';
 import { Hairline } from './Card';
 import type { ListProps } from './ListProps';
-import { useListStyles } from './Page';
+import { useListStyles } from './ScreenFrame';
 import { Box } from './plain';
 import { useDomStyle } from './useDomStyle';
 

@@ -57,7 +57,7 @@ export function FailureNotice({ error, onRetry }: { error: unknown; onRetry?: ()
 }
 
 /** Stands where there is nothing yet, and names the next step. */
-export function Vacancy({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
+export function NothingToShow({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   const styles = useStyles();
   return (
     <Column gap={16} style={styles.vacancy}>

@@ -95,7 +95,7 @@ export function ChoiceRow({ chosen, onPress, ...wording }: Wording & { chosen: b
 }
 
 /** A row that opens to show more. It starts afresh when its `subject` changes. */
-export function Fold({
+export function ExpandingRow({
   startsOpen = false,
   subject,
   children,

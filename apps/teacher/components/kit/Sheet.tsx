@@ -3,7 +3,7 @@ import { useText } from '@/hooks/useText';
 import { RoundButton } from './Button';
 import { Directed } from './Layout';
 import { Overlays } from './Overlays';
-import { Frame, type FrameProps } from './Page';
+import { Frame, type FrameProps } from './ScreenFrame';
 
 /** A page over the current one, for a picker or a short form. It is open for as long as it is rendered. */
 export function Sheet({ onClose, ...frame }: FrameProps & { title: string; onClose: () => void }) {

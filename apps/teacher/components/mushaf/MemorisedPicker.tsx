@@ -17,7 +17,7 @@ import {
 } from '@tasmee/rules';
 import { useState } from 'react';
 import { useText } from '@/hooks/useText';
-import { Button, Inline, Input, Segments, Vacancy } from '../kit';
+import { Button, Inline, Input, Segments, NothingToShow } from '../kit';
 import { AyahField } from './AyahField';
 import { Tile, Tiles } from './Tiles';
 
@@ -80,7 +80,7 @@ function BySurah(props: Props) {
         value={query}
         onChange={setQuery}
       />
-      {surahs.length === 0 && <Vacancy icon="search" text={t('mushaf.noSurah')} />}
+      {surahs.length === 0 && <NothingToShow icon="search" text={t('mushaf.noSurah')} />}
       <Tiles>
         {surahs.map((surah) => {
           const name = surahName(surah, locale);

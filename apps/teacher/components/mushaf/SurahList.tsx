@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native';
 import { SIDE } from '@/constants/metrics';
 import { useRecordText } from '@/hooks/useRecordText';
 import { useText } from '@/hooks/useText';
-import { Box, Input, List, Row, Vacancy } from '../kit';
+import { Box, Input, List, Row, NothingToShow } from '../kit';
 
 interface Props {
   /** In the order shown until a search ranks them. */
@@ -74,7 +74,7 @@ export function SurahList({ offered, ayahOnPage, onSurah, onAyah }: Props) {
         key={query}
         data={found}
         keyExtractor={(item) => (typeof item === 'number' ? String(item) : 'page')}
-        ListEmptyComponent={<Vacancy icon="search" text={t('mushaf.noSurah')} />}
+        ListEmptyComponent={<NothingToShow icon="search" text={t('mushaf.noSurah')} />}
         renderItem={({ item }) => (typeof item === 'number' ? surahRow(item) : pageRow(item))}
       />
     </>

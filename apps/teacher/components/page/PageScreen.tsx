@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { juzOfPage } from '@/services/quran/map';
 import { PAGES } from '@/services/quran/text';
-import { Page } from '../kit';
+import { ScreenFrame } from '../kit';
 import { Missing } from '../shell/Missing';
 import { Book } from './Book';
 
@@ -21,7 +21,7 @@ function Reading({ opening, title, action, ...flags }: Props & { opening: number
   const [stop, setStop] = useState(opening);
   const page = PAGES[stop]!;
   return (
-    <Page isList title={title ?? t('page.title')}>
+    <ScreenFrame isList title={title ?? t('page.title')}>
       <Book
         {...flags}
         pages={PAGES}
@@ -30,7 +30,7 @@ function Reading({ opening, title, action, ...flags }: Props & { opening: number
         detail={t('page.juz', { juz: juzOfPage(page) })}
         bar={action?.(page)}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

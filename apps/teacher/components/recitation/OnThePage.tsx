@@ -7,7 +7,7 @@ import type { Entry } from '@/services/turn/drafts';
 import { startOf, withEnd } from '@/services/turn/extents';
 import type { Figures } from '@/services/turn/figures';
 import type { Task } from '@/services/turn/task';
-import { ask, Button, Column, Inline, Notice, Page, RoundButton, Text, toast } from '../kit';
+import { ask, Button, Column, Inline, Notice, ScreenFrame, RoundButton, Text, toast } from '../kit';
 import { RecitingPage } from '../page';
 import { useLiveFigures } from './useLiveFigures';
 import type { useTurnSaving } from './useTurnSaving';
@@ -72,7 +72,7 @@ export function OnThePage(props: Props) {
     </Column>
   );
   return (
-    <Page
+    <ScreenFrame
       isList
       title={name}
       subtitle={format.line(t(`recitation.short_${task.part}`), words.range(range))}
@@ -99,7 +99,7 @@ export function OnThePage(props: Props) {
         onEnd={(to, marks) => onEnter({ extent: withEnd(task, range.from, to), marks })}
         bar={bar}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

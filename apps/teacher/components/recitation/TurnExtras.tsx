@@ -7,7 +7,7 @@ import { PARTS, recordOf, type Part } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import type { TurnDraft } from '@/services/turn/drafts';
 import { isNoteTooLong } from '@/services/turn/saving';
-import { Field, Fold, Row, RowGroup, SwitchRow } from '../kit';
+import { Field, ExpandingRow, Row, RowGroup, SwitchRow } from '../kit';
 import { Homework } from '../student/Homework';
 import { PART_ICONS } from './partLooks';
 
@@ -45,7 +45,13 @@ export const TurnExtras = memo(function TurnExtras({
       <Row key={part} icon={PART_ICONS[part]} title={words.partName(part)} onPress={() => onPart(part)} />
     )),
     !locked && (
-      <Fold key="note" subject={student.id} icon="edit-3" title={t('recitation.note')} detail={note.slice(0, 80)}>
+      <ExpandingRow
+        key="note"
+        subject={student.id}
+        icon="edit-3"
+        title={t('recitation.note')}
+        detail={note.slice(0, 80)}
+      >
         <Field
           kind="lines"
           label={t('recitation.note')}
@@ -53,7 +59,7 @@ export const TurnExtras = memo(function TurnExtras({
           error={isNoteTooLong(note) ? problem('note_length') : undefined}
           onChange={(text) => onAmend({ note: text })}
         />
-      </Fold>
+      </ExpandingRow>
     ),
     !locked && (
       <SwitchRow

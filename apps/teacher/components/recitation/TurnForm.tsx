@@ -13,7 +13,7 @@ import { turnDraftKey, type Entry, type Extent, type TurnDraft } from '@/service
 import { sizeOf } from '@/services/turn/extents';
 import { entryFor, figuresOf } from '@/services/turn/figures';
 import { isPrimer, taskOf } from '@/services/turn/task';
-import { Box, Button, Card, Column, Inline, Notice, Page, RoundButton, Standby, Text } from '../kit';
+import { Box, Button, Card, Column, Inline, Notice, ScreenFrame, RoundButton, Standby, Text } from '../kit';
 import { EndSheet, type End } from './EndSheet';
 import { OnThePage } from './OnThePage';
 import { PartTab } from './PartTab';
@@ -112,7 +112,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
     </>
   );
   const counters = (
-    <Page
+    <ScreenFrame
       title={t('recitation.title')}
       subtitle={format.dayName(date)}
       action={
@@ -192,7 +192,7 @@ export function TurnForm({ student, students, date, part, onPlace, onHold }: Pro
         onPart={openPart}
         onDiscard={PARTS.some(hasEntry) || kept.draft?.note || kept.draft?.praise ? discard : null}
       />
-    </Page>
+    </ScreenFrame>
   );
   return (
     <Box style={styles.fills}>

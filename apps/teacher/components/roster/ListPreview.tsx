@@ -9,7 +9,7 @@ import {
   List,
   mayDiscard,
   Notice,
-  Page,
+  ScreenFrame,
   Row,
   Section,
   Sheet,
@@ -17,7 +17,7 @@ import {
   Text,
   toast,
   useLeaving,
-  Vacancy,
+  NothingToShow,
 } from '../kit';
 import { AyahSheet } from '../mushaf/AyahSheet';
 import { CandidateRow } from './CandidateRow';
@@ -95,7 +95,7 @@ export function ListPreview({ circle, assumed, list, onBack }: Props) {
     </Column>
   );
   return (
-    <Page
+    <ScreenFrame
       isList
       title={t('roster.preview')}
       subtitle={circle.name}
@@ -106,7 +106,7 @@ export function ListPreview({ circle, assumed, list, onBack }: Props) {
         data={candidates}
         keyExtractor={({ row }) => String(row)}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Vacancy icon="users" text={t('roster.nobody')} />}
+        ListEmptyComponent={<NothingToShow icon="users" text={t('roster.nobody')} />}
         renderItem={({ item }) => (
           <CandidateRow student={item} onStart={() => setPlacing(item)} onToggle={() => toggle(item.row)} />
         )}
@@ -119,6 +119,6 @@ export function ListPreview({ circle, assumed, list, onBack }: Props) {
           onClose={() => setPlacing(null)}
         />
       )}
-    </Page>
+    </ScreenFrame>
   );
 }

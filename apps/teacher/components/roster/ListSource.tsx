@@ -6,7 +6,7 @@ import { useText } from '@/hooks/useText';
 import { pickFile } from '@/services/device/files';
 import { copiedText } from '@/services/device/share';
 import { Refused } from '@/services/failures';
-import { Button, FailureNotice, Field, LeaveGuard, Page, Section, Text, useLeaving } from '../kit';
+import { Button, FailureNotice, Field, LeaveGuard, ScreenFrame, Section, Text, useLeaving } from '../kit';
 
 interface Props {
   circle: Circle;
@@ -55,7 +55,7 @@ export function ListSource({ circle, about, names, onNames, onRead }: Props) {
     </>
   );
   return (
-    <Page title={t('roster.addMany', { about })} subtitle={circle.name} footer={footer}>
+    <ScreenFrame title={t('roster.addMany', { about })} subtitle={circle.name} footer={footer}>
       <LeaveGuard dirty={names.trim() !== ''} leaving={leaving} />
       <Field
         kind="list"
@@ -71,6 +71,6 @@ export function ListSource({ circle, about, names, onNames, onRead }: Props) {
           {t('roster.fileHint')}
         </Text>
       </Section>
-    </Page>
+    </ScreenFrame>
   );
 }

@@ -9,7 +9,7 @@ import { useText } from '@/hooks/useText';
 import { handOverFile } from '@/services/device/files';
 import { circleGender } from '@/services/records/people';
 import type { StudentFile } from '@/services/records/students';
-import { DateField, Notice, Page, Segmented, Submit } from '../kit';
+import { DateField, Notice, ScreenFrame, Segmented, Submit } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { monthHolding, MonthStepper } from './MonthStepper';
 
@@ -41,7 +41,7 @@ function Register({ circle, students }: { circle: Circle; students: StudentFile[
   const optionsOf = <Value extends typeof period | (typeof FORMATS)[number]>(values: readonly Value[]) =>
     values.map((value) => ({ value, label: t(`roster.${value}`) }));
   return (
-    <Page
+    <ScreenFrame
       title={t('roster.register')}
       subtitle={circle.name}
       footer={<Submit form={form} label={t(Platform.OS === 'web' ? 'roster.download' : 'roster.share')} />}
@@ -57,7 +57,7 @@ function Register({ circle, students }: { circle: Circle; students: StudentFile[
       )}
       <Segmented label={t('roster.format')} options={optionsOf(FORMATS)} {...form.bind('format')} />
       <Notice text={t('roster.registerHint', { about: circleGender(circle, facility, students) })} />
-    </Page>
+    </ScreenFrame>
   );
 }
 

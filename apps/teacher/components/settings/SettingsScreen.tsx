@@ -6,7 +6,7 @@ import { useLeaveFacility } from '@/hooks/data/useOwnAccount';
 import { useChangeLanguage } from '@/hooks/useLanguage';
 import { useText } from '@/hooks/useText';
 import { staffGender } from '@/services/records/people';
-import { confirm, Page, Row, RowGroup, Section, Segments } from '../kit';
+import { confirm, ScreenFrame, Row, RowGroup, Section, Segments } from '../kit';
 import { useAction } from '../shell/useAction';
 import { CreditsRow } from './Credits';
 import { DeleteAccountRow } from './DeleteAccount';
@@ -61,7 +61,7 @@ export function SettingsScreen() {
 
   const role = t(teacher.isAdmin ? 'settings.admin' : 'settings.teacher', { about: teacher.gender });
   return (
-    <Page kind="tab" title={t('settings.title')}>
+    <ScreenFrame kind="tab" title={t('settings.title')}>
       <RowGroup>
         <Row
           icon="user"
@@ -93,6 +93,6 @@ export function SettingsScreen() {
         <CreditsRow />
       </RowGroup>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}
-    </Page>
+    </ScreenFrame>
   );
 }

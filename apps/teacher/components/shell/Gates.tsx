@@ -3,7 +3,7 @@ import { use } from 'react';
 import { AccountContext, DirectoryContext, useAccount } from '@/contexts/SessionContext';
 import { useSyncStatus } from '@/hooks/data/useSync';
 import { useWatched } from '@/hooks/data/useWatched';
-import { Emblem, FailureNotice, Page, Waiting } from '../kit';
+import { Emblem, FailureNotice, ScreenFrame, Waiting } from '../kit';
 import { SignOutButton } from '../settings/SignOut';
 import { AskingDate } from '../sync/AskingDate';
 import { Screens } from './Screens';
@@ -17,10 +17,10 @@ function AwaitingFacility() {
   const { failure } = useSyncStatus();
   if (useWatched(store.directory)) return <Redirect href="/join" />;
   return (
-    <Page kind="first" title="" footer={failure && <SignOutButton />}>
+    <ScreenFrame kind="first" title="" footer={failure && <SignOutButton />}>
       <Emblem />
       {failure ? <FailureNotice error={failure} onRetry={() => void syncer.sync()} /> : <Waiting />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

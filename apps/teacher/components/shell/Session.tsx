@@ -12,7 +12,7 @@ import type { Phone } from '@/services/session/phone';
 import { starting } from '@/services/session/start';
 import { keepInSync } from '@/services/sync/triggers';
 import { watched } from '@/services/watched';
-import { BannerContext } from '../kit/Page';
+import { BannerContext } from '../kit/ScreenFrame';
 import { SyncBanner } from '../sync/SyncBanner';
 import { Appearance } from './Appearance';
 import { Breakdown } from './Breakdown';

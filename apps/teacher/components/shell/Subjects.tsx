@@ -9,13 +9,13 @@ import { useIsDrawnAhead } from '@/hooks/useScreens';
 import { firstPart } from '@/services/records/lesson';
 import type { StudentFile } from '@/services/records/students';
 import { sheetDraftKey, turnDraftKey } from '@/services/turn/drafts';
-import { Page, Waiting } from '../kit';
+import { ScreenFrame, Waiting } from '../kit';
 import { Missing } from './Missing';
 
 const Reading = () => (
-  <Page title="">
+  <ScreenFrame title="">
     <Waiting />
-  </Page>
+  </ScreenFrame>
 );
 
 const readAtEachDraw = () => () => {};

@@ -1,4 +1,4 @@
-import { Page } from '../kit';
+import { ScreenFrame } from '../kit';
 import { useChunk } from './useChunk';
 
 const load = () => import('./occasionalScreens');
@@ -8,6 +8,6 @@ export function occasional(name: keyof Awaited<ReturnType<typeof load>>) {
   return function OccasionalScreen() {
     const { loaded, standIn } = useChunk('occasionalScreens', load);
     const Screen = loaded?.[name];
-    return Screen ? <Screen /> : <Page title="">{standIn}</Page>;
+    return Screen ? <Screen /> : <ScreenFrame title="">{standIn}</ScreenFrame>;
   };
 }

@@ -16,13 +16,13 @@ import {
   DateField,
   FailureNotice,
   Inline,
-  Page,
+  ScreenFrame,
   Section,
   Segments,
   Table,
   Text,
   useIsWide,
-  Vacancy,
+  NothingToShow,
   Waiting,
   type TableColumn,
 } from '../kit';
@@ -62,7 +62,7 @@ function Tables({ overview: { from, to, circles, branches: sums, total } }: { ov
   const labels = useLabels();
   const figures = useFigures();
   const wide = useIsWide();
-  if (circles.length === 0) return <Vacancy icon="book-open" text={t('admin.noCircles')} />;
+  if (circles.length === 0) return <NothingToShow icon="book-open" text={t('admin.noCircles')} />;
 
   const nameOf = ({ name, teacherId }: CircleRow) => (
     <Column gap={0}>
@@ -138,7 +138,7 @@ function AllCircles() {
   );
   const { from, to } = dates;
   return (
-    <Page wide title={t('statistics.overview')} subtitle={facility.name} footer={footer}>
+    <ScreenFrame wide title={t('statistics.overview')} subtitle={facility.name} footer={footer}>
       <Segments
         label={t('statistics.window')}
         options={WINDOWS.map((value) => ({ value, label: t(`statistics.days${value}`) }))}
@@ -164,7 +164,7 @@ function AllCircles() {
       )}
       <FailureNotice error={error} onRetry={() => void refetch()} />
       {data ? <Tables overview={data} /> : !error && <Waiting />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -17,13 +17,13 @@ import {
   FailureNotice,
   Inline,
   Notice,
-  Page,
+  ScreenFrame,
   Row,
   RowGroup,
   Section,
   Segments,
   Text,
-  Vacancy,
+  NothingToShow,
   Waiting,
 } from '../kit';
 import { WithCircle } from '../shell/Subjects';
@@ -116,7 +116,7 @@ function Figures({ figures, ...roster }: Props & { figures: Statistics }) {
           )}
         </Inline>
       </Card>
-      {!recorded && <Vacancy icon="bar-chart-2" text={t('statistics.empty')} />}
+      {!recorded && <NothingToShow icon="bar-chart-2" text={t('statistics.empty')} />}
       {figures.plannedPages + figures.achievedPages > 0 && showsQuantity(gradingMode) && (
         <Section title={t('statistics.quantity')}>
           <PlanChart figures={figures} />
@@ -137,7 +137,7 @@ function CircleStatistics({ circle, students }: Props) {
   const { reading, error, retry, unsynced } = useStatistics(circle.id, days, to);
   const windows = (['7', '30'] as const).map((value) => ({ value, label: t(`statistics.days${value}`) }));
   return (
-    <Page title={t('statistics.title')} subtitle={circle.name}>
+    <ScreenFrame title={t('statistics.title')} subtitle={circle.name}>
       <Column>
         <Segments label={t('statistics.window')} options={windows} value={days} onChange={setDays} />
         <DateField label={t('statistics.lastDay')} value={to} max={today} onChange={setChosenDay} />
@@ -154,7 +154,7 @@ function CircleStatistics({ circle, students }: Props) {
         {unsynced > 0 && <Notice tone="warn" text={t('statistics.unsynced', { count: unsynced })} />}
       </Column>
       {reading ? <Figures circle={circle} students={students} figures={reading.figures} /> : !error && <Waiting />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -9,7 +9,7 @@ import { useText } from '@/hooks/useText';
 import { circleGender } from '@/services/records/people';
 import { placeNew } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
-import { LeaveGuard, Page, Submit, useLeaving } from '../kit';
+import { LeaveGuard, ScreenFrame, Submit, useLeaving } from '../kit';
 import { WithCircle } from '../shell/Subjects';
 import { pagesAreMeant, PlaceFields } from './PlaceFields';
 import { IdentityFields, ParentFields, PlanFields } from './StudentFields';
@@ -60,7 +60,7 @@ function Enrolment({ circle, students }: { circle: Circle; students: StudentFile
 
   const about = values.gender ?? circleGender(circle, directory.facility, students);
   return (
-    <Page
+    <ScreenFrame
       title={text.t('circle.addStudent', { about })}
       subtitle={circle.name}
       footer={<Submit form={{ ...form, submit }} />}
@@ -70,7 +70,7 @@ function Enrolment({ circle, students }: { circle: Circle; students: StudentFile
       <PlaceFields form={form} asksPages={asksPages(values)} prospectOf={(each) => placed(each).after} />
       <PlanFields form={form} />
       <ParentFields form={form} />
-    </Page>
+    </ScreenFrame>
   );
 }
 

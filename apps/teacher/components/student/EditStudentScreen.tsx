@@ -8,7 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useText } from '@/hooks/useText';
 import { NO_TICKS, placeAgain } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
-import { Button, confirm, LeaveGuard, Page, Select, Submit, useLeaving } from '../kit';
+import { Button, confirm, LeaveGuard, ScreenFrame, Select, Submit, useLeaving } from '../kit';
 import { WithStudent } from '../shell/Subjects';
 import { pagesAreMeant, PlaceFields } from './PlaceFields';
 import { IdentityFields, ParentFields, PlanFields } from './StudentFields';
@@ -87,7 +87,11 @@ function StudentEditor({ circle, student }: { circle: Circle; student: StudentFi
   const homes = useHomes(values.gender ?? about);
   const { audience } = useCircle(values.circleId) ?? circle;
   return (
-    <Page title={t('student.editTitle', { about })} subtitle={name} footer={<Submit form={{ ...form, submit }} />}>
+    <ScreenFrame
+      title={t('student.editTitle', { about })}
+      subtitle={name}
+      footer={<Submit form={{ ...form, submit }} />}
+    >
       <LeaveGuard dirty={form.dirty} leaving={leaving} />
       <IdentityFields form={form} audience={audience} />
       <PlanFields form={form} />
@@ -107,7 +111,7 @@ function StudentEditor({ circle, student }: { circle: Circle; student: StudentFi
         label={t('student.archive', { about })}
         onPress={() => void askToArchive()}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

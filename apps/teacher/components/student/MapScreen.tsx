@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/data/useToday';
 import { useText } from '@/hooks/useText';
 import { placeAgain, type Ticks } from '@/services/records/placing';
 import type { StudentFile } from '@/services/records/students';
-import { Button, Card, Column, List, Page, Section, Text, Vacancy } from '../kit';
+import { Button, Card, Column, List, ScreenFrame, Section, Text, NothingToShow } from '../kit';
 import { useMushafText } from '../mushaf/useMushafText';
 import { JuzMap } from '../page';
 import { WithStudent } from '../shell/Subjects';
@@ -63,15 +63,15 @@ function Memorised({ student, circle }: { student: StudentFile; circle: Circle }
     </Column>
   );
   return (
-    <Page isList title={t('student.map')} subtitle={student.name}>
+    <ScreenFrame isList title={t('student.map')} subtitle={student.name}>
       <List
         data={tally.weakPlaces}
         keyExtractor={({ surah, ayah }) => `${surah}:${ayah}`}
         ListHeaderComponent={header}
-        ListEmptyComponent={<Vacancy icon="check" text={t('student.noWeakPlaces')} />}
+        ListEmptyComponent={<NothingToShow icon="check" text={t('student.noWeakPlaces')} />}
         renderItem={({ item }) => <WeakRow studentId={id} place={item} />}
       />
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -8,7 +8,18 @@ import { useText } from '@/hooks/useText';
 import type { StudentFile } from '@/services/records/students';
 import { LinkCard } from '../chat/LinkCard';
 import { FamilyCard } from '../family/FamilyCard';
-import { Button, Column, FailureNotice, List, Page, RoundButton, Row, RowGroup, Section, Vacancy } from '../kit';
+import {
+  Button,
+  Column,
+  FailureNotice,
+  List,
+  ScreenFrame,
+  RoundButton,
+  Row,
+  RowGroup,
+  Section,
+  NothingToShow,
+} from '../kit';
 import { WithStudent } from '../shell/Subjects';
 import { AttendanceCalendar } from './AttendanceCalendar';
 import { HistoryRow } from './HistoryRow';
@@ -135,7 +146,7 @@ function Details({ student, circle }: Props) {
     </Column>
   );
   return (
-    <Page isList title={student.name} subtitle={circle.name} action={edit}>
+    <ScreenFrame isList title={student.name} subtitle={circle.name} action={edit}>
       <List
         heights={{ row: 60, rest: 600 }}
         data={whole ? history.lines : []}
@@ -146,7 +157,9 @@ function Details({ student, circle }: Props) {
             {whole && <Further {...parts} />}
           </Column>
         }
-        ListEmptyComponent={history.hasOlder || !whole ? null : <Vacancy icon="clock" text={t('student.noHistory')} />}
+        ListEmptyComponent={
+          history.hasOlder || !whole ? null : <NothingToShow icon="clock" text={t('student.noHistory')} />
+        }
         ListFooterComponent={whole ? older : null}
         renderItem={({ item }) => <HistoryRow line={item} student={student} />}
       />
@@ -154,7 +167,7 @@ function Details({ student, circle }: Props) {
       {open?.sheet === 'correction' && <CorrectionSheet student={student} onClose={close} />}
       {open?.sheet === 'review' && <ReviewPlanSheet students={[student]} onClose={close} />}
       {open?.sheet === 'leave' && <LeaveSheet student={student} circle={circle} leave={open.leave} onClose={close} />}
-    </Page>
+    </ScreenFrame>
   );
 }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { usePhone } from '@/contexts/SessionContext';
 import { useClockIsInDoubt } from '@/hooks/data/useToday';
 import { useText } from '@/hooks/useText';
-import { Button, DateField, FailureNotice, Notice, Page } from '../kit';
+import { Button, DateField, FailureNotice, Notice, ScreenFrame } from '../kit';
 
 function DateQuestion() {
   const { t } = useText();
@@ -13,11 +13,11 @@ function DateQuestion() {
   const telling = useMutation({ mutationFn: () => clock.setToday(day) });
   const footer = <Button label={t('common.continue')} busy={telling.isPending} onPress={() => telling.mutate()} />;
   return (
-    <Page kind="first" title={t('sync.dateTitle')} footer={footer}>
+    <ScreenFrame kind="first" title={t('sync.dateTitle')} footer={footer}>
       <Notice tone="warn" icon="clock" text={t('sync.dateText')} />
       <DateField label={t('sync.dateLabel')} value={day} min={earliest} onChange={setDay} />
       <FailureNotice error={telling.error} />
-    </Page>
+    </ScreenFrame>
   );
 }
 

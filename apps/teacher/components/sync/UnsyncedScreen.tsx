@@ -3,8 +3,8 @@ import { useAccount } from '@/contexts/SessionContext';
 import { useSyncStatus, useUnsent } from '@/hooks/data/useSync';
 import { useText } from '@/hooks/useText';
 import { countSaves, groupSaves, type Unsent } from '@/services/store/unsent';
-import { Button, Inline, List, Notice, Page, RoundButton, Section, Text, Vacancy } from '../kit';
-import { BannerContext } from '../kit/Page';
+import { Button, Inline, List, Notice, ScreenFrame, RoundButton, Section, Text, NothingToShow } from '../kit';
+import { BannerContext } from '../kit/ScreenFrame';
 import { useShare } from '../shell/useShare';
 import { SaveCard } from './SaveCard';
 import { useSaveText } from './useSaveText';
@@ -68,20 +68,20 @@ export function UnsyncedScreen() {
 
   return (
     <BannerContext value={null}>
-      <Page isList title={t('sync.title')} action={action} footer={footer}>
+      <ScreenFrame isList title={t('sync.title')} action={action} footer={footer}>
         <List
           data={rows}
           keyExtractor={({ key }) => key}
           getItemType={({ key, state }) => (key === state ? 'heading' : 'save')}
           undivided
-          ListEmptyComponent={<Vacancy icon="check-circle" text={t('sync.allSynced')} />}
+          ListEmptyComponent={<NothingToShow icon="check-circle" text={t('sync.allSynced')} />}
           renderItem={({ item: { key, state, entries } }) => (
             <View style={styles.row}>
               {key === state ? <StateHeading state={state} entries={entries} /> : <SaveCard save={entries} />}
             </View>
           )}
         />
-      </Page>
+      </ScreenFrame>
     </BannerContext>
   );
 }

@@ -86,10 +86,10 @@ export function Frame(props: FrameProps & { leading?: ReactNode; banner?: ReactN
   );
 }
 
-export type PageProps = FrameProps & { kind?: 'inner' | 'tab' | 'first' };
+export type ScreenFrameProps = FrameProps & { kind?: 'inner' | 'tab' | 'first' };
 
 /** An `inner` page has a back arrow. A `tab` sits above the tab bar, and a `first` one has nothing before it. */
-export function Page({ kind = 'inner', ...frame }: PageProps) {
+export function ScreenFrame({ kind = 'inner', ...frame }: ScreenFrameProps) {
   const { t } = useText();
   const preview = usePreview();
   const leave = () => (mayBeAskedToStay() ? goBack() : void preview('below').then(goBack));
