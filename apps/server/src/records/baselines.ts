@@ -4,13 +4,14 @@ import {
   BEFORE_ALL_DAYS,
   dayFromNumber,
   dayNumber,
+  daysBetween,
   LIMITS,
   type Day,
   type History,
 } from '@tasmee/rules';
 import { readStates } from './histories';
 
-// A student keeps two baselines. The recent one spares reads and writes all but a week of history. The settled one
+// A student keeps two baselines. The recent one spares reads and writes all but a week or two of history. The settled one
 // goes to phones, and leaves out every day that can still be recorded. Its date never moves back, as phones hold no more.
 
 const roundDown = (day: Day, daysBack: number, step: number) =>
@@ -46,6 +47,8 @@ export interface Written {
   kept: BaselineDates;
   first: Day;
   last: Day;
+  /** The write replayed the history, as its sender's next one probably will. */
+  replayed: boolean;
 }
 
 const holdsAnything = ({ baseline, days, adjustments }: History, before: Day) =>
@@ -88,7 +91,8 @@ export async function keepBaselines(
     const due = recentDateFor(day);
     const holds = hasRecent && student.first >= recentBefore;
     // An earlier day only drops the recent baseline. The next current one brings it back.
-    const isDue = holds ? due > recentBefore : due >= recentBefore;
+    // Writes that replay nothing gain nothing by it, so they move both baselines together, every other week.
+    const isDue = holds ? daysBetween(recentBefore, due) > (student.replayed ? 0 : 7) : due >= recentBefore;
     if (isDue || student.first < settledBefore) stale.push({ ...student, day });
     else if (hasRecent && !holds) dropped.push(student.id);
   }

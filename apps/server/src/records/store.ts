@@ -6,7 +6,7 @@ import { earlierOf, keepBaselines, laterOf, type Written } from './baselines';
 import { storeCircleState } from './circle-states';
 import type { Ledger } from './ledger';
 import { revokeLinks, storeProfiles, type Writing } from './store-profiles';
-import type { StudentWrite } from './student-write';
+import { UNREAD, type StudentWrite } from './student-write';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -43,9 +43,11 @@ function authorsIn(differences: Difference[], callerId: string): string[] {
   return [...authors];
 }
 
-function datesWritten({ student: { id, row }, days, added }: Difference): Written[] {
+function datesWritten({ student: { id, row, stored }, days, added }: Difference): Written[] {
   const dates = [...days.map(({ date }) => date), ...added.map(({ entry }) => entry.date)];
-  return dates.length > 0 ? [{ id, kept: row, first: dates.reduce(earlierOf), last: dates.reduce(laterOf) }] : [];
+  if (dates.length === 0) return [];
+  const replayed = stored?.baseline !== UNREAD;
+  return [{ id, kept: row, first: dates.reduce(earlierOf), last: dates.reduce(laterOf), replayed }];
 }
 
 const circlesOf = (students: StudentWrite[]) =>
