@@ -25,6 +25,8 @@ async function markAllPresent(page: Page) {
   await button(page, 'All present').click();
   await button(page, 'Save').click();
   await expect(button(page, 'All present')).toBeHidden();
+  // The browser's address goes back a moment after the screen, and would overtake the test's next one.
+  await expect(page).not.toHaveURL(/attendance/);
 }
 
 async function recite(page: Page, student: { id: string }) {

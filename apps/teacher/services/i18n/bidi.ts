@@ -10,13 +10,15 @@ export function isolate(text: string, locale: Locale): string {
 
 const DIGIT = '[0-9\u0660-\u0669\u06f0-\u06f9]';
 /** Seven digits or more, as in a phone number or a date. A range of ayahs has fewer, and reads in the line's direction. */
-const LONG_NUMBER = new RegExp(`\\(?\\+?${DIGIT}(?:(?:\\)? ?\\(?|-)${DIGIT}){6,}`, 'g');
+const LONG_NUMBER = `\\(?\\+?${DIGIT}(?:(?:\\)? ?\\(?|-)${DIGIT}){6,}`;
+/** The digits of an email or web address are part of it. */
+const ADDRESS_OR_NUMBER = new RegExp(`([\\w.+-]{1,64}@[\\w.-]+|https?://\\S+)|${LONG_NUMBER}`, 'g');
 
 /** Among Arabic, a number written in groups would show them from right to left. */
 export function keepNumbersInOrder(text: string, rtl: boolean): string {
   if (!rtl && !hasArabic(text)) return text;
-  return text.replace(LONG_NUMBER, (number) => {
-    if (/^\d+$/.test(number)) return number;
+  return text.replace(ADDRESS_OR_NUMBER, (number, address?: string) => {
+    if (address || /^\d+$/.test(number)) return number;
     // Arabic digits turn the gaps between them round even inside an isolate.
     return `\u2066${hasArabic(number) ? number.replace(/[ -]/g, '\u200e$&') : number}\u2069`;
   });
