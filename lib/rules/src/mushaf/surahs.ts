@@ -1,4 +1,4 @@
-import { LOCALES, type Locale } from '../languages';
+import type { Locale } from '../languages';
 import { pageOf, type Passage } from './ayahs';
 import names from './surah-names.json' with { type: 'json' };
 
