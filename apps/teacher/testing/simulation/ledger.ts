@@ -74,6 +74,19 @@ export class Ledger {
     for (const entry of entries) {
       const save = this.saveOf(ownerOf(device, teacherId), entry);
       if (save && !['superseded', 'uncounted'].includes(entry.delivery.state)) save.wasRefused = true;
+      for (const inside of this.savesInside(ownerOf(device, teacherId), entry)) inside.wasRefused = true;
     }
+  }
+
+  /** A student who is sent back after a restore carries the teacher's adjustments and edits, and is refused with them. */
+  private savesInside(owner, { change, delivery }) {
+    if (change?.type !== 'reinstate' || delivery.state !== 'refused') return [];
+    const carries = (save) =>
+      change.adjustments.some(({ id }) => id === save.change.id) ||
+      (save.change.type === 'edit' &&
+        Object.values(change.profile.stamps).some((stamp) => save.stamps.includes(stamp)));
+    return this.saves.filter(
+      (save) => save.owner === owner && save.change.studentId === change.studentId && carries(save),
+    );
   }
 }
