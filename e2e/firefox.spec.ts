@@ -52,6 +52,8 @@ test('a lesson is taught in Firefox with the server gone, and reaches it afterwa
 
   await server.stop();
   await firefox.reload();
+  // The banner moves the page down, and Puppeteer does not check what its click lands on.
+  await find(firefox, BUTTON, /Can't reach the server/);
   await tap(/Take attendance$/);
   await tap(/All present$/);
   await tap(/^Save$/);
