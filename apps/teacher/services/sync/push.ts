@@ -1,4 +1,4 @@
-import { isRecordChange, stampTime, type Change, type Stamped } from '@tasmee/rules';
+import { isCircleChange, isRecordChange, stampTime, type Change, type Stamped } from '@tasmee/rules';
 import { api } from '../api';
 import { Unreachable } from '../failures';
 import { firstServerKeeps, withStoredReviews } from '../format-1/server';
@@ -70,7 +70,11 @@ function takeResults(parts: SyncParts, batch: Unsent[], results: (Result | null)
     });
     await outbox.change(tx, answered);
     const stored = batch.filter(({ resent }, index) => isApplied(index) && !resent).map(({ change }) => change);
-    await receipts.add(tx, stored.filter(isRecordChange), parts.clock.today());
+    await receipts.add(
+      tx,
+      stored.flatMap((change) => (isCircleChange(change) ? [] : change)),
+      parts.clock.today(),
+    );
   });
 }
 

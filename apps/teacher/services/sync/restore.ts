@@ -1,4 +1,5 @@
 import {
+  addDays,
   dayIn,
   isCircleChange,
   isRecordChange,
@@ -8,6 +9,7 @@ import {
   recordFor,
   stampTime,
   type Change,
+  type ReinstateChange,
   type StudentState,
 } from '@tasmee/rules';
 import { changesOfCircle, changesOfDay } from '../records/as-changes';
@@ -18,6 +20,7 @@ import {
   isDelivered,
   isParked,
   isRefused,
+  KEPT_FOR_RESTORE_DAYS,
   nameStudent,
   pendingAgain,
   slotOf,
@@ -34,8 +37,16 @@ export async function queueAfterRestore(tx: Transaction, store: Store, clock: Cl
   for (const { id, access } of store.directory.get()?.circles ?? []) {
     if (managesStudents(access)) for (const each of [id, ...(await replica.idsIn(tx, id))]) managed.add(each);
   }
+  const sentLately = await store.receipts.stampsSince(tx, addDays(date, -KEPT_FOR_RESTORE_DAYS));
+  // A student who has left the teacher's circles may hold the only copy of what the teacher did to them.
+  const holdsOwnWork = ({ profile, adjustments }: ReinstateChange) =>
+    [...Object.values(profile.stamps), ...adjustments.map(({ savedAt }) => savedAt)].some(
+      (stamp) => stamp && sentLately.has(stamp),
+    );
   const isOwn = (change: Change) =>
-    isRecordChange(change) ? change.teacherId === store.teacherId : managed.has(subjectOf(change));
+    isRecordChange(change)
+      ? change.teacherId === store.teacherId
+      : managed.has(subjectOf(change)) || (change.type === 'reinstate' && holdsOwnWork(change));
   const resent = (change: Change, circleId: string, student: Unsent['student']): Unsent => ({
     // It has a key of its own, as the outbox may hold a later version of the same record.
     key: `resent ${slotOf(change)} ${change.editedAt}`,
