@@ -34,6 +34,10 @@ it('loses nothing in 75 seeds, which meet every fault and make every kind of cha
   );
 });
 
+it('tells a teacher whose edit of a departed student a restored server refuses', LONG, async () => {
+  expect(await runRound([6582])).toMatchObject([{ failure: null }]);
+});
+
 async function expectCaught(round, message) {
   const results = await runRound(seedsOf(round).slice(0, 12));
   expect(results.map(({ failure }) => failure).join()).toMatch(message);
