@@ -68,6 +68,12 @@ test.each([
   ]);
 });
 
+test("word marks that an old phone pulled from a newer server outlast the phone's update", () => {
+  const marks = [{ ...ayah('67:1'), word: 1, kind: 'mistake' }];
+  const { state } = upgraded(ayah('67:1'), 'forward', ownLevels(20), [oldDay(0, { marks })]);
+  expect(state.days[0].recitation.marks).toEqual(marks);
+});
+
 test('a portion that was set after a lesson is dated on that day, and still follows it', () => {
   const { state, standing } = upgraded(
     ayah('67:1'),

@@ -39,32 +39,25 @@ export interface FirstStudent {
 
 /** Its reviews become records of their own, with the grades that they had. `derived` is the range that its amount gave. */
 export function upgradeDay({ date, mark, recitation }: FirstDay, derived?: Passage): StudentDay {
-  const day = { date, mark: mark && { ...mark, plannedReviewPages: 0 }, clearedMark: null };
+  const day = { date, mark: mark && { plannedReviewPages: 0, ...mark }, clearedMark: null };
   if (!recitation) return { ...day, recitation: null, reviews: [] };
   const { reviews, ...lesson } = recitation;
   const { plannedPages, mistakePenalty, hesitationPenalty, deleted, enteredOn, editedAt, teacherId } = lesson;
   const added = { plannedReviewPages: 0, marks: [], enteredAt: editedAt };
   const shared = { ...added, plannedPages, mistakePenalty, hesitationPenalty, deleted, enteredOn, editedAt, teacherId };
   const ends = (range: Passage | null) => ({ from: range?.from ?? null, to: range?.to ?? null });
+  const plain = {
+    dailyPages: plannedPages,
+    proposed: false,
+    rangeDerived: !rangeOf(lesson) && !!derived,
+    primer: false,
+  };
+  const passed = { repeat: false, unprepared: false, reviewGradePages: 1, recentPages: 0 };
+  // A phone that pulled from a newer server holds that server's fields too, and they stay.
   return {
     ...day,
-    recitation: {
-      ...lesson,
-      ...added,
-      ...ends(rangeOf(lesson) ?? derived ?? null),
-      dailyPages: plannedPages,
-      proposed: false,
-      rangeDerived: !rangeOf(lesson) && !!derived,
-      primer: false,
-    },
-    reviews: reviews.map((review) => ({
-      ...shared,
-      ...review,
-      repeat: false,
-      unprepared: false,
-      reviewGradePages: 1,
-      recentPages: 0,
-    })),
+    recitation: { ...added, ...plain, ...lesson, ...ends(rangeOf(lesson) ?? derived ?? null) },
+    reviews: reviews.map((review) => ({ ...shared, ...passed, ...review })),
   };
 }
 
